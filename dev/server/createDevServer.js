@@ -1,0 +1,93 @@
+import { createDiskMediaStore } from '@stoopside/server/adapters/diskMediaStore';
+import { readConfig } from '@stoopside/server/config';
+import { createServer } from '@stoopside/server/createServer';
+import { migrateDatabase } from '@stoopside/server/db/migrate';
+import { connectPool } from '@stoopside/server/db/pool';
+import { JOBS } from '@stoopside/server/jobs/jobList';
+import { publishProfileUpdate } from '@stoopside/server/modules/profiles/service';
+import { pino } from 'pino';
+import sql from 'sql-template-tag';
+import { createFakeMailer } from '../fakes/fakeMailer.js';
+import { createFakePushSender } from '../fakes/fakePushSender.js';
+import { createMovableClock } from '../fakes/movableClock.js';
+import { createInjectClient } from './injectClient.js';
+
+async function runQueuedJobs(context) {
+  let handledCount = 0;
+  for (const job of JOBS) {
+    const batch = await context.jobQueue.fetch(job.name, {
+      batchSize: 1000,
+      ignoreStartAfter: true,
+    });
+    for (const { id, data } of batch) {
+      await job.handle(context, data);
+      await context.jobQueue.complete(job.name, id);
+    }
+    handledCount += batch.length;
+  }
+  if (handledCount > 0) {
+    await runQueuedJobs(context);
+  }
+}
+
+/** The real server with a fake mailer, a fake push sender and a movable clock. It is not listening yet. */
+export async function createDevServer({ databaseUrl, port, onEmail, logger, ...configOverrides }) {
+  const config = {
+    ...readConfig({
+      DATABASE_URL: databaseUrl,
+      SMTP_URL: 'smtp://unused.invalid',
+      MAIL_FROM: 'Stoopside <hello@example.org>',
+      PUBLIC_URL: `http://127.0.0.1:${port}`,
+      PORT: String(port),
+    }),
+    ...configOverrides,
+  };
+  const pool = await connectPool(config);
+  await migrateDatabase(databaseUrl);
+
+  const clock = createMovableClock();
+  const mailer = createFakeMailer({ onSend: onEmail });
+  const pushSender = createFakePushSender();
+  const mediaStore = await createDiskMediaStore(config.mediaDirectory);
+  const server = await createServer({
+    config,
+    pool,
+    clock,
+    mailer,
+    pushSender,
+    mediaStore,
+    logger: logger ?? pino({ level: 'error' }),
+  });
+  const { context } = server;
+
+  return {
+    ...server,
+    url: config.publicUrl,
+    db: context.db,
+    clock,
+    mailer,
+    pushSender,
+    createApiClient: (token) => createInjectClient(server.app, token),
+    getSignInCode: mailer.getLatestCode,
+
+    /** Activates a profile without a vouch. */
+    async activateProfile(profileId, { isModerator }) {
+      await context.db.execute(sql`
+        UPDATE profiles SET status = 'active', is_moderator = ${isModerator} WHERE id = ${profileId}`);
+      publishProfileUpdate(context, profileId);
+    },
+
+    /** Runs every queued job, delayed ones too, and the jobs that those enqueue. */
+    runQueuedJobs: () => runQueuedJobs(context),
+
+    async runScheduledJob(jobName) {
+      await JOBS.find(({ name }) => name === jobName).handle(context);
+      await runQueuedJobs(context);
+    },
+
+    async close() {
+      await server.close();
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,9 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Adds elapsed time, so the result does not depend on the process's time zone or on DST. */
+export function addDuration(date, durationMs) {
+  return new Date(new Date(date).getTime() + durationMs);
+}

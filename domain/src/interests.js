@@ -1,0 +1,16 @@
+export const INTERESTS = [
+  'gardening',
+  'cooking',
+  'bikes',
+  'music',
+  'repair',
+  'books',
+  'pets',
+  'art',
+  'kids',
+  'languages',
+  'tech',
+  'fitness',
+  'sewing',
+  'games',
+];

@@ -1,0 +1,47 @@
+import { createDatabase } from './db/database.js';
+import { createHttpApp } from './http/createHttpApp.js';
+import { startJobQueue, startJobWorkers } from './jobs/jobQueue.js';
+import { createLogger } from './logger.js';
+import { updateMediaOrigin } from './modules/media/service.js';
+import { attachSocketServer, createSocketServer } from './realtime/socketServer.js';
+
+/**
+ * Builds the API on a migrated database. `context` is the first argument of every service.
+ * Nothing listens and no job runs until `listen` and `startWorkers` are called.
+ */
+export async function createServer({
+  config,
+  pool,
+  clock,
+  mailer,
+  pushSender,
+  mediaStore,
+  logger = createLogger(config.logLevel),
+}) {
+  const context = {
+    config,
+    clock,
+    mailer,
+    pushSender,
+    mediaStore,
+    logger,
+    pool,
+    db: createDatabase(pool),
+    io: createSocketServer(pool, logger),
+    jobQueue: await startJobQueue(config.databaseUrl, logger),
+  };
+  const app = createHttpApp(context);
+  attachSocketServer(app, context);
+  await updateMediaOrigin(context);
+
+  return {
+    app,
+    context,
+    listen: () => app.listen({ host: config.host, port: config.port }),
+    startWorkers: () => startJobWorkers(context),
+    async close() {
+      await app.close();
+      await context.jobQueue.stop();
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import helmet from '@fastify/helmet';
+import { MAX_PAYLOAD_BYTES } from '@stoopside/domain/limits';
+import { fastify, LogController } from 'fastify';
+import { ApiError } from '../errors.js';
+import { authorizeToken } from '../modules/auth/access.js';
+import { createErrorResponse } from './errorResponse.js';
+import { registerRoutes } from './registerRoutes.js';
+import { compileSerializer } from './serialization.js';
+import { compileValidator } from './validation.js';
+
+// Long enough for the largest upload on a slow connection.
+const REQUEST_TIMEOUT_MS = 120_000;
+
+function sendError(error, request, reply) {
+  const { statusCode, body } = createErrorResponse(error, {
+    languageTag: request.headers['accept-language'],
+    logger: request.log,
+  });
+  return reply.code(statusCode).send(body);
+}
+
+// Logs the route pattern instead of the URL, which can hold tokens, coordinates and search text.
+function logResponse(request, reply, done) {
+  request.log.info({
+    method: request.method,
+    route: request.routeOptions.url,
+    statusCode: reply.statusCode,
+    durationMs: Math.round(reply.elapsedTime),
+  });
+  done();
+}
+
+async function registerApi(api, { context }) {
+  api.decorateRequest('viewer', null);
+  // Runs before the body is read, so a refusal is quick and does not depend on the body.
+  api.addHook('preParsing', async (request) => {
+    const { access } = request.routeOptions.config;
+    if (access !== 'public') {
+      const token = request.headers.authorization?.replace(/^Bearer /i, '');
+      request.viewer = await authorizeToken(context, token, access);
+    }
+  });
+  registerRoutes(api, context);
+}
+
+export function createHttpApp(context) {
+  const app = fastify({
+    loggerInstance: context.logger,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: context.config.trustProxy,
+    bodyLimit: MAX_PAYLOAD_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(compileSerializer);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) =>
+    sendError(new ApiError(404, 'not_found'), request, reply),
+  );
+  app.addHook('onResponse', logResponse);
+
+  // Many clients send a JSON content type with an action that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    parseJson(request, body || '{}', done),
+  );
+
+  // Link previews on other origins load our photos.
+  app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  app.register(registerApi, { context });
+  return app;
+}

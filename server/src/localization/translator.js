@@ -1,0 +1,30 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { DEFAULT_LOCALE, LOCALES, resolveLocale } from '@stoopside/domain/locales';
+import { VALIDATION_MESSAGES } from '@stoopside/domain/validationMessages';
+import { createInstance } from 'i18next';
+
+const i18n = createInstance();
+i18n.init({
+  fallbackLng: DEFAULT_LOCALE,
+  resources: {},
+  // Results are plain text. A caller that builds HTML escapes the whole string.
+  interpolation: { escapeValue: false },
+  parseMissingKeyHandler(key) {
+    throw new Error(`Missing translation for key "${key}"`);
+  },
+});
+
+// The files of one locale are deep-merged, so each module adds its own keys under `errors`.
+for (const locale of LOCALES) {
+  i18n.addResourceBundle(locale, 'translation', { validation: VALIDATION_MESSAGES[locale] });
+  const directory = new URL(`languages/${locale}/`, import.meta.url);
+  for (const fileName of readdirSync(directory)) {
+    const translations = JSON.parse(readFileSync(new URL(fileName, directory), 'utf8'));
+    i18n.addResourceBundle(locale, 'translation', translations, true);
+  }
+}
+
+/** Returns i18next's `t` for a profile's locale or an Accept-Language header. */
+export function getTranslator(languageTag) {
+  return i18n.getFixedT(resolveLocale(languageTag));
+}

@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@stoopside/domain/durations';
+import { createPage } from '../../db/pagination.js';
+import { consumeRateLimit } from '../../db/rateLimits.js';
+import { runInTransaction } from '../../db/transaction.js';
+import { ApiError, requireFound } from '../../errors.js';
+import { assertOwnUploads } from '../media/service.js';
+import { assertOrgMember } from '../organizations/service.js';
+import { assertHasHome, getBrowseArea } from '../profiles/browseArea.js';
+import * as queries from './queries.js';
+
+const PREVIEW_SIZE = 10;
+const LISTING_LIMIT = { code: 'listing_limit', max: 100, windowMs: DAY_MS };
+
+/** A replay of the same `input.id` returns the stored listing and has no other effect. */
+export function createListing(context, viewer, input) {
+  assertHasHome(viewer);
+  const newListing = { ...input, id: input.id ?? randomUUID(), ownerId: viewer.id };
+
+  return runInTransaction(context, async (transaction) => {
+    if (input.orgId) {
+      await assertOrgMember(transaction, viewer, input.orgId);
+    }
+    const insertedCount = await queries.insertListing(
+      transaction.db,
+      newListing,
+      context.clock.now(),
+    );
+    if (insertedCount > 0) {
+      await assertOwnUploads(transaction, viewer, input.photoUrls);
+      await consumeRateLimit(transaction, LISTING_LIMIT, viewer.id);
+    }
+
+    const listing = await queries.selectListing(transaction.db, viewer, newListing.id);
+    if (listing?.ownerId !== viewer.id) {
+      throw new ApiError(409, 'id_conflict');
+    }
+    return listing;
+  });
+}
+
+export async function getListing({ db }, viewer, listingId) {
+  return requireFound(await queries.selectListing(db, viewer, listingId));
+}
+
+export async function listFeedListings({ db }, viewer, query) {
+  const rows = await queries.selectFeedListings(db, viewer, getBrowseArea(viewer), query);
+  return createPage(rows, query.limit, (listing) => [listing.lastActivityAt, listing.id]);
+}
+
+export async function listPreviewListings({ db }) {
+  return { items: await queries.selectPreviewListings(db, PREVIEW_SIZE), nextCursor: null };
+}
+
+export async function moveOwnerListings({ db }, ownerId, publicCoordinates) {
+  await queries.updateOwnerCoordinates(db, ownerId, publicCoordinates);
+}

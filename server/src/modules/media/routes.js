@@ -1,0 +1,51 @@
+import multipart from '@fastify/multipart';
+import { MAX_UPLOAD_BYTES } from '@stoopside/domain/limits';
+import * as z from 'zod';
+import { ApiError, requireFound } from '../../errors.js';
+import { storePhoto } from './service.js';
+
+const FILE_NAME_PATTERN = /^[0-9a-f-]{36}\.(jpg|thumb\.webp)$/;
+
+async function readUpload(request) {
+  try {
+    const part = await request.file();
+    return await part.toBuffer();
+  } catch (error) {
+    if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
+      throw new ApiError(413, 'upload_too_large', { maxMegabytes: MAX_UPLOAD_BYTES / 1024 ** 2 });
+    }
+    throw new ApiError(400, 'file_required');
+  }
+}
+
+export function registerMediaRoutes(app, context) {
+  app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 5 } });
+
+  app.post('/media', {
+    // A pending member can set a profile photo.
+    config: { access: 'pending' },
+    schema: {
+      summary: 'Upload a JPEG, PNG or WebP photo in the multipart field `file`',
+      response: { 201: z.object({ url: z.string() }) },
+    },
+    async handler(request, reply) {
+      reply.code(201);
+      return storePhoto(context, request.viewer, await readUpload(request));
+    },
+  });
+
+  app.get('/media/:fileName', {
+    config: { access: 'public' },
+    schema: {
+      summary: 'Download a photo, or its thumbnail with `.thumb.webp` in place of `.jpg`',
+      params: z.object({ fileName: z.string().regex(FILE_NAME_PATTERN) }),
+    },
+    async handler({ params: { fileName } }, reply) {
+      const stream = requireFound(await context.mediaStore.openFile(fileName));
+      return reply
+        .type(fileName.endsWith('.jpg') ? 'image/jpeg' : 'image/webp')
+        .header('cache-control', 'public, max-age=31536000, immutable')
+        .send(stream);
+    },
+  });
+}
