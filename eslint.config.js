@@ -44,6 +44,8 @@ export default defineConfig([
   {
     files: ['*.js', '{server,dev,e2e,bench}/**', 'mobile/app.config.js'],
     languageOptions: { globals: globals.node },
+    // This rule guards Metro's inlining of variables, which does not apply under Node.
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   {
     files: ['mobile/**/*.test.{js,jsx}', 'e2e/native/**'],

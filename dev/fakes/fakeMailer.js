@@ -1,11 +1,12 @@
-export function createFakeMailer({ onSend } = {}) {
+export function createFakeMailer() {
   const emails = [];
 
   return {
     emails,
+    onSend: null,
     async send(email) {
       emails.push(email);
-      onSend?.(email);
+      this.onSend?.(email);
     },
     getLatestCode: (address) =>
       emails.findLast(({ to }) => to === address)?.text.match(/\b\d{6}\b/)?.[0],

@@ -1,7 +1,9 @@
-import emojiSet from '@iconify-json/fluent-emoji/icons.json' with { type: 'json' };
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { createUpload } from '../testing/factories/media.js';
 
+const CACHE_DIRECTORY = new URL('../../.data/sample-photos/', import.meta.url);
 const PHOTO_SIZE_PX = 900;
 const TINTS = {
   orange: '#FFE3C2',
@@ -12,7 +14,11 @@ const TINTS = {
   yellow: '#FFF0B3',
 };
 
-function renderSamplePhoto(emojiName, tintName) {
+async function renderSamplePhoto(emojiName, tintName) {
+  // Imported on a cache miss only, because the file is about 100 MB.
+  const { default: emojiSet } = await import('@iconify-json/fluent-emoji/icons.json', {
+    with: { type: 'json' },
+  });
   const emoji = emojiSet.icons[emojiName];
   if (!emoji || !TINTS[tintName]) {
     throw new Error(`Unknown emojiName "${emojiName}" or tintName "${tintName}"`);
@@ -28,5 +34,10 @@ function renderSamplePhoto(emojiName, tintName) {
 
 /** Uploads a Fluent Emoji on a tint as `owner`, and resolves to the photo's URL. */
 export async function uploadSamplePhoto(owner, emojiName, tintName) {
-  return createUpload(owner, await renderSamplePhoto(emojiName, tintName));
+  const cacheFile = new URL(`${emojiName}-${tintName}.jpg`, CACHE_DIRECTORY);
+  if (!existsSync(cacheFile)) {
+    await mkdir(CACHE_DIRECTORY, { recursive: true });
+    await writeFile(cacheFile, await renderSamplePhoto(emojiName, tintName));
+  }
+  return createUpload(owner, await readFile(cacheFile));
 }

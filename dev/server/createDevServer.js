@@ -1,3 +1,4 @@
+import cors from '@fastify/cors';
 import { createDiskMediaStore } from '@stoopside/server/adapters/diskMediaStore';
 import { readConfig } from '@stoopside/server/config';
 import { createServer } from '@stoopside/server/createServer';
@@ -31,7 +32,7 @@ async function runQueuedJobs(context) {
 }
 
 /** The real server with a fake mailer, a fake push sender and a movable clock. It is not listening yet. */
-export async function createDevServer({ databaseUrl, port, onEmail, logger, ...configOverrides }) {
+export async function createDevServer({ databaseUrl, port, logger, ...configOverrides }) {
   const config = {
     ...readConfig({
       DATABASE_URL: databaseUrl,
@@ -46,7 +47,7 @@ export async function createDevServer({ databaseUrl, port, onEmail, logger, ...c
   await migrateDatabase(databaseUrl);
 
   const clock = createMovableClock();
-  const mailer = createFakeMailer({ onSend: onEmail });
+  const mailer = createFakeMailer();
   const pushSender = createFakePushSender();
   const mediaStore = await createDiskMediaStore(config.mediaDirectory);
   const server = await createServer({
@@ -59,6 +60,8 @@ export async function createDevServer({ databaseUrl, port, onEmail, logger, ...c
     logger: logger ?? pino({ level: 'error' }),
   });
   const { context } = server;
+  // The browser preview is served from another origin.
+  server.app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 3600 });
 
   return {
     ...server,

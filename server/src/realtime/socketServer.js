@@ -36,8 +36,12 @@ export function createSocketServer(pool, logger) {
 }
 
 function getErrorBody({ logger }, socket, error) {
-  const languageTag = socket.handshake.headers['accept-language'] ?? socket.data.locale;
-  return createErrorResponse(error, { languageTag, logger }).body;
+  const { statusCode, body } = createErrorResponse(error, {
+    languageTag: socket.data.locale,
+    logger,
+  });
+  // `status` tells the client whether to retry. The vouch refusal has no `code`, and stays exact.
+  return body.code ? { ...body, status: statusCode } : body;
 }
 
 function handleConnection(context, socket) {
@@ -49,6 +53,7 @@ function handleConnection(context, socket) {
       try {
         // Authorized per event, because a vouch or suspension can happen while connected.
         const viewer = await authorizeToken(context, socket.handshake.auth.token, access);
+        socket.data.locale = viewer.locale;
         const result = await handle(context, viewer, parseInput(schema, eventArguments[0]), socket);
         acknowledge?.(result ?? {});
       } catch (error) {

@@ -1,0 +1,7 @@
+export default {
+  name: 'Stoopside preview',
+  slug: 'stoopside-preview',
+  platforms: ['web'],
+  userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
+};

@@ -1,0 +1,40 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { OperatorError } from '@stoopside/server/errors';
+import { chromium } from 'playwright-core';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium() {
+  const candidates = process.env.PATH.split(delimiter).flatMap((directory) =>
+    EXECUTABLE_NAMES.map((name) => join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH || candidates.find(existsSync);
+  if (!executablePath) {
+    throw new OperatorError(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.',
+    );
+  }
+  return executablePath;
+}
+
+export function launchChromium() {
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+  });
+}
+
+/** Opens a page with the size, safe areas and locale of a phone in New York. */
+export async function openPhonePage(browser) {
+  const page = await browser.newPage({
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+    reducedMotion: 'reduce',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 24 } });
+  return page;
+}

@@ -1,0 +1,31 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { useSelector } from 'react-redux';
+import { ErrorBoundary } from '../components/common';
+import { ThemeContext } from '../context/ThemeContext';
+import { useAppLocale } from '../hooks/useAppLocale';
+import { useAppStartup } from '../hooks/useAppStartup';
+import { i18n } from '../localization/i18n';
+import { DARK_THEME, LIGHT_THEME } from '../styles/theme';
+import RootNavigator from './RootNavigator';
+
+/** Applies the theme and the language, and mounts the screens once startup is done. */
+export default function AppShell() {
+  const isReady = useAppStartup();
+  const locale = useAppLocale();
+  const systemScheme = useColorScheme();
+  const themePreference = useSelector((state) => state.preferences.theme);
+  const colorScheme = themePreference === 'system' ? systemScheme : themePreference;
+
+  useEffect(() => {
+    i18n.changeLanguage(locale);
+  }, [locale]);
+
+  return (
+    <ThemeContext value={colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME}>
+      <StatusBar style="light" />
+      <ErrorBoundary>{isReady && <RootNavigator />}</ErrorBoundary>
+    </ThemeContext>
+  );
+}

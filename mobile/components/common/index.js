@@ -1,0 +1,13 @@
+export { default as BottomBar } from './BottomBar';
+export { default as ErrorBoundary } from './ErrorBoundary';
+export { default as FormTextField } from './FormTextField';
+export { default as HeroMessage } from './HeroMessage';
+export { default as HeroScreen } from './HeroScreen';
+export { default as OfflineBanner } from './OfflineBanner';
+export { default as PhotoField } from './PhotoField';
+export { default as PhotoScreen } from './PhotoScreen';
+export { default as QueryState } from './QueryState';
+export { default as Screen } from './Screen';
+export { default as ScreenList } from './ScreenList';
+export { default as ScreenScroll } from './ScreenScroll';
+export { default as ZoomablePhoto } from './ZoomablePhoto';

@@ -1,0 +1,5 @@
+export const REQUEST_TIMEOUT_MS = 15_000;
+export const UPLOAD_TIMEOUT_MS = 90_000;
+export const ACK_TIMEOUT_MS = 8000;
+export const QUEUE_RETRY_INTERVAL_MS = 15_000;
+export const SERVER_PROBE_INTERVAL_MS = 5000;

@@ -1,0 +1,3 @@
+export { default } from 'react-native-maps';
+
+export const isMapAvailable = () => true;
