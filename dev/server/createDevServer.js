@@ -60,6 +60,13 @@ export async function createDevServer({ databaseUrl, port, logger, ...configOver
     logger: logger ?? pino({ level: 'error' }),
   });
   const { context } = server;
+  // Plugins load later, at `ready`, so this hook sees every route.
+  server.app.decorate('routeList', []);
+  server.app.addHook('onRoute', (route) => {
+    if (!['HEAD', 'OPTIONS'].includes(route.method)) {
+      server.app.routeList.push(route);
+    }
+  });
   // The browser preview is served from another origin.
   server.app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 3600 });
 
