@@ -1,1 +1,5 @@
-export function registerLinkPageRoutes() {}
+import { registerAssetRoutes } from './assets.js';
+
+export function registerLinkPageRoutes(app) {
+  registerAssetRoutes(app);
+}
