@@ -1,1 +1,12 @@
-export const location = {};
+import { fromGridPoint, getCornerLabel } from '../../fakes/streetGrid';
+import { isPermissionDenied } from '../settings';
+
+const isDenied = isPermissionDenied('location');
+// On Dean St, a few doors from Carlton Ave.
+const coordinates = isDenied ? null : fromGridPoint({ column: 0.1, row: 0 });
+
+export const location = {
+  requestPosition: async () => ({ isDenied, coordinates }),
+  getPositionIfPermitted: async () => coordinates,
+  getStreetName: async (point) => getCornerLabel(point),
+};

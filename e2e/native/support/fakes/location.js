@@ -1,3 +1,10 @@
+import { DEFAULT_HOME } from '@stoopside/dev/testing/factories/profiles';
+
+/** A phone at DEFAULT_HOME that has not been asked for permission yet, and grants it when asked. */
 export function createFakeLocation() {
-  return {};
+  return {
+    requestPosition: jest.fn().mockResolvedValue({ isDenied: false, coordinates: DEFAULT_HOME }),
+    getPositionIfPermitted: jest.fn().mockResolvedValue(null),
+    getStreetName: jest.fn().mockResolvedValue('Dean St'),
+  };
 }

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { useStyles } from '../../hooks/useStyles';
+import { MIN_TARGET_SIZE } from '../../styles/theme';
+import { Icon, Row } from '../ui';
+
+export default function CornerLabelInput({ value, onChangeText }) {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const styles = useStyles(createStyles);
+
+  return (
+    <Row style={styles.box}>
+      <TextInput
+        aria-label={t('map.corner.name')}
+        placeholder={t('map.corner.namePlaceholder')}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.primary}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        keyboardType="default"
+        autoCapitalize="words"
+        autoComplete="off"
+        returnKeyType="done"
+        value={value}
+        onChangeText={onChangeText}
+        style={styles.input}
+      />
+      <Icon name="pencil-outline" size={18} color="textMuted" />
+    </Row>
+  );
+}
+
+const createStyles = ({ colors, spacing, radii, typography }) => ({
+  box: {
+    flex: 1,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TARGET_SIZE,
+    fontFamily: typography.rowTitle.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+  },
+});

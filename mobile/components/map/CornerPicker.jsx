@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { useDeviceServices } from '../../context/DeviceServicesContext';
+import { useCornerPicker } from '../../hooks/useCornerPicker';
+import { useStyles } from '../../hooks/useStyles';
+import { Button, Card, Column, FieldError, FieldLabel, IconButton, Notice, Row, Text } from '../ui';
+import CornerLabelInput from './CornerLabelInput';
+import CornerMap from './CornerMap';
+
+/**
+ * A field for a corner `{ lat, lng, label }`, chosen on the map or by GPS. An empty label is filled in
+ * with the street's name. With `shouldLocate` it tries GPS by itself while `value` is null.
+ */
+export default function CornerPicker({
+  label,
+  hint,
+  pinIcon = 'map-marker',
+  value,
+  onChange,
+  error,
+  shouldLocate,
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { isMapAvailable, system } = useDeviceServices();
+  const { gpsStatus, locateCorner, moveCorner, changeLabel } = useCornerPicker({
+    value,
+    onChange,
+    shouldLocate,
+  });
+  const isLocating = gpsStatus === 'locating';
+  const mapInstruction = value ? t('map.corner.moveHint') : t('map.corner.chooseHint');
+  const caption = [isMapAvailable && mapInstruction, hint].filter(Boolean).join(' ');
+
+  return (
+    <Column gap="sm">
+      {label ? <FieldLabel label={label} /> : null}
+      {gpsStatus === 'denied' && (
+        <Notice
+          icon="map-marker-off-outline"
+          title={t('map.locationDenied')}
+          message={isMapAvailable ? t('map.corner.deniedWithMap') : t('map.corner.deniedNoMap')}
+          onPress={system.openSettings}
+        />
+      )}
+      {gpsStatus === 'unavailable' && (
+        <Notice icon="crosshairs-question" message={t('map.locationUnavailable')} />
+      )}
+      <Card isFlush>
+        {isMapAvailable && <CornerMap corner={value} pinIcon={pinIcon} onMove={moveCorner} />}
+        <Column gap="sm" style={styles.details}>
+          {value ? (
+            <Row>
+              <CornerLabelInput value={value.label} onChangeText={changeLabel} />
+              <IconButton
+                icon="crosshairs-gps"
+                variant="secondary"
+                label={t('map.useMyLocation')}
+                isDisabled={isLocating}
+                onPress={locateCorner}
+              />
+            </Row>
+          ) : (
+            <Button
+              icon="crosshairs-gps"
+              variant="secondary"
+              isCompact
+              label={t('map.useMyLocation')}
+              isLoading={isLocating}
+              onPress={locateCorner}
+            />
+          )}
+          {caption ? (
+            <Text variant="caption" color="textMuted">
+              {caption}
+            </Text>
+          ) : null}
+        </Column>
+      </Card>
+      <FieldError message={error} />
+    </Column>
+  );
+}
+
+const createStyles = ({ spacing }) => ({ details: { padding: spacing.md } });

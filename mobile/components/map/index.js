@@ -1,0 +1,1 @@
+export { default as CornerPicker } from './CornerPicker';
