@@ -28,7 +28,9 @@ CREATE TABLE listings (
 CREATE INDEX listings_feed_index ON listings (grid_cell, last_activity_at DESC, id DESC, lat, lng)
   WHERE status = 'available';
 CREATE INDEX listings_activity_index ON listings (last_activity_at) WHERE status = 'available';
-CREATE INDEX listings_owner_index ON listings (owner_id, created_at);
+CREATE INDEX listings_check_in_index ON listings (greatest(last_activity_at, last_checkin_at))
+  WHERE status = 'available';
+CREATE INDEX listings_owner_index ON listings (owner_id, last_activity_at DESC, id DESC);
 CREATE INDEX listings_org_index ON listings (org_id, last_activity_at DESC, id DESC)
   WHERE org_id IS NOT NULL;
 
@@ -54,4 +56,5 @@ CREATE TABLE saves (
   created_at timestamptz(3) NOT NULL,
   PRIMARY KEY (profile_id, listing_id)
 );
-CREATE INDEX saves_listing_index ON saves (listing_id, created_at);
+CREATE INDEX saves_listing_index ON saves (listing_id, created_at, profile_id);
+CREATE INDEX saves_profile_index ON saves (profile_id, created_at, listing_id);

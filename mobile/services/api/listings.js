@@ -11,11 +11,56 @@ const listingsApi = api.injectEndpoints({
       }),
       providesTags: ['Listing'],
     }),
+    listMyListings: build.infiniteQuery({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg, pageParam }) => ({
+        url: '/me/listings',
+        params: { ...queryArg, cursor: pageParam },
+      }),
+      providesTags: ['Listing'],
+    }),
+    listProfileListings: build.infiniteQuery({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg: profileId, pageParam }) => ({
+        url: `/profiles/${profileId}/listings`,
+        params: { cursor: pageParam },
+      }),
+      providesTags: ['Listing'],
+    }),
+    getListing: build.query({
+      query: (listingId) => `/listings/${listingId}`,
+      providesTags: ['Listing'],
+    }),
     createListing: build.mutation({
       query: (data) => ({ method: 'POST', url: '/listings', data }),
+      invalidatesTags: ['Listing'],
+    }),
+    updateListing: build.mutation({
+      query: ({ id, ...data }) => ({ method: 'PATCH', url: `/listings/${id}`, data }),
+      invalidatesTags: ['Listing', 'Request'],
+    }),
+    bumpListing: build.mutation({
+      query: (listingId) => ({ method: 'POST', url: `/listings/${listingId}/bump`, data: {} }),
+      invalidatesTags: ['Listing'],
+    }),
+    closeListing: build.mutation({
+      query: (listingId) => ({ method: 'POST', url: `/listings/${listingId}/close`, data: {} }),
+      invalidatesTags: ['Listing', 'Request', 'Chat'],
+    }),
+    relistListing: build.mutation({
+      query: (listingId) => ({ method: 'POST', url: `/listings/${listingId}/relist`, data: {} }),
       invalidatesTags: ['Listing'],
     }),
   }),
 });
 
-export const { useListPreviewQuery, useListFeedInfiniteQuery } = listingsApi;
+export const {
+  useListPreviewQuery,
+  useListFeedInfiniteQuery,
+  useListMyListingsInfiniteQuery,
+  useListProfileListingsInfiniteQuery,
+  useGetListingQuery,
+  useBumpListingMutation,
+  useCloseListingMutation,
+  useRelistListingMutation,
+} = listingsApi;

@@ -1,6 +1,7 @@
 import sql, { empty } from 'sql-template-tag';
 import { listGridCells, selectDistanceM } from '../../db/geo.js';
 import { isOlderThanCursor } from '../../db/pagination.js';
+import { isProfileVisibleTo } from '../profiles/fragments.js';
 import {
   isListingBrowsableBy,
   isListingVisibleTo,
@@ -8,6 +9,33 @@ import {
   PUBLIC_LISTING_COLUMNS,
   selectListingColumns,
 } from './fragments.js';
+
+const BY_RECENT_ACTIVITY = sql`listing.last_activity_at DESC, listing.id DESC`;
+
+const isAfterCursor = (cursor) =>
+  isOlderThanCursor('listing.last_activity_at', 'listing.id', cursor);
+
+function selectDetailColumns(viewer) {
+  return sql`${selectListingColumns(viewer)},
+    EXISTS (SELECT FROM likes WHERE liker_id = ${viewer.id} AND listing_id = listing.id) AS "isLiked",
+    CASE WHEN listing.owner_id = ${viewer.id} THEN (
+      SELECT count(*)::integer FROM saves JOIN profiles saver ON saver.id = saves.profile_id
+      WHERE saves.listing_id = listing.id AND ${isProfileVisibleTo('saver', viewer.id)}
+    ) END AS "saveCount"`;
+}
+
+function selectCardColumns(viewer) {
+  return sql`${selectListingColumns(viewer)},
+    ARRAY(
+      SELECT interest FROM unnest(owner.interests) AS interest WHERE interest = ANY(${viewer.interests})
+    ) AS "sharedInterests"`;
+}
+
+function isInDeckOf(viewerId) {
+  return sql`listing.owner_id <> ${viewerId}
+    AND NOT EXISTS (SELECT FROM likes WHERE liker_id = ${viewerId} AND listing_id = listing.id)
+    AND NOT EXISTS (SELECT FROM passes WHERE profile_id = ${viewerId} AND listing_id = listing.id)`;
+}
 
 /** Resolves to 0 if the id exists. The lock orders the insert against a concurrent change of home. */
 export function insertListing(db, listing, now) {
@@ -29,7 +57,7 @@ export function updateOwnerCoordinates(db, ownerId, { lat, lng }) {
 
 export function selectListing(db, viewer, listingId) {
   return db.queryRow(sql`
-    SELECT ${selectListingColumns(viewer)}
+    SELECT ${selectDetailColumns(viewer)}
     FROM ${LISTINGS_WITH_OWNERS}
     WHERE listing.id = ${listingId} AND ${isListingVisibleTo(viewer.id)}`);
 }
@@ -43,10 +71,35 @@ export function selectPreviewListings(db, limit) {
     LIMIT ${limit}`);
 }
 
-/** Reads one page from each grid cell in listings_feed_index order, then merges the pages. */
-export function selectFeedListings(db, viewer, area, { kind, category, cursor, limit }) {
+export function selectOwnListings(db, viewer, { kind, status, cursor, limit }) {
+  return db.queryRows(sql`
+    SELECT ${selectDetailColumns(viewer)}
+    FROM ${LISTINGS_WITH_OWNERS}
+    WHERE listing.owner_id = ${viewer.id} AND ${isListingVisibleTo(viewer.id)}
+      AND ${isAfterCursor(cursor)}
+      ${kind ? sql`AND listing.kind = ${kind}` : empty}
+      ${status ? sql`AND listing.status = ${status} AND listing.hidden_at IS NULL` : empty}
+    ORDER BY ${BY_RECENT_ACTIVITY}
+    LIMIT ${limit + 1}`);
+}
+
+export function selectProfileListings(db, viewer, profileId, { cursor, limit }) {
   return db.queryRows(sql`
     SELECT ${selectListingColumns(viewer)}
+    FROM ${LISTINGS_WITH_OWNERS}
+    WHERE listing.owner_id = ${profileId} AND ${isListingBrowsableBy(viewer.id)}
+      AND ${isAfterCursor(cursor)}
+    ORDER BY ${BY_RECENT_ACTIVITY}
+    LIMIT ${limit + 1}`);
+}
+
+/**
+ * Selects the feed, or with `isDeck` the deck. It reads one page from each grid cell in
+ * listings_feed_index order, then merges the pages.
+ */
+export function selectNearbyListings(db, viewer, area, { isDeck, kind, category, cursor, limit }) {
+  return db.queryRows(sql`
+    SELECT ${isDeck ? selectCardColumns(viewer) : selectListingColumns(viewer)}
     FROM (
       SELECT cell_listing.*
       FROM unnest(${listGridCells(area)}::integer[]) AS cell,
@@ -56,15 +109,16 @@ export function selectFeedListings(db, viewer, area, { kind, category, cursor, l
         WHERE listing.grid_cell = cell
           AND ${selectDistanceM('listing', area)} <= ${area.radiusM}
           AND ${isListingBrowsableBy(viewer.id)}
-          AND ${isOlderThanCursor('listing.last_activity_at', 'listing.id', cursor)}
+          AND ${isAfterCursor(cursor)}
+          ${isDeck ? sql`AND ${isInDeckOf(viewer.id)}` : empty}
           ${kind ? sql`AND listing.kind = ${kind}` : empty}
           ${category ? sql`AND listing.category = ${category}` : empty}
-        ORDER BY listing.last_activity_at DESC, listing.id DESC
+        ORDER BY ${BY_RECENT_ACTIVITY}
         LIMIT ${limit + 1}
       ) cell_listing
       ORDER BY last_activity_at DESC, id DESC
       LIMIT ${limit + 1}
     ) listing
     JOIN profiles owner ON owner.id = listing.owner_id
-    ORDER BY listing.last_activity_at DESC, listing.id DESC`);
+    ORDER BY ${BY_RECENT_ACTIVITY}`);
 }

@@ -1,8 +1,21 @@
-import { idParamsSchema } from '@stoopside/domain/schemas/common';
-import { createListingSchema, feedQuerySchema } from '@stoopside/domain/schemas/listings';
+import { idParamsSchema, pageQuerySchema } from '@stoopside/domain/schemas/common';
+import {
+  createListingSchema,
+  feedQuerySchema,
+  ownListingsQuerySchema,
+  updateListingSchema,
+} from '@stoopside/domain/schemas/listings';
 import { createPageSchema } from '../../http/serialization.js';
-import { listingSchema, publicListingSchema } from './schemas.js';
-import { createListing, getListing, listFeedListings, listPreviewListings } from './service.js';
+import { bumpListing, relistListing, updateListing } from './ownerService.js';
+import { listingDetailSchema, listingSchema, publicListingSchema } from './schemas.js';
+import {
+  createListing,
+  getListing,
+  listFeedListings,
+  listOwnListings,
+  listPreviewListings,
+  listProfileListings,
+} from './service.js';
 
 export function registerListingRoutes(app, context) {
   app.get('/preview', {
@@ -28,7 +41,7 @@ export function registerListingRoutes(app, context) {
     schema: {
       summary: 'Post a Give or an Ask',
       body: createListingSchema,
-      response: { 201: listingSchema },
+      response: { 201: listingDetailSchema },
     },
     handler({ viewer, body }, reply) {
       reply.code(201);
@@ -38,7 +51,60 @@ export function registerListingRoutes(app, context) {
 
   app.get('/listings/:id', {
     config: { access: 'pending' },
-    schema: { summary: 'Get a listing', params: idParamsSchema, response: { 200: listingSchema } },
+    schema: {
+      summary: 'Get a listing',
+      params: idParamsSchema,
+      response: { 200: listingDetailSchema },
+    },
     handler: ({ viewer, params }) => getListing(context, viewer, params.id),
+  });
+
+  app.patch('/listings/:id', {
+    schema: {
+      summary: "Edit one of the member's own listings",
+      params: idParamsSchema,
+      body: updateListingSchema,
+      response: { 200: listingDetailSchema },
+    },
+    handler: ({ viewer, params, body }) => updateListing(context, viewer, params.id, body),
+  });
+
+  app.post('/listings/:id/bump', {
+    schema: {
+      summary: 'Move an available listing back to the top, at most once in 24 hours',
+      params: idParamsSchema,
+      response: { 200: listingDetailSchema },
+    },
+    handler: ({ viewer, params }) => bumpListing(context, viewer, params.id),
+  });
+
+  app.post('/listings/:id/relist', {
+    schema: {
+      summary: 'Make a closed listing available again',
+      params: idParamsSchema,
+      response: { 200: listingDetailSchema },
+    },
+    handler: ({ viewer, params }) => relistListing(context, viewer, params.id),
+  });
+
+  app.get('/me/listings', {
+    config: { access: 'pending' },
+    schema: {
+      summary: "List the member's own listings by recent activity",
+      querystring: ownListingsQuerySchema,
+      response: { 200: createPageSchema(listingDetailSchema) },
+    },
+    handler: ({ viewer, query }) => listOwnListings(context, viewer, query),
+  });
+
+  app.get('/profiles/:id/listings', {
+    config: { access: 'pending' },
+    schema: {
+      summary: "List a neighbor's available listings by recent activity",
+      params: idParamsSchema,
+      querystring: pageQuerySchema,
+      response: { 200: createPageSchema(listingSchema) },
+    },
+    handler: ({ viewer, params, query }) => listProfileListings(context, viewer, params.id, query),
   });
 }

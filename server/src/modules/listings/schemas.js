@@ -1,6 +1,7 @@
 import {
   LISTING_CATEGORIES,
   LISTING_KINDS,
+  LISTING_STATUSES,
   LISTING_VISIBILITIES,
 } from '@stoopside/domain/schemas/listings';
 import * as z from 'zod';
@@ -22,11 +23,17 @@ export const listingSchema = publicListingSchema.extend({
   description: z.string(),
   visibility: z.enum(LISTING_VISIBILITIES),
   isLoan: z.boolean(),
-  status: z.enum(['available', 'in_progress', 'closed', 'hidden']),
+  status: z.enum([...LISTING_STATUSES, 'hidden']),
   ownerId: z.string(),
   owner: profileSummarySchema,
   orgId: z.string().nullable(),
   orgName: z.string().nullable(),
   distanceM: z.int().nullable(),
   isSaved: z.boolean(),
+});
+
+export const listingDetailSchema = listingSchema.extend({
+  isLiked: z.boolean(),
+  // Null for everyone but the owner.
+  saveCount: z.int().nullable(),
 });

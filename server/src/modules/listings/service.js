@@ -12,6 +12,8 @@ import * as queries from './queries.js';
 const PREVIEW_SIZE = 10;
 const LISTING_LIMIT = { code: 'listing_limit', max: 100, windowMs: DAY_MS };
 
+const getSortKey = (listing) => [listing.lastActivityAt, listing.id];
+
 /** A replay of the same `input.id` returns the stored listing and has no other effect. */
 export function createListing(context, viewer, input) {
   assertHasHome(viewer);
@@ -44,8 +46,21 @@ export async function getListing({ db }, viewer, listingId) {
 }
 
 export async function listFeedListings({ db }, viewer, query) {
-  const rows = await queries.selectFeedListings(db, viewer, getBrowseArea(viewer), query);
-  return createPage(rows, query.limit, (listing) => [listing.lastActivityAt, listing.id]);
+  const rows = await queries.selectNearbyListings(db, viewer, getBrowseArea(viewer), query);
+  return createPage(rows, query.limit, getSortKey);
+}
+
+export function listDeckCards(context, viewer, query) {
+  return listFeedListings(context, viewer, { ...query, isDeck: true });
+}
+
+export async function listOwnListings({ db }, viewer, query) {
+  return createPage(await queries.selectOwnListings(db, viewer, query), query.limit, getSortKey);
+}
+
+export async function listProfileListings({ db }, viewer, profileId, query) {
+  const rows = await queries.selectProfileListings(db, viewer, profileId, query);
+  return createPage(rows, query.limit, getSortKey);
 }
 
 export async function listPreviewListings({ db }) {
