@@ -1,19 +1,109 @@
 import sql from 'sql-template-tag';
+import { isOlderThanCursor } from '../../db/pagination.js';
+import { isListingVisibleTo, LISTINGS_WITH_OWNERS } from '../listings/fragments.js';
+import { isProfileVisibleTo, selectProfileSummary } from '../profiles/fragments.js';
+import { STORED_NOTIFICATION_COLUMNS } from './fragments.js';
 
-export function insertNotifications(
-  db,
-  { type, recipientIds, actorId, listingId, path, params },
-  now,
-) {
+const NOTIFICATIONS_WITH_SOURCES = sql`
+  notifications notification
+  LEFT JOIN profiles actor ON actor.id = notification.actor_id
+  LEFT JOIN messages message ON message.id = notification.message_id AND message.removed_at IS NULL`;
+
+/** What formatNotification reads. */
+const TEXT_SOURCE_COLUMNS = sql`
+  notification.type, notification.path, notification.params,
+  CASE WHEN actor.id IS NOT NULL THEN ${selectProfileSummary('actor')} END AS actor,
+  message.body AS "messageBody", notification.message_count AS "messageCount"`;
+
+function isListingIdVisibleTo(listingId, viewerId) {
+  return sql`(${listingId}::uuid IS NULL OR (
+    SELECT ${isListingVisibleTo(viewerId)} FROM ${LISTINGS_WITH_OWNERS}
+    WHERE listing.id = ${listingId}))`;
+}
+
+/** Applied on every read, because a block, a removal or a suspension can follow the notification. */
+function isNotificationVisibleTo(viewerId) {
+  return sql`(notification.profile_id = ${viewerId}
+    AND (actor.id IS NULL OR ${isProfileVisibleTo('actor', viewerId)})
+    AND (notification.message_id IS NULL OR message.id IS NOT NULL)
+    AND ${isListingIdVisibleTo(sql`notification.listing_id`, viewerId)})`;
+}
+
+export function insertNotifications(db, notification, now) {
+  const { type, recipientIds, actorId, listingId, path, params = {} } = notification;
   return db.queryRows(sql`
-    INSERT INTO notifications (profile_id, type, actor_id, listing_id, path, params, created_at)
-    SELECT recipient_id, ${type}, ${actorId}, ${listingId}, ${path}, ${params ?? {}}, ${now}
-    FROM unnest(${recipientIds}::uuid[]) AS recipient_id
-    RETURNING id, profile_id AS "profileId"`);
+    INSERT INTO notifications AS notification
+      (profile_id, type, actor_id, listing_id, path, params, created_at)
+    SELECT recipient.id, ${type}, ${actorId}, ${listingId}, ${path}, ${params}, ${now}
+    FROM profiles recipient
+    WHERE recipient.id = ANY(${recipientIds}::uuid[])
+      AND ${isProfileVisibleTo('recipient', actorId)}
+      AND ${isListingIdVisibleTo(listingId, sql`recipient.id`)}
+    RETURNING ${STORED_NOTIFICATION_COLUMNS}`);
+}
+
+export function selectNotifications(db, viewerId, { cursor, limit }) {
+  return db.queryRows(sql`
+    SELECT notification.id, notification.read_at AS "readAt",
+      notification.created_at AS "createdAt", ${TEXT_SOURCE_COLUMNS}
+    FROM ${NOTIFICATIONS_WITH_SOURCES}
+    WHERE ${isNotificationVisibleTo(viewerId)}
+      AND ${isOlderThanCursor('notification.created_at', 'notification.id', cursor)}
+    ORDER BY notification.created_at DESC, notification.id DESC
+    LIMIT ${limit + 1}`);
+}
+
+export function selectUnreadCount(db, viewerId, maxCount) {
+  return db.queryRow(sql`
+    SELECT count(*)::integer AS count FROM (
+      SELECT FROM ${NOTIFICATIONS_WITH_SOURCES}
+      WHERE ${isNotificationVisibleTo(viewerId)} AND notification.read_at IS NULL
+      LIMIT ${maxCount}
+    ) unread`);
+}
+
+/** One row for each device that should still receive one of the notifications. */
+export function selectPushTargets(db, { notificationIds, messageId, tokens }) {
+  return db.queryRows(sql`
+    SELECT device.token, device.platform, recipient.locale,
+      recipient.muted_categories AS "mutedCategories", ${TEXT_SOURCE_COLUMNS}
+    FROM ${NOTIFICATIONS_WITH_SOURCES}
+    JOIN profiles recipient ON recipient.id = notification.profile_id
+    JOIN device_tokens device ON device.profile_id = recipient.id
+    WHERE notification.id = ANY(${notificationIds}::uuid[]) AND notification.read_at IS NULL
+      AND notification.message_id IS NOT DISTINCT FROM ${messageId}
+      AND (${tokens}::text[] IS NULL OR device.token = ANY(${tokens}::text[]))
+      AND recipient.suspended_at IS NULL AND ${isNotificationVisibleTo(sql`recipient.id`)}`);
+}
+
+export function markRead(db, { profileId, notificationId, now }) {
+  return db.queryRow(sql`
+    UPDATE notifications SET read_at = coalesce(read_at, ${now})
+    WHERE profile_id = ${profileId} AND id = ${notificationId}
+    RETURNING id`);
+}
+
+export function markAllRead(db, { profileId, now }) {
+  return db.execute(sql`
+    UPDATE notifications SET read_at = ${now} WHERE profile_id = ${profileId} AND read_at IS NULL`);
 }
 
 export function markPathRead(db, { profileId, path, now }) {
   return db.execute(sql`
     UPDATE notifications SET read_at = ${now}
     WHERE profile_id = ${profileId} AND path = ${path} AND read_at IS NULL`);
+}
+
+/** The lock makes a concurrent sign-out either wait and then remove the row, or prevent the insert. */
+export function upsertDeviceToken(db, authTokenId, { token, platform }) {
+  return db.execute(sql`
+    INSERT INTO device_tokens (token, platform, profile_id, auth_token_id)
+    SELECT ${token}, ${platform}, profile_id, id FROM auth_tokens WHERE id = ${authTokenId}
+    FOR KEY SHARE
+    ON CONFLICT (token) DO UPDATE SET platform = excluded.platform,
+      profile_id = excluded.profile_id, auth_token_id = excluded.auth_token_id`);
+}
+
+export function deleteDeviceTokens(db, tokens) {
+  return db.execute(sql`DELETE FROM device_tokens WHERE token = ANY(${tokens}::text[])`);
 }

@@ -1,22 +1,65 @@
+import { createPage } from '../../db/pagination.js';
+import { requireFound } from '../../errors.js';
 import { emitToProfiles } from '../../realtime/events.js';
+import { formatNotification } from './formatNotification.js';
+import { enqueuePushes } from './pushService.js';
 import * as queries from './queries.js';
 
-/** `notification` is `{ type, recipientIds, path, params?, actorId?, listingId? }`. */
+const MAX_UNREAD_COUNT = 99;
+// An open thread marks the message read within this time, and a read notification is not pushed.
+const MESSAGE_PUSH_DELAY_SECONDS = 1;
+
+/**
+ * `notification` is `{ type, recipientIds, path, params?, actorId?, listingId? }`. Skips each
+ * recipient who is suspended, deleted, blocked from `actorId` or not allowed to see `listingId`.
+ */
 export async function createNotifications(transaction, notification) {
-  const rows = await queries.insertNotifications(
-    transaction.db,
-    notification,
-    transaction.clock.now(),
-  );
+  const { db, clock } = transaction;
   const { type, path } = notification;
-  emitToProfiles(
-    transaction,
-    rows.map(({ profileId }) => profileId),
-    'notification:new',
-    { type, path },
+  const rows = await queries.insertNotifications(db, notification, clock.now());
+  const profileIds = rows.map(({ profileId }) => profileId);
+  emitToProfiles(transaction, profileIds, 'notification:new', { type, path });
+  await enqueuePushes(transaction, rows);
+}
+
+/** `notification` is the row that upsertMessageNotification returned. */
+export async function publishMessageNotification(context, notification) {
+  const { profileId, path, messageId, messageCount } = notification;
+  if (messageCount === 1) {
+    emitToProfiles(context, [profileId], 'notification:new', { type: 'message', path });
+  }
+  await enqueuePushes(context, [notification], {
+    messageId,
+    delaySeconds: MESSAGE_PUSH_DELAY_SECONDS,
+  });
+}
+
+export async function listNotifications({ db }, viewer, query) {
+  const rows = await queries.selectNotifications(db, viewer.id, query);
+  const notifications = rows.map((row) => ({ ...row, ...formatNotification(row, viewer.locale) }));
+  return createPage(notifications, query.limit, ({ createdAt, id }) => [createdAt, id]);
+}
+
+export function countUnreadNotifications({ db }, viewer) {
+  return queries.selectUnreadCount(db, viewer.id, MAX_UNREAD_COUNT);
+}
+
+export async function markNotificationRead({ db, clock }, viewer, notificationId) {
+  requireFound(
+    await queries.markRead(db, { profileId: viewer.id, notificationId, now: clock.now() }),
   );
+}
+
+export async function markAllNotificationsRead({ db, clock }, viewer) {
+  await queries.markAllRead(db, { profileId: viewer.id, now: clock.now() });
 }
 
 export async function markNotificationsReadByPath({ db, clock }, profileId, path) {
   await queries.markPathRead(db, { profileId, path, now: clock.now() });
+}
+
+/** A device token belongs to the last account that registered it, until that session ends. */
+export async function registerDeviceToken({ db }, viewer, deviceToken) {
+  await queries.upsertDeviceToken(db, viewer.authTokenId, deviceToken);
+  return deviceToken;
 }

@@ -1,0 +1,7 @@
+import * as z from 'zod';
+
+export const deviceTokenSchema = z.object({
+  // APNs and FCM tokens are printable ASCII, about 64 and 160 characters long.
+  token: z.string().regex(/^[!-~]{1,1000}$/),
+  platform: z.enum(['ios', 'android']),
+});
