@@ -1,7 +1,26 @@
 import { useTranslation } from 'react-i18next';
+import { BoardTab, CommunityTabBar } from '../../components/board';
 import { Screen } from '../../components/common';
 
-export default function CommunityScreen() {
+const TABS = ['board', 'finds', 'places', 'events', 'search'];
+
+export default function CommunityScreen({ navigation, route }) {
   const { t } = useTranslation();
-  return <Screen leading={null} title={t('common.tabs.community')} />;
+  const tab = TABS.includes(route.params?.tab) ? route.params.tab : 'board';
+
+  return (
+    <Screen
+      leading={null}
+      title={t('common.tabs.community')}
+      headerContent={
+        <CommunityTabBar
+          tabs={TABS}
+          selectedTab={tab}
+          onSelect={(nextTab) => navigation.setParams({ tab: nextTab })}
+        />
+      }
+    >
+      {tab === 'board' && <BoardTab />}
+    </Screen>
+  );
 }

@@ -1,0 +1,2 @@
+export { default as BoardTab } from './BoardTab';
+export { default as CommunityTabBar } from './CommunityTabBar';
