@@ -7,7 +7,9 @@ import { ILLUSTRATIONS } from './styles/illustrations';
 import { LIGHT_THEME } from './styles/theme';
 
 const SOURCES = readdirSync('mobile', { recursive: true })
-  .filter((path) => /^(app|components|hooks|services|store|utils)\W.*(?<!\.test)\.jsx?$/.test(path))
+  .filter((path) =>
+    /^(app|components|hooks|services|store|utils)[\\/].*(?<!\.test)\.jsx?$/.test(path),
+  )
   .map((path) => ({ path, text: readFileSync(`mobile/${path}`, 'utf8') }));
 
 const listKeys = (locale) => listTranslationKeys(i18n.getResourceBundle(locale, 'translation'));

@@ -12,7 +12,7 @@ function keepFirstPage(data) {
 function rankEntries(queries) {
   const countByEndpoint = {};
   return Object.entries(queries)
-    .filter(([, query]) => query.data)
+    .filter(([, query]) => query.data && query.error?.status !== 404)
     .sort(([, first], [, second]) => second.fulfilledTimeStamp - first.fulfilledTimeStamp)
     .map(([cacheKey, query]) => {
       const rank = (countByEndpoint[query.endpointName] ?? 0) + 1;

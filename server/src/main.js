@@ -7,6 +7,15 @@ import { migrateDatabase } from './db/migrate.js';
 import { connectPool } from './db/pool.js';
 import { exitOnError } from './errors.js';
 
+async function createMediaStore({ s3, mediaDirectory }) {
+  if (!s3) {
+    return createDiskMediaStore(mediaDirectory);
+  }
+  // Imported on demand, so that a server on disk storage does not hold the AWS SDK in memory.
+  const { createS3MediaStore } = await import('./adapters/s3MediaStore.js');
+  return createS3MediaStore(s3);
+}
+
 async function main() {
   const config = readConfig(process.env);
   const pool = await connectPool(config);
@@ -18,7 +27,7 @@ async function main() {
     clock: systemClock,
     mailer: createSmtpMailer(config),
     pushSender: null,
-    mediaStore: await createDiskMediaStore(config.mediaDirectory),
+    mediaStore: await createMediaStore(config),
   });
   await server.startWorkers();
   await server.listen();

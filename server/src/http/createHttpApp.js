@@ -66,8 +66,12 @@ export function createHttpApp(context) {
     parseJson(request, body || '{}', done),
   );
 
-  // Link previews on other origins load our photos.
-  app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  app.register(helmet, {
+    // Link previews on other origins load our photos.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    // Pages load only from PUBLIC_URL, which can be http on loopback.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
   app.register(registerApi, { context });
   return app;
 }
