@@ -1,8 +1,72 @@
-import { ApiError } from '../../errors.js';
+import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@stoopside/domain/durations';
+import { getPrivacyCellCenter } from '@stoopside/domain/geo';
+import { createPage } from '../../db/pagination.js';
+import { consumeRateLimit } from '../../db/rateLimits.js';
+import { runInTransaction } from '../../db/transaction.js';
+import { ApiError, requireFound } from '../../errors.js';
+import { assertOwnUploads } from '../media/service.js';
+import { moveOrgAsksToTimeZone } from '../orgAsks/scheduleService.js';
+import { getWeekAt } from '../orgAsks/weeks.js';
+import { getBrowseArea } from '../profiles/browseArea.js';
+import { insertMembership, selectMembership } from './memberQueries.js';
 import * as queries from './queries.js';
+import { lockOrganizationAsSteward } from './stewardService.js';
 
-export async function assertOrgMember({ db }, viewer, orgId) {
-  if (!(await queries.selectMembership(db, orgId, viewer.id))) {
-    throw new ApiError(403, 'not_org_member');
-  }
+export { assertOrgMember, leaveAllOrganizations } from './memberService.js';
+
+const ORGANIZATION_LIMIT = { code: 'organization_limit', max: 20, windowMs: DAY_MS };
+
+/** A replay of the same `input.id` returns the stored organization and has no other effect. */
+export function createOrganization(context, viewer, input) {
+  const { lat, lng } =
+    input.lat === undefined ? getPrivacyCellCenter(getBrowseArea(viewer)) : input;
+  const id = input.id ?? randomUUID();
+  const now = context.clock.now();
+
+  return runInTransaction(context, async (transaction) => {
+    const { db } = transaction;
+    const insertedCount = await queries.insertOrganization(db, { ...input, id, lat, lng }, now);
+    if (insertedCount > 0) {
+      await assertOwnUploads(transaction, viewer, input.logoUrl ? [input.logoUrl] : []);
+      await consumeRateLimit(transaction, ORGANIZATION_LIMIT, viewer.id);
+      await insertMembership(db, { orgId: id, profileId: viewer.id, role: 'steward', now });
+    } else if (!(await selectMembership(db, id, viewer.id))) {
+      throw new ApiError(409, 'id_conflict');
+    }
+    return getOrganization(transaction, viewer, id);
+  });
+}
+
+export function updateOrganization(context, viewer, orgId, changes) {
+  return runInTransaction(context, async (transaction) => {
+    const organization = await lockOrganizationAsSteward(transaction, viewer, orgId);
+    // The current logo may be another steward's upload.
+    if (changes.logoUrl && changes.logoUrl !== organization.logoUrl) {
+      await assertOwnUploads(transaction, viewer, [changes.logoUrl]);
+    }
+    if (changes.timeZone && changes.timeZone !== organization.timeZone) {
+      await moveOrgAsksToTimeZone(transaction, orgId, changes.timeZone);
+    }
+    await queries.updateOrganization(transaction.db, { ...organization, ...changes });
+    return getOrganization(transaction, viewer, orgId);
+  });
+}
+
+export async function getOrganization({ db, clock }, viewer, orgId) {
+  const organization = requireFound(await queries.selectOrganization(db, viewer, orgId));
+  return { ...organization, currentWeekOf: getWeekAt(clock.now(), organization.timeZone).weekOf };
+}
+
+export async function listNearbyOrganizations({ db }, viewer, query) {
+  const rows = await queries.selectNearbyOrganizations(db, viewer, getBrowseArea(viewer), query);
+  return createPage(rows, query.limit, ({ distanceM, id }) => [distanceM, id]);
+}
+
+export async function listBoardOrganizations(context, viewer, limit) {
+  return (await listNearbyOrganizations(context, viewer, { limit })).items;
+}
+
+export async function listOwnOrganizations({ db }, viewer) {
+  return { items: await queries.selectOwnOrganizations(db, viewer), nextCursor: null };
 }

@@ -1,0 +1,29 @@
+import { parseWallClock } from '@stoopside/domain/wallClock';
+import { useFormatters } from './useFormatters';
+import { useNow } from './useNow';
+
+/** Formatters for wall-clock text, which reads the same in every zone that the phone may be in. */
+export function useWallClockFormatters() {
+  const { formatDate } = useFormatters();
+  const currentYear = new Date(useNow()).getFullYear();
+
+  /** `options` are those of Intl.DateTimeFormat. */
+  function formatFields(wallClock, options) {
+    return formatDate(parseWallClock(wallClock), { ...options, timeZone: 'UTC' });
+  }
+
+  /** `nameWidth` is 'short' or 'long'. The year appears unless it is the current one. */
+  function formatDay(wallClock, nameWidth = 'short') {
+    const isOtherYear = parseWallClock(wallClock).getUTCFullYear() !== currentYear;
+    return formatFields(wallClock, {
+      weekday: nameWidth,
+      month: nameWidth,
+      day: 'numeric',
+      ...(isOtherYear && { year: 'numeric' }),
+    });
+  }
+
+  const formatTime = (wallClock) => formatFields(wallClock, { hour: 'numeric', minute: '2-digit' });
+
+  return { formatFields, formatDay, formatTime };
+}
