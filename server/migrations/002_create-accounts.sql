@@ -17,6 +17,9 @@ CREATE TABLE profiles (
   is_moderator boolean NOT NULL DEFAULT false,
   vouched_by uuid REFERENCES profiles,
   vouch_token text UNIQUE,
+  -- A pending member's opt-in request for a vouch. Both columns are cleared on activation.
+  introduction text CHECK (char_length(introduction) BETWEEN 10 AND 280),
+  introduced_at timestamptz(3),
   -- Recomputed only after every third new reviewer, so that one answer cannot be inferred.
   would_again_count integer NOT NULL DEFAULT 0,
   stoop_alerts boolean NOT NULL DEFAULT false,
@@ -32,6 +35,7 @@ CREATE TABLE profiles (
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX profiles_grid_cell_index ON profiles (grid_cell, public_lat, public_lng);
+CREATE INDEX profiles_introduction_index ON profiles (grid_cell) WHERE introduction IS NOT NULL;
 
 CREATE TABLE sign_in_codes (
   email text PRIMARY KEY,

@@ -48,3 +48,12 @@ export const updateProfileSchema = profileFieldsSchema
     ...withMessage('coordinates'),
     path: ['homeLat'],
   });
+
+/** Accepts ZIP+4 and spaces, and yields the five digits. */
+export const postalCodeLookupSchema = z.object({
+  postalCode: z
+    .string()
+    .overwrite((text) => text.replace(/\s/g, ''))
+    .refine((text) => /^\d{5}(-?\d{4})?$/.test(text), withMessage('postalCode'))
+    .overwrite((text) => text.slice(0, 5)),
+});

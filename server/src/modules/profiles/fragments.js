@@ -1,4 +1,6 @@
+import { getBoundingBox } from '@stoopside/domain/geo';
 import sql, { raw } from 'sql-template-tag';
+import { listGridCells } from '../../db/geo.js';
 
 /** The JSON object that matches profileSummarySchema, for the profiles row named `tableAlias`. */
 export function selectProfileSummary(tableAlias) {
@@ -22,4 +24,24 @@ export function isProfileVisibleTo(tableAlias, viewerId) {
   const profile = raw(tableAlias);
   return sql`(${profile}.suspended_at IS NULL AND ${profile}.deleted_at IS NULL
     AND ${profile}.id NOT IN (${selectBlockedProfileIds(viewerId)}))`;
+}
+
+// Measured to the center of the privacy cell, never to the home itself.
+function selectProfileDistanceM({ lat, lng }) {
+  return sql`get_distance_m(${lat}, ${lng}, profile.public_lat, profile.public_lng)::integer`;
+}
+
+/** The columns of nearbyProfileSchema, for the row aliased as `profile`. */
+export function selectProfileColumns(viewer) {
+  return sql`profile.id, profile.username, profile.avatar_url AS "avatarUrl", profile.interests,
+    coalesce(profile.display_name, profile.username) AS "displayName",
+    ${selectProfileDistanceM({ lat: viewer.homeLat, lng: viewer.homeLng })} AS "distanceM"`;
+}
+
+/** The indexable condition that the privacy cell of the row aliased as `profile` is inside `area`. */
+export function isProfileInsideArea(area) {
+  const { minLat, maxLat } = getBoundingBox(area, area.radiusM);
+  return sql`(profile.grid_cell = ANY(${listGridCells(area)}::integer[])
+    AND profile.public_lat BETWEEN ${minLat} AND ${maxLat}
+    AND ${selectProfileDistanceM(area)} <= ${area.radiusM})`;
 }

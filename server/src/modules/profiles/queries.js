@@ -1,5 +1,12 @@
 import sql from 'sql-template-tag';
-import { isProfileVisibleTo, selectProfileSummary } from './fragments.js';
+import { selectExchangeTotals } from '../timeline/fragments.js';
+import { isProfileVisibleTo, selectProfileColumns, selectProfileSummary } from './fragments.js';
+
+function selectVoucher(viewerId) {
+  return sql`
+    SELECT ${selectProfileSummary('voucher')} FROM profiles voucher
+    WHERE voucher.id = profile.vouched_by AND ${isProfileVisibleTo('voucher', viewerId)}`;
+}
 
 /** Resolves to undefined if the email already has a profile. */
 export function insertProfile(db, { email, vouchToken, locale, now }) {
@@ -29,12 +36,18 @@ export function selectOwnProfile(db, profileId) {
       stoop_alerts AS "stoopAlerts", alert_radius_m AS "alertRadiusM",
       browse_radius_m AS "browseRadiusM", is_discoverable AS "isDiscoverable",
       email_fallback AS "emailFallback", muted_categories AS "mutedCategories", locale,
-      created_at AS "createdAt",
-      (SELECT ${selectProfileSummary('voucher')} FROM profiles voucher
-        WHERE voucher.id = profile.vouched_by AND ${isProfileVisibleTo('voucher', profileId)}
-      ) AS voucher
+      introduction, created_at AS "createdAt", (${selectVoucher(profileId)}) AS voucher
     FROM profiles profile
     WHERE id = ${profileId}`);
+}
+
+export function selectProfile(db, viewer, profileId) {
+  return db.queryRow(sql`
+    SELECT ${selectProfileColumns(viewer)}, profile.status, profile.created_at AS "createdAt",
+      profile.would_again_count AS "wouldAgainCount", (${selectVoucher(viewer.id)}) AS voucher,
+      totals.*
+    FROM profiles profile, (${selectExchangeTotals(profileId)}) totals
+    WHERE profile.id = ${profileId} AND ${isProfileVisibleTo('profile', viewer.id)}`);
 }
 
 /** Leaves each column whose field in `changes` is undefined as it is. */
@@ -64,6 +77,7 @@ export function updateProfile(db, profileId, changes) {
 
 export function updateToModerator(db, profileId) {
   return db.execute(sql`
-    UPDATE profiles SET status = 'active', is_moderator = true, suspended_at = NULL
+    UPDATE profiles SET status = 'active', is_moderator = true, suspended_at = NULL,
+      introduction = NULL, introduced_at = NULL
     WHERE id = ${profileId}`);
 }

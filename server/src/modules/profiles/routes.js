@@ -1,7 +1,13 @@
-import { updateProfileSchema, usernameSchema } from '@stoopside/domain/schemas/profiles';
+import { idParamsSchema } from '@stoopside/domain/schemas/common';
+import {
+  postalCodeLookupSchema,
+  updateProfileSchema,
+  usernameSchema,
+} from '@stoopside/domain/schemas/profiles';
 import * as z from 'zod';
-import { ownProfileSchema } from './schemas.js';
-import { getOwnProfile, isUsernameAvailable, updateOwnProfile } from './service.js';
+import { locatePostalCode } from './postalCodes.js';
+import { ownProfileSchema, profileSchema } from './schemas.js';
+import { getOwnProfile, getProfile, isUsernameAvailable, updateOwnProfile } from './service.js';
 
 export function registerProfileRoutes(app, context) {
   app.get('/me', {
@@ -18,6 +24,26 @@ export function registerProfileRoutes(app, context) {
       response: { 200: ownProfileSchema },
     },
     handler: ({ viewer, body }) => updateOwnProfile(context, viewer, body),
+  });
+
+  app.get('/profiles/:id', {
+    config: { access: 'pending' },
+    schema: {
+      summary: "Get a member's profile and exchange totals",
+      params: idParamsSchema,
+      response: { 200: profileSchema },
+    },
+    handler: ({ viewer, params }) => getProfile(context, viewer, params.id),
+  });
+
+  app.get('/postal-codes/:postalCode', {
+    config: { access: 'pending' },
+    schema: {
+      summary: 'Get the center of a US postal code',
+      params: postalCodeLookupSchema,
+      response: { 200: z.object({ postalCode: z.string(), lat: z.number(), lng: z.number() }) },
+    },
+    handler: ({ params }) => locatePostalCode(params.postalCode),
   });
 
   app.get('/usernames/:name', {

@@ -9,6 +9,23 @@ export const profileSummarySchema = z.object({
   avatarUrl: z.string().nullable(),
 });
 
+/** `distanceM` is null while either member has no home corner. */
+export const nearbyProfileSchema = profileSummarySchema.extend({
+  interests: z.array(z.string()),
+  distanceM: z.int().nullable(),
+});
+
+export const profileSchema = nearbyProfileSchema.extend({
+  status: z.enum(['pending', 'active']),
+  sharedInterests: z.array(z.string()),
+  voucher: profileSummarySchema.nullable(),
+  givenCount: z.int(),
+  receivedCount: z.int(),
+  neighborCount: z.int(),
+  wouldAgainCount: z.int(),
+  createdAt: timestampSchema,
+});
+
 export const ownProfileSchema = profileSummarySchema.extend({
   email: z.string(),
   status: z.enum(['pending', 'active']),
@@ -22,6 +39,7 @@ export const ownProfileSchema = profileSummarySchema.extend({
   vouchedBy: z.string().nullable(),
   voucher: profileSummarySchema.nullable(),
   vouchToken: z.string().nullable(),
+  introduction: z.string().nullable(),
   stoopAlerts: z.boolean(),
   alertRadiusM: z.int(),
   browseRadiusM: z.int(),

@@ -1,7 +1,8 @@
 import { getPrivacyCellCenter } from '@stoopside/domain/geo';
 import { resolveLocale } from '@stoopside/domain/locales';
+import { listSharedInterests } from '@stoopside/domain/sharedInterests';
 import { runInTransaction } from '../../db/transaction.js';
-import { ApiError } from '../../errors.js';
+import { ApiError, requireFound } from '../../errors.js';
 import { emitToProfiles } from '../../realtime/events.js';
 import { createRandomToken } from '../auth/secrets.js';
 import { moveOwnerListings } from '../listings/service.js';
@@ -31,6 +32,11 @@ export async function createModerator(context, email) {
 
 export function getOwnProfile({ db }, viewer) {
   return queries.selectOwnProfile(db, viewer.id);
+}
+
+export async function getProfile({ db }, viewer, profileId) {
+  const profile = requireFound(await queries.selectProfile(db, viewer, profileId));
+  return { ...profile, sharedInterests: listSharedInterests(profile.interests, viewer.interests) };
 }
 
 export async function isUsernameAvailable({ db }, username) {

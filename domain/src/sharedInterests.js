@@ -1,0 +1,3 @@
+export function listSharedInterests(interests, otherInterests) {
+  return interests.filter((interest) => otherInterests.includes(interest));
+}

@@ -1,0 +1,16 @@
+export const ICON_BY_INTEREST = {
+  gardening: 'sprout',
+  cooking: 'chef-hat',
+  bikes: 'bicycle',
+  music: 'music',
+  repair: 'tools',
+  books: 'book-open-variant',
+  pets: 'paw',
+  art: 'palette',
+  kids: 'baby-carriage',
+  languages: 'translate',
+  tech: 'laptop',
+  fitness: 'run',
+  sewing: 'content-cut',
+  games: 'dice-5',
+};

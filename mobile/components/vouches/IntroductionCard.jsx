@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useAge } from '../../hooks/useAge';
+import { useProfileFormatters } from '../../hooks/useProfileFormatters';
+import ProfileSummary from '../profiles/ProfileSummary';
+import Quote from '../profiles/Quote';
+import { Button, Card } from '../ui';
+
+export default function IntroductionCard({ introduction }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatProfileDistance } = useProfileFormatters();
+  const age = useAge(introduction.introducedAt);
+
+  return (
+    <Card>
+      <ProfileSummary profile={introduction} details={[formatProfileDistance(introduction), age]} />
+      <Quote text={introduction.introduction} />
+      <Button
+        label={t('vouches.introductions.review')}
+        accessibilityHint={introduction.displayName}
+        icon="handshake-outline"
+        variant="secondary"
+        isCompact
+        onPress={() => navigation.push('VouchConfirm', { token: introduction.vouchToken })}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+import { createPage } from '../../db/pagination.js';
+import { selectTimelineExchanges } from './queries.js';
+
+// An offered listing belongs to the requester, who on an Ask is the giver, so there it is not the return.
+function getReturnTitle({ listingKind, offeredListingTitle, terms }) {
+  const returnedListingTitle = listingKind === 'give' ? offeredListingTitle : null;
+  return returnedListingTitle || terms || null;
+}
+
+function createTimelineEntry(exchange) {
+  const listedItem = { title: exchange.listingTitle, isLoan: exchange.isLoan };
+  const returnItem = exchange.isGift ? null : { title: getReturnTitle(exchange), isLoan: false };
+  return {
+    ...exchange,
+    given: exchange.isGiver ? listedItem : returnItem,
+    received: exchange.isGiver ? returnItem : listedItem,
+  };
+}
+
+export async function listTimelineEntries({ db }, viewer, query) {
+  const exchanges = await selectTimelineExchanges(db, viewer.id, query);
+  const entries = exchanges.map(createTimelineEntry);
+  return createPage(entries, query.limit, (entry) => [entry.completedAt, entry.id]);
+}
