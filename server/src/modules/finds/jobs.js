@@ -1,1 +1,3 @@
-export const findJobs = [];
+import { FIND_ALERTS_JOB, sendFindAlerts } from './alertService.js';
+
+export const findJobs = [{ name: FIND_ALERTS_JOB, handle: sendFindAlerts }];

@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { withMessage } from '../validationMessages.js';
+import { coordinatesQuerySchema, createQueryNumberSchema, pageQuerySchema } from './common.js';
+
+export const MAX_AREA_RADIUS_M = 16_000;
+
+/** The center defaults to the member's home, and `radiusM` to their browse radius. */
+export const areaQuerySchema = pageQuerySchema
+  .extend({
+    ...coordinatesQuerySchema.partial().shape,
+    radiusM: createQueryNumberSchema(z.int().min(1).max(MAX_AREA_RADIUS_M)).optional(),
+  })
+  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
+    ...withMessage('coordinates'),
+    path: ['lat'],
+  });
+
+export const areaSchema = coordinatesQuerySchema.extend({
+  radiusM: z.int().min(1).max(MAX_AREA_RADIUS_M),
+});
