@@ -45,3 +45,6 @@ export const NOTIFICATION_CATEGORIES = [
   'reminders',
   'community',
 ];
+
+/** The channel that the app creates and that each Android push names. */
+export const ANDROID_CHANNEL_ID = 'default';

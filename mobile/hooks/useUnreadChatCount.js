@@ -1,3 +1,8 @@
+import { useCountUnreadChatsQuery } from '../services/api/chats';
+import { useMe } from './useMe';
+
 export function useUnreadChatCount() {
-  return 0;
+  const me = useMe();
+  const { data } = useCountUnreadChatsQuery(undefined, { skip: me.status !== 'active' });
+  return data?.count ?? 0;
 }

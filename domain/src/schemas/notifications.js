@@ -1,4 +1,9 @@
 import * as z from 'zod';
+import { createTextSchema } from './common.js';
+
+export const readNotificationsSchema = z.object({
+  path: createTextSchema({ min: 1, max: 200 }).optional(),
+});
 
 export const deviceTokenSchema = z.object({
   // APNs and FCM tokens are printable ASCII, about 64 and 160 characters long.

@@ -1,1 +1,5 @@
-export const CHAT_SCREENS = [];
+import NotificationsScreen from './NotificationsScreen';
+
+export const CHAT_SCREENS = [
+  { name: 'Notifications', component: NotificationsScreen, path: 'notifications' },
+];

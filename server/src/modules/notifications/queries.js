@@ -76,13 +76,6 @@ export function selectPushTargets(db, { notificationIds, messageId, tokens }) {
       AND recipient.suspended_at IS NULL AND ${isNotificationVisibleTo(sql`recipient.id`)}`);
 }
 
-export function markRead(db, { profileId, notificationId, now }) {
-  return db.queryRow(sql`
-    UPDATE notifications SET read_at = coalesce(read_at, ${now})
-    WHERE profile_id = ${profileId} AND id = ${notificationId}
-    RETURNING id`);
-}
-
 export function markAllRead(db, { profileId, now }) {
   return db.execute(sql`
     UPDATE notifications SET read_at = ${now} WHERE profile_id = ${profileId} AND read_at IS NULL`);

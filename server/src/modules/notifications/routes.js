@@ -1,5 +1,8 @@
-import { idParamsSchema, pageQuerySchema } from '@stoopside/domain/schemas/common';
-import { deviceTokenSchema } from '@stoopside/domain/schemas/notifications';
+import { pageQuerySchema } from '@stoopside/domain/schemas/common';
+import {
+  deviceTokenSchema,
+  readNotificationsSchema,
+} from '@stoopside/domain/schemas/notifications';
 import * as z from 'zod';
 import { createPageSchema, NO_CONTENT_RESPONSE } from '../../http/serialization.js';
 import { notificationSchema } from './schemas.js';
@@ -7,7 +10,6 @@ import {
   countUnreadNotifications,
   listNotifications,
   markAllNotificationsRead,
-  markNotificationRead,
   registerDeviceToken,
 } from './service.js';
 
@@ -33,22 +35,15 @@ export function registerNotificationRoutes(app, context) {
 
   app.post('/notifications/read', {
     config: { access: 'pending' },
-    schema: { summary: 'Mark all your notifications read', response: NO_CONTENT_RESPONSE },
-    async handler({ viewer }, reply) {
-      await markAllNotificationsRead(context, viewer);
-      return reply.code(204).send();
-    },
-  });
-
-  app.post('/notifications/:id/read', {
-    config: { access: 'pending' },
     schema: {
-      summary: 'Mark one notification read',
-      params: idParamsSchema,
+      summary: 'Mark your notifications read: those that open `path`, or all of them',
+      body: readNotificationsSchema,
       response: NO_CONTENT_RESPONSE,
     },
-    async handler({ viewer, params }, reply) {
-      await markNotificationRead(context, viewer, params.id);
+    async handler({ viewer, body }, reply) {
+      await (body.path
+        ? markNotificationsReadByPath(context, viewer.id, body.path)
+        : markAllNotificationsRead(context, viewer.id));
       return reply.code(204).send();
     },
   });

@@ -1,5 +1,4 @@
 import { createPage } from '../../db/pagination.js';
-import { requireFound } from '../../errors.js';
 import { emitToProfiles } from '../../realtime/events.js';
 import { formatNotification } from './formatNotification.js';
 import { enqueuePushes } from './pushService.js';
@@ -44,14 +43,8 @@ export function countUnreadNotifications({ db }, viewer) {
   return queries.selectUnreadCount(db, viewer.id, MAX_UNREAD_COUNT);
 }
 
-export async function markNotificationRead({ db, clock }, viewer, notificationId) {
-  requireFound(
-    await queries.markRead(db, { profileId: viewer.id, notificationId, now: clock.now() }),
-  );
-}
-
-export async function markAllNotificationsRead({ db, clock }, viewer) {
-  await queries.markAllRead(db, { profileId: viewer.id, now: clock.now() });
+export async function markAllNotificationsRead({ db, clock }, profileId) {
+  await queries.markAllRead(db, { profileId, now: clock.now() });
 }
 
 export async function markNotificationsReadByPath({ db, clock }, profileId, path) {

@@ -1,0 +1,50 @@
+import { NOTIFICATION_CATEGORIES } from '@stoopside/domain/notificationTypes';
+import { useTranslation } from 'react-i18next';
+import { useNotificationSettings } from '../../hooks/useNotificationSettings';
+import { usePushPermission } from '../../hooks/usePushPermission';
+import { CardList, Notice, SectionHeader, SwitchRow } from '../ui';
+import { ICON_BY_CATEGORY } from './categoryIcons';
+import FindAlertSettings from './FindAlertSettings';
+
+export default function NotificationSettings() {
+  const { t } = useTranslation();
+  const permission = usePushPermission();
+  const { settings, updateSettings, setCategoryEnabled } = useNotificationSettings();
+
+  return (
+    <>
+      <SectionHeader title={t('notifications.title')} />
+      {permission.status === 'undetermined' && (
+        <Notice
+          icon="bell-ring-outline"
+          title={t('notifications.turnOn')}
+          message={t('notifications.settings.notAllowedYet')}
+          onPress={permission.requestPermission}
+        />
+      )}
+      {permission.status === 'unavailable' && (
+        <Notice icon="bell-off-outline" message={t('notifications.settings.unavailable')} />
+      )}
+      <FindAlertSettings settings={settings} permission={permission} onChange={updateSettings} />
+      <CardList>
+        {NOTIFICATION_CATEGORIES.map((category) => (
+          <SwitchRow
+            key={category}
+            icon={ICON_BY_CATEGORY[category].icon}
+            label={t(`notifications.categories.${category}.label`)}
+            detail={t(`notifications.categories.${category}.detail`)}
+            value={!settings.mutedCategories.includes(category)}
+            onChange={(isEnabled) => setCategoryEnabled(category, isEnabled)}
+          />
+        ))}
+        <SwitchRow
+          icon="email-outline"
+          label={t('notifications.settings.email')}
+          detail={t('notifications.settings.emailDetail')}
+          value={settings.emailFallback}
+          onChange={(emailFallback) => updateSettings({ emailFallback })}
+        />
+      </CardList>
+    </>
+  );
+}

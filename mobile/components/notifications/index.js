@@ -1,0 +1,4 @@
+export { default as NotificationBell } from './NotificationBell';
+export { default as NotificationRow } from './NotificationRow';
+export { default as NotificationSettings } from './NotificationSettings';
+export { default as UnreadDot } from './UnreadDot';
