@@ -69,7 +69,7 @@ export default {
       {
         writeOnlyAccess: true,
         calendarPermission: explanations.NSCalendarsUsageDescription,
-        writeOnlyCalendarPermission: explanations.NSCalendarsWriteOnlyAccessUsageDescription,
+        writeOnlyCalendarPermission: false,
         remindersPermission: false,
       },
     ],

@@ -1,4 +1,5 @@
 import { useChatSync } from '../hooks/useChatSync';
+import { useLocaleSync } from '../hooks/useLocaleSync';
 import { useNotificationSync } from '../hooks/useNotificationSync';
 import { useQueueReplay } from '../hooks/useQueueReplay';
 import { useSocketConnection } from '../hooks/useSocketConnection';
@@ -9,5 +10,6 @@ export default function MemberSession() {
   useQueueReplay();
   useChatSync();
   useNotificationSync();
+  useLocaleSync();
   return null;
 }

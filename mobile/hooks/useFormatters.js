@@ -10,6 +10,7 @@ export function useFormatters() {
   const languageTag = regionCode ? `${i18n.language}-${regionCode}` : i18n.language;
 
   return {
+    languageTag,
     formatDistance: (distanceM) => formatDistance(t, distanceM, usesMiles),
     formatWalkTime: (distanceM) => formatWalkTime(t, distanceM),
     /** `options` are those of Intl.DateTimeFormat. */

@@ -5,6 +5,7 @@ const WIDELY_USED_FIELDS = [
   'homeLat',
   'browseRadiusM',
   'interests',
+  'username',
   'displayName',
   'avatarUrl',
   'locale',
@@ -18,6 +19,13 @@ export const meApi = api.injectEndpoints({
     }),
     updateMe: build.mutation({
       query: (data) => ({ method: 'PATCH', url: '/me', data }),
+      async onQueryStarted(changes, { dispatch, queryFulfilled }) {
+        // The caller of the mutation shows its error.
+        const result = await queryFulfilled.catch(() => null);
+        if (result) {
+          dispatch(api.util.updateQueryData('getMe', undefined, () => result.data));
+        }
+      },
       invalidatesTags: (profile, error, changes) =>
         profile && WIDELY_USED_FIELDS.some((field) => field in changes) ? ALL_TAGS : ['Me'],
     }),

@@ -5,10 +5,13 @@ import { createDatabase } from '../db/database.js';
 import { migrateDatabase } from '../db/migrate.js';
 import { connectPool } from '../db/pool.js';
 import { exitOnError, OperatorError } from '../errors.js';
+import { startJobQueue } from '../jobs/jobQueue.js';
+import { createLogger } from '../logger.js';
 import { createModeratorCommand } from './createModerator.js';
+import { importPlacesCommand } from './importPlaces.js';
 
 /** Each is `{ name, usage, options, run(context, { values, positionals }) }`; `run` returns its report. */
-const COMMANDS = [createModeratorCommand];
+const COMMANDS = [createModeratorCommand, importPlacesCommand];
 
 const USAGE = [
   'Usage:',
@@ -34,11 +37,13 @@ async function main() {
   const { command, parsedArguments } = parseCommandLine(process.argv.slice(2));
   const config = readDatabaseConfig(process.env);
   const pool = await connectPool(config);
+  await migrateDatabase(config.databaseUrl);
+  const jobQueue = await startJobQueue(config.databaseUrl, createLogger('error'));
   try {
-    await migrateDatabase(config.databaseUrl);
-    const context = { pool, db: createDatabase(pool), clock: systemClock };
+    const context = { pool, db: createDatabase(pool), clock: systemClock, jobQueue };
     process.stdout.write(`${await command.run(context, parsedArguments)}\n`);
   } finally {
+    await jobQueue.stop();
     await pool.end();
   }
 }

@@ -1,4 +1,5 @@
 import { accountJobs } from '../modules/account/jobs.js';
+import { eventJobs } from '../modules/events/jobs.js';
 import { findJobs } from '../modules/finds/jobs.js';
 import { listingJobs } from '../modules/listings/jobs.js';
 import { matchJobs } from '../modules/matches/jobs.js';
@@ -15,6 +16,7 @@ import { unreadEmailJobs } from '../modules/unreadEmails/jobs.js';
  */
 export const JOBS = [
   ...accountJobs,
+  ...eventJobs,
   ...findJobs,
   ...listingJobs,
   ...matchJobs,

@@ -5,6 +5,7 @@ import { createErrorResponse } from '../http/errorResponse.js';
 import { parseInput } from '../http/validation.js';
 import { authorizeToken } from '../modules/auth/access.js';
 import { chatSocketEvents } from '../modules/chats/socketEvents.js';
+import { listHomeFindRooms } from '../modules/finds/rooms.js';
 import { findSocketEvents } from '../modules/finds/socketEvents.js';
 import { getAuthTokenRoom, getProfileRoom } from './events.js';
 
@@ -45,7 +46,8 @@ function getErrorBody({ logger }, socket, error) {
 }
 
 function handleConnection(context, socket) {
-  socket.join([getProfileRoom(socket.data.profileId), getAuthTokenRoom(socket.data.authTokenId)]);
+  const { profileId, authTokenId, findRooms } = socket.data;
+  socket.join([getProfileRoom(profileId), getAuthTokenRoom(authTokenId), ...findRooms]);
 
   for (const { name, access, schema, handle } of SOCKET_EVENTS) {
     socket.on(name, async (...eventArguments) => {
@@ -73,6 +75,7 @@ export function attachSocketServer(app, context) {
         profileId: viewer.id,
         authTokenId: viewer.authTokenId,
         locale: viewer.locale,
+        findRooms: listHomeFindRooms(viewer),
       };
       next();
     } catch (error) {
