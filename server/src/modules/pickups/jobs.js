@@ -1,1 +1,5 @@
-export const pickupJobs = [];
+import { sendPickupReminders } from './service.js';
+
+export const pickupJobs = [
+  { name: 'send-pickup-reminders', cron: '* * * * *', handle: sendPickupReminders },
+];

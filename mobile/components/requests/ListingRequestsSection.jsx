@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { getListItems } from '../../services/api/api';
+import { useListListingRequestsInfiniteQuery } from '../../services/api/requests';
+import { QueryState } from '../common';
+import { Button, CardList, Notice, SectionHeader, SkeletonRows } from '../ui';
+import RequesterRow from './RequesterRow';
+
+function RequesterList({ query: { currentData, hasNextPage, isFetchingNextPage, fetchNextPage } }) {
+  const { t } = useTranslation();
+
+  return (
+    <CardList>
+      {getListItems(currentData).map((exchangeRequest) => (
+        <RequesterRow key={exchangeRequest.id} exchangeRequest={exchangeRequest} />
+      ))}
+      {hasNextPage && (
+        <Button
+          label={t('common.loadMore')}
+          variant="text"
+          isLoading={isFetchingNextPage}
+          onPress={fetchNextPage}
+        />
+      )}
+    </CardList>
+  );
+}
+
+/** For the owner: everyone who requested the listing, oldest first, with the open requests on top. */
+export default function ListingRequestsSection({ listing }) {
+  const { t } = useTranslation();
+  const openQuery = useListListingRequestsInfiniteQuery({ listingId: listing.id, state: 'open' });
+  const endedQuery = useListListingRequestsInfiniteQuery({ listingId: listing.id, state: 'ended' });
+
+  return (
+    <>
+      {listing.status !== 'closed' && (
+        <>
+          <SectionHeader title={t('requests.list.open')} />
+          <QueryState query={openQuery} skeleton={<SkeletonRows count={1} hasAvatars />}>
+            {(data) =>
+              getListItems(data).length > 0 ? (
+                <RequesterList query={openQuery} />
+              ) : (
+                <Notice icon="bell-outline" tone="surface" message={t('requests.list.empty')} />
+              )
+            }
+          </QueryState>
+        </>
+      )}
+      {getListItems(endedQuery.currentData).length > 0 && (
+        <>
+          <SectionHeader title={t('requests.list.ended')} />
+          <RequesterList query={endedQuery} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNow } from '../../hooks/useNow';
+import { useRequestParty } from '../../hooks/useRequestParty';
+import { getAcceptanceBlocker } from '../../utils/requestState';
+import { Notice } from '../ui';
+
+/** What the member should know before acting on a request, if anything. */
+export default function RequestNotice({ exchangeRequest }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatFirstName } = useFormatters();
+  const { role, otherName: name } = useRequestParty(exchangeRequest);
+  const now = useNow();
+  const { status, termsVersion, nextRequest } = exchangeRequest;
+
+  if (nextRequest) {
+    return (
+      <Notice
+        icon="account-arrow-right-outline"
+        tone="primary"
+        title={t('requests.card.nextInLine', { name: formatFirstName(nextRequest.requester) })}
+        message={t('requests.card.openNextRequest')}
+        onPress={() => navigation.push('ChatThread', { chatId: nextRequest.chatId })}
+      />
+    );
+  }
+  if (status !== 'pending') {
+    return null;
+  }
+  const blocker = getAcceptanceBlocker(exchangeRequest, now);
+  if (blocker) {
+    return (
+      <Notice icon="clock-outline" title={t(`requests.blockers.${blocker}.${role}`, { name })} />
+    );
+  }
+  if (role === 'owner' && termsVersion > 1) {
+    return <Notice icon="pencil-outline" title={t('requests.card.termsChanged')} />;
+  }
+  return null;
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { useRequestParty } from '../../hooks/useRequestParty';
+import { useThankYouForm } from '../../hooks/useThankYouForm';
+import { BottomSheet } from '../modals';
+import { ChoiceChips, Column, FieldLabel, Text } from '../ui';
+import NoteField from './NoteField';
+import SubmitFooter from './SubmitFooter';
+
+/** `wouldAgain` is null until the member answers. */
+export default function ThankYouSheet({ exchangeRequest, wouldAgain, onAnswer, onClose }) {
+  const { t } = useTranslation();
+  const { otherName: name } = useRequestParty(exchangeRequest);
+  const { control, submitReview, isLoading, error } = useThankYouForm({
+    requestId: exchangeRequest.id,
+    wouldAgain,
+    onSaved: onClose,
+  });
+  const answerOptions = [
+    { value: true, label: t('requests.review.yes') },
+    { value: false, label: t('requests.review.no') },
+  ];
+
+  return (
+    <BottomSheet
+      isOpen
+      title={t('requests.thankYou.title', { name })}
+      onClose={onClose}
+      footer={
+        <SubmitFooter
+          label={t('requests.thankYou.submit')}
+          isDisabled={wouldAgain === null}
+          isLoading={isLoading}
+          error={error}
+          onPress={submitReview}
+        />
+      }
+    >
+      <Column gap="sm">
+        <FieldLabel label={t('requests.review.question')} />
+        <ChoiceChips
+          label={t('requests.review.question')}
+          options={answerOptions}
+          value={wouldAgain}
+          onChange={onAnswer}
+        />
+        <Text variant="caption" color="textMuted">
+          {t('requests.review.privacy', { name })}
+        </Text>
+      </Column>
+      <NoteField
+        control={control}
+        name="thankYou"
+        label={t('requests.thankYou.own')}
+        placeholder={t('requests.thankYou.placeholder')}
+        hint={t('requests.thankYou.hint', { name })}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../context/ToastContext';
+import { useCreateReviewMutation } from '../services/api/requests';
+import { thankYouFormSchema } from '../utils/requestFormSchemas';
+import { useDraftForm } from './useDraftForm';
+
+/** The thank-you is sent together with `wouldAgain`, because each party reviews once. */
+export function useThankYouForm({ requestId, wouldAgain, onSaved }) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const [createReview, { isLoading, error }] = useCreateReviewMutation();
+  const { form, discardDraft } = useDraftForm(
+    thankYouFormSchema,
+    { thankYou: '' },
+    `thankYou:${requestId}`,
+  );
+
+  const submitReview = form.handleSubmit(async ({ thankYou }) => {
+    const { data } = await createReview({ requestId, wouldAgain, thankYou });
+    if (data) {
+      showToast(thankYou ? t('requests.thankYou.sent') : t('requests.review.saved'));
+      discardDraft();
+      onSaved();
+    }
+  });
+
+  return { control: form.control, submitReview, isLoading, error };
+}

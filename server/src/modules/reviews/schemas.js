@@ -1,0 +1,9 @@
+import * as z from 'zod';
+
+/** Sent only to the reviewer. */
+export const reviewSchema = z.object({
+  requestId: z.string(),
+  reviewerId: z.string(),
+  wouldAgain: z.boolean(),
+  thankYou: z.string().nullable(),
+});
