@@ -1,11 +1,13 @@
 import { useDispatch } from 'react-redux';
 import { api } from '../services/api/api';
 import { cacheMessage } from '../services/api/chats';
+import { useRequestSync } from './useRequestSync';
 import { useSocketEvent } from './useSocketEvent';
 
 /** Socket events are hints: each one refetches what it concerns. */
 export function useChatSync() {
   const dispatch = useDispatch();
+  useRequestSync();
 
   useSocketEvent('message:new', (message) => {
     // The event lacks the listings that a system message shows.

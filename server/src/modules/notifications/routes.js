@@ -10,6 +10,7 @@ import {
   countUnreadNotifications,
   listNotifications,
   markAllNotificationsRead,
+  markNotificationsReadByPath,
   registerDeviceToken,
 } from './service.js';
 

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { useDeviceServices } from '../../context/DeviceServicesContext';
+import { useToast } from '../../context/ToastContext';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSafetyActions } from '../../hooks/useSafetyActions';
+import { ActionSheet } from '../modals';
+
+export default function MessageActionSheet({ message, otherProfile, onClose }) {
+  const { t } = useTranslation();
+  const { system } = useDeviceServices();
+  const { formatDate } = useFormatters();
+  const showToast = useToast();
+  const safetyActions = useSafetyActions({
+    targetType: 'message',
+    targetId: message.senderId === otherProfile.id ? message.id : null,
+    profile: otherProfile,
+  });
+
+  async function handleCopy() {
+    await system.writeClipboard(message.body || message.photoUrl);
+    showToast(t('chats.message.copied'));
+  }
+
+  const copyLabel = message.body ? t('chats.message.copyText') : t('chats.message.copyPhotoLink');
+  return (
+    <ActionSheet
+      isOpen
+      title={t('chats.message.options')}
+      message={formatDate(message.createdAt, {
+        month: 'long',
+        day: 'numeric',
+        hour: 'numeric',
+        minute: '2-digit',
+      })}
+      actions={[{ icon: 'content-copy', label: copyLabel, onPress: handleCopy }, ...safetyActions]}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStyles } from '../../hooks/useStyles';
+import { Button, IconButton } from '../ui';
+import MessageActionSheet from './MessageActionSheet';
+import ThreadIntro from './ThreadIntro';
+import ThreadRow from './ThreadRow';
+
+const NEWEST_MESSAGE_MAX_OFFSET = 120;
+
+const getRowKey = ({ message }) => message.id;
+const getRowType = ({ message }) => message.kind;
+
+/** The list is inverted: offset 0 is the newest message, which so stays above the keyboard. */
+export default function MessageList({ rows, query, otherProfile, onRequest }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const listRef = useRef(null);
+  const [isAtNewest, setIsAtNewest] = useState(true);
+  const [selectedMessage, setSelectedMessage] = useState(null);
+  const newestUnsentId = rows[0]?.message.queueItem?.id;
+
+  useEffect(() => {
+    if (newestUnsentId) {
+      listRef.current.scrollToOffset({ offset: 0 });
+    }
+  }, [newestUnsentId]);
+
+  function handleEndReached() {
+    if (query.hasNextPage && !query.isFetching && !query.isError) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <View style={styles.frame}>
+      <FlashList
+        ref={listRef}
+        inverted
+        aria-label={t('chats.messages')}
+        data={rows}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        renderItem={({ item }) => (
+          <ThreadRow
+            {...item}
+            otherProfile={otherProfile}
+            onRequest={onRequest}
+            onSelect={setSelectedMessage}
+          />
+        )}
+        ListFooterComponent={
+          query.hasNextPage ? (
+            <Button
+              label={t('chats.showEarlier')}
+              variant="text"
+              isCompact
+              isLoading={query.isFetchingNextPage}
+              onPress={query.fetchNextPage}
+            />
+          ) : (
+            <ThreadIntro otherProfile={otherProfile} isEmpty={rows.length === 0} />
+          )
+        }
+        onEndReached={handleEndReached}
+        onScroll={({ nativeEvent }) =>
+          setIsAtNewest(nativeEvent.contentOffset.y <= NEWEST_MESSAGE_MAX_OFFSET)
+        }
+        // A new message moves the list only while the newest one is in view.
+        maintainVisibleContentPosition={{ disabled: isAtNewest }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
+      {!isAtNewest && (
+        <IconButton
+          variant="surface"
+          icon="chevron-double-down"
+          label={t('chats.showNewest')}
+          onPress={() => listRef.current.scrollToOffset({ offset: 0, animated: true })}
+          style={styles.showNewest}
+        />
+      )}
+      {selectedMessage && (
+        <MessageActionSheet
+          message={selectedMessage}
+          otherProfile={otherProfile}
+          onClose={() => setSelectedMessage(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }) => ({
+  frame: { flex: 1 },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  showNewest: { position: 'absolute', right: spacing.lg, bottom: spacing.md },
+});
