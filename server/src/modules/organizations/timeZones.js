@@ -1,33 +1,40 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { tzOffset } from '@date-fns/tz';
+import { addDuration, DAY_MS, MINUTE_MS } from '@stoopside/domain/durations';
+import { formatWallClock, parseWallClock } from '@stoopside/domain/wallClock';
 
 const MAX_RESULT_COUNT = 8;
+const TIME_WITH_OFFSET = /T.*[Z+-]/;
 
-const normalizeName = (name) =>
-  name
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[^a-z]/g, '');
+const getOffsetMs = (timeZone, instant) => tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
+
+const keepLetters = (text) => text.normalize('NFD').toLowerCase().replace(/\P{L}/gu, '');
 
 /** Returns what a clock in `timeZone` shows at `instant`, as 'YYYY-MM-DDTHH:mm'. */
 export function convertToWallClock(instant, timeZone) {
-  return format(instant, "yyyy-MM-dd'T'HH:mm", { in: tz(timeZone) });
+  return formatWallClock(addDuration(instant, getOffsetMs(timeZone, instant)));
 }
 
 /**
- * Returns the Date of an ISO instant, or of wall-clock text in `timeZone`.
- * Returns null for a wall-clock time that the start of daylight saving time skips.
+ * Returns the Date of an ISO instant, or of wall-clock text in `timeZone`. A time that a daylight
+ * saving change repeats is its first occurrence, and one that it skips is null.
  */
 export function convertToInstant(isoText, timeZone) {
-  const instant = new Date(parseISO(isoText, { in: tz(timeZone) }));
-  const hasOffset = /T.*[Z+-]/.test(isoText);
-  return hasOffset || isoText.startsWith(convertToWallClock(instant, timeZone)) ? instant : null;
+  if (TIME_WITH_OFFSET.test(isoText)) {
+    return new Date(isoText);
+  }
+  // TZDate would choose between two occurrences by the zone of the process, so try both offsets.
+  const fields = parseWallClock(isoText);
+  const candidates = [-DAY_MS, DAY_MS]
+    .map((shiftMs) => getOffsetMs(timeZone, addDuration(fields, shiftMs)))
+    .map((offsetMs) => addDuration(fields, -offsetMs));
+  const wallClock = formatWallClock(fields);
+  return candidates.find((instant) => convertToWallClock(instant, timeZone) === wallClock) ?? null;
 }
 
 export function searchTimeZones(searchText) {
+  const letters = keepLetters(searchText);
   const items = Intl.supportedValuesOf('timeZone')
-    .filter((timeZone) => normalizeName(timeZone).includes(normalizeName(searchText)))
+    .filter((timeZone) => letters !== '' && keepLetters(timeZone).includes(letters))
     .slice(0, MAX_RESULT_COUNT)
     .map((id) => ({ id }));
   return { items, nextCursor: null };

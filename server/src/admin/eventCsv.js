@@ -1,0 +1,138 @@
+import { MAX_TITLE_LENGTH } from '@stoopside/domain/limits';
+import { createTextSchema } from '@stoopside/domain/schemas/common';
+import { EVENT_KINDS, eventFieldsSchema } from '@stoopside/domain/schemas/events';
+import { timeZoneSchema } from '@stoopside/domain/schemas/time';
+import { getWallClockDate } from '@stoopside/domain/wallClock';
+import { isDeepStrictEqual } from 'node:util';
+import * as z from 'zod';
+import { convertToInstant } from '../modules/organizations/timeZones.js';
+import { normalizeName, parseCsvTable } from './csvTable.js';
+import { parseDateTimeCell } from './dateTimeCell.js';
+import { latCellSchema, lngCellSchema, validateRows } from './importRows.js';
+
+const MAX_UID_LENGTH = 200;
+
+const COLUMNS = [
+  {
+    name: 'title',
+    aliases: ['name', 'event', 'event name', 'event title', 'subject'],
+    isRequired: true,
+  },
+  {
+    name: 'starts_at',
+    aliases: ['start date', 'date', 'start', 'starts', 'start time'],
+    isRequired: true,
+  },
+  { name: 'start_time', aliases: ['start', 'starts', 'time'] },
+  { name: 'ends_at', aliases: ['end date', 'end', 'ends', 'end time'], isRequired: true },
+  { name: 'end_time', aliases: ['end', 'ends'] },
+  { name: 'time_zone', aliases: ['zone', 'tz'], isRequired: true },
+  { name: 'place_text', aliases: ['place', 'location', 'venue', 'address'], isRequired: true },
+  { name: 'lat', aliases: ['latitude'], isRequired: true },
+  { name: 'lng', aliases: ['longitude', 'lon', 'long'], isRequired: true },
+  { name: 'description', aliases: ['details', 'notes'] },
+  { name: 'kind', aliases: ['type'] },
+  { name: 'host', aliases: ['host name', 'organizer'] },
+  { name: 'status' },
+  { name: 'uid' },
+];
+
+/** Accepts any spelling of one of `choices`. An empty cell is the first choice. */
+function createChoiceCellSchema(choices) {
+  const findChoice = (cell) =>
+    choices.find((choice) => normalizeName(choice) === normalizeName(cell));
+  return z.preprocess((cell) => (cell ? (findChoice(cell) ?? cell) : choices[0]), z.enum(choices));
+}
+
+const cellsSchema = z.looseObject({
+  title: eventFieldsSchema.shape.title,
+  time_zone: z.preprocess((cell) => cell.replace(/\s/g, '_'), timeZoneSchema),
+  place_text: eventFieldsSchema.shape.placeText,
+  lat: latCellSchema,
+  lng: lngCellSchema,
+  description: eventFieldsSchema.shape.description,
+  kind: createChoiceCellSchema(EVENT_KINDS),
+  host: createTextSchema({ max: MAX_TITLE_LENGTH }),
+  status: createChoiceCellSchema(['confirmed', 'canceled', 'cancelled']),
+  uid: createTextSchema({ max: MAX_UID_LENGTH }),
+});
+
+// A header such as "Start" matches both the date column and the time column.
+const joinCells = (dateCell, timeCell) => [...new Set([dateCell, timeCell])].join(' ').trim();
+
+/** Returns `{ instant?, isoText?, error? }`. Without a valid `timeZone` it checks only the spelling. */
+function readInstant(cell, timeZone, options) {
+  const { isoText, error } = parseDateTimeCell(cell, options);
+  if (error || !timeZone) {
+    return { isoText, error };
+  }
+  const instant = convertToInstant(isoText, timeZone);
+  return instant
+    ? { isoText, instant }
+    : { isoText, error: `Daylight saving time skips ${isoText} in ${timeZone}.` };
+}
+
+function readTimes(cells, dateOrder) {
+  const timeZone = cellsSchema.shape.time_zone.safeParse(cells.time_zone).data;
+  const start = readInstant(joinCells(cells.starts_at, cells.start_time), timeZone, { dateOrder });
+  // Any date serves to check an end time while the start is unreadable.
+  const defaultDate = getWallClockDate(start.isoText ?? '2000-01-01');
+  const end = readInstant(joinCells(cells.ends_at, cells.end_time), timeZone, {
+    dateOrder,
+    defaultDate,
+  });
+  if (start.instant && end.instant && end.instant <= start.instant) {
+    end.error = 'The end must be after the start. Give the end its date, or AM or PM.';
+  }
+  return { starts_at: start, ends_at: end };
+}
+
+const instantSchema = z.any().transform(({ instant, error }, context) => {
+  if (error) {
+    context.addIssue(error);
+  }
+  return instant;
+});
+
+function createEvent(cells) {
+  const naturalKey = [cells.title, cells.starts_at.toISOString(), cells.place_text];
+  return {
+    importKey: cells.uid ? `uid:${cells.uid}` : JSON.stringify(naturalKey).toLowerCase(),
+    kind: cells.kind,
+    title: cells.title,
+    description: cells.description,
+    startsAt: cells.starts_at,
+    endsAt: cells.ends_at,
+    timeZone: cells.time_zone,
+    placeText: cells.place_text,
+    lat: cells.lat,
+    lng: cells.lng,
+    hostName: cells.host || null,
+    isCancelled: cells.status !== 'confirmed',
+  };
+}
+
+/** Keeps one of several identical rows, and refuses rows that describe one event differently. */
+function removeDuplicates(events, rows) {
+  const firstIndexByKey = new Map();
+  const checkedRows = events.map((event, index) => {
+    const firstIndex = firstIndexByKey.get(event.importKey) ?? index;
+    firstIndexByKey.set(event.importKey, firstIndex);
+    const error =
+      !isDeepStrictEqual(event, events[firstIndex]) &&
+      `Has the uid, or the title, starts_at and place_text, of ${rows[firstIndex].label}, but other values.`;
+    return { ...rows[index], error };
+  });
+  validateRows(checkedRows, z.any());
+  return [...firstIndexByKey.values()].map((index) => events[index]);
+}
+
+/** Returns the events of a CSV file, or throws an OperatorError that lists every error in it. */
+export function parseEventCsv(text, dateOrder) {
+  const rows = parseCsvTable(text, COLUMNS);
+  const rowSchema = z.preprocess(
+    (cells) => ({ ...cells, ...readTimes(cells, dateOrder) }),
+    cellsSchema.extend({ starts_at: instantSchema, ends_at: instantSchema }),
+  );
+  return removeDuplicates(validateRows(rows, rowSchema).map(createEvent), rows);
+}
