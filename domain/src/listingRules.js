@@ -6,3 +6,7 @@ export const CHECK_IN_INTERVAL_MS = 14 * DAY_MS;
 export function isLendable({ kind, category }) {
   return kind === 'give' && category === 'good';
 }
+
+export function isLikeable({ status }) {
+  return status === 'available' || status === 'in_progress';
+}

@@ -1,7 +1,16 @@
+import ComposeListingScreen from './ComposeListingScreen';
+import ListingDetailScreen from './ListingDetailScreen';
 import MyListingsScreen from './MyListingsScreen';
 import SavedScreen from './SavedScreen';
 
 export const LISTING_SCREENS = [
+  { name: 'ListingDetail', component: ListingDetailScreen, path: 'listings/:listingId' },
+  {
+    name: 'ComposeListing',
+    component: ComposeListingScreen,
+    path: 'compose-listing',
+    options: { animation: 'slide_from_bottom' },
+  },
   { name: 'Saved', component: SavedScreen, path: 'saved' },
   { name: 'MyListings', component: MyListingsScreen, path: 'my-listings' },
 ];

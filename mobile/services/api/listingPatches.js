@@ -21,12 +21,12 @@ export async function patchAfterSuccess({ dispatch, queryFulfilled }, patch) {
 /** A thunk that assigns `changes` to the listing in each cached listing detail, list and deck. */
 export function patchCachedListing(listingId, changes) {
   function updateData(data) {
-    const listings = [data, ...getListItems(data)].filter(({ id }) => id === listingId);
+    const listings = [data, ...getListItems(data)].filter((item) => item?.id === listingId);
     listings.forEach((listing) => Object.assign(listing, changes));
   }
 
   return (dispatch, getState) => {
-    for (const query of api.util.selectInvalidatedBy(getState(), ['Listing', 'Deck'])) {
+    for (const query of api.util.selectInvalidatedBy(getState(), ['Listing'])) {
       dispatch(api.util.updateQueryData(query.endpointName, query.originalArgs, updateData));
     }
   };

@@ -3,6 +3,7 @@ import { createListingSchema } from '@stoopside/domain/schemas/listings';
 import { runInTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors.js';
 import { parseInput } from '../../http/validation.js';
+import { enqueueListingMatching } from '../matches/enqueueMatching.js';
 import { assertOwnUploads } from '../media/service.js';
 import { assertOrgMember } from '../organizations/service.js';
 import * as queries from './ownerQueries.js';
@@ -92,6 +93,7 @@ export function relistListing(context, viewer, listingId) {
 
     const lastActivityAt = getActivityTimeAfterChange(listing, context.clock.now());
     await queries.updateToAvailable(transaction.db, listingId, lastActivityAt);
+    await enqueueListingMatching(transaction, listingId);
     return { ...listing, status: 'available', lastActivityAt };
   });
 }

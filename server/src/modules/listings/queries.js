@@ -49,10 +49,11 @@ export function insertListing(db, listing, now) {
     ON CONFLICT (id) DO NOTHING`);
 }
 
+/** Locks the rows in id order, as request transitions do, so that the two cannot deadlock. */
 export function updateOwnerCoordinates(db, ownerId, { lat, lng }) {
-  return db.execute(
-    sql`UPDATE listings SET lat = ${lat}, lng = ${lng} WHERE owner_id = ${ownerId}`,
-  );
+  return db.execute(sql`
+    UPDATE listings SET lat = ${lat}, lng = ${lng}
+    WHERE id IN (SELECT id FROM listings WHERE owner_id = ${ownerId} ORDER BY id FOR NO KEY UPDATE)`);
 }
 
 export function selectListing(db, viewer, listingId) {

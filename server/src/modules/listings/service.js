@@ -4,6 +4,7 @@ import { createPage } from '../../db/pagination.js';
 import { consumeRateLimit } from '../../db/rateLimits.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { ApiError, requireFound } from '../../errors.js';
+import { enqueueListingMatching } from '../matches/enqueueMatching.js';
 import { assertOwnUploads } from '../media/service.js';
 import { assertOrgMember } from '../organizations/service.js';
 import { assertHasHome, getBrowseArea } from '../profiles/browseArea.js';
@@ -31,6 +32,7 @@ export function createListing(context, viewer, input) {
     if (insertedCount > 0) {
       await assertOwnUploads(transaction, viewer, input.photoUrls);
       await consumeRateLimit(transaction, LISTING_LIMIT, viewer.id);
+      await enqueueListingMatching(transaction, newListing.id);
     }
 
     const listing = await queries.selectListing(transaction.db, viewer, newListing.id);

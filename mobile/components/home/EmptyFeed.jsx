@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { Notice, StateCard } from '../ui';
+
+export default function EmptyFeed({ filters, onClearFilters }) {
+  const { t } = useTranslation();
+
+  if (!filters.kind && !filters.category) {
+    // The empty deck above already offers the next actions.
+    return <Notice tone="surface" icon="sprout-outline" message={t('listings.feed.empty')} />;
+  }
+  return (
+    <StateCard
+      illustration="magnifier"
+      title={t('listings.feed.noMatches')}
+      action={{ label: t('listings.feed.clearFilters'), onPress: onClearFilters }}
+    />
+  );
+}
