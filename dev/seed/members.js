@@ -1,9 +1,10 @@
-import { DAY_MS } from '@stoopside/domain/durations';
+import { DAY_MS, HOUR_MS } from '@stoopside/domain/durations';
 import {
   createActiveProfile,
   createPendingProfile,
   offsetFromHome,
 } from '../testing/factories/profiles.js';
+import { createIntroducedProfile, createVouch } from '../testing/factories/vouches.js';
 import { setClockToPast } from './time.js';
 
 const MEMBERS = {
@@ -18,6 +19,7 @@ const MEMBERS = {
   },
   rosa: {
     username: 'rosa_m',
+    voucherKey: 'lena',
     displayName: 'Rosa M.',
     homeLabel: 'Dean St & Carlton Ave',
     northM: 0,
@@ -26,6 +28,7 @@ const MEMBERS = {
   },
   marcus: {
     username: 'marcus_t',
+    voucherKey: 'lena',
     displayName: 'Marcus T.',
     homeLabel: 'St Marks Ave & Grand Ave',
     northM: -350,
@@ -34,6 +37,7 @@ const MEMBERS = {
   },
   dev: {
     username: 'dev_o',
+    voucherKey: 'marcus',
     displayName: 'Dev O.',
     homeLabel: 'Bergen St & 6th Ave',
     northM: 20,
@@ -42,6 +46,7 @@ const MEMBERS = {
   },
   amara: {
     username: 'amara_b',
+    voucherKey: 'rosa',
     displayName: 'Amara B.',
     homeLabel: 'Prospect Pl & Vanderbilt Ave',
     northM: -290,
@@ -50,6 +55,7 @@ const MEMBERS = {
   },
   june: {
     username: 'june_w',
+    voucherKey: 'dev',
     displayName: 'June W.',
     homeLabel: 'Greene Ave & Adelphi St',
     northM: 620,
@@ -58,6 +64,7 @@ const MEMBERS = {
   },
   maximiliana: {
     username: 'maximiliana_castilla',
+    voucherKey: 'amara',
     displayName: 'Maximiliana Castellanos-Featherstonehaug',
     homeLabel: 'Sterling Pl & Washington Ave',
     northM: -700,
@@ -71,7 +78,6 @@ const MEMBERS = {
     northM: 30,
     eastM: 300,
     interests: ['bikes', 'cooking'],
-    isPending: true,
   },
 };
 
@@ -83,15 +89,36 @@ export const TEST_LOGINS = [
   { email: 'theo_p@example.org', role: 'waiting for a vouch' },
 ];
 
+/** The moderator is active without a vouch. Anyone else who has no `voucher` stays pending. */
+async function seedMember(server, { northM, eastM, voucher, ...fields }) {
+  const createProfile = fields.isModerator ? createActiveProfile : createPendingProfile;
+  const profile = await createProfile(server, {
+    ...fields,
+    home: offsetFromHome({ northM, eastM }),
+  });
+  if (!voucher) {
+    return profile;
+  }
+  const { newMember } = await createVouch(server, { voucher, newMember: profile });
+  return newMember;
+}
+
 export async function seedMembers(server) {
   setClockToPast(server, 90 * DAY_MS);
   const members = {};
-  for (const [key, { northM, eastM, isPending, ...fields }] of Object.entries(MEMBERS)) {
-    const createProfile = isPending ? createPendingProfile : createActiveProfile;
-    members[key] = await createProfile(server, {
-      ...fields,
-      home: offsetFromHome({ northM, eastM }),
-    });
+  for (const [key, { voucherKey, ...fields }] of Object.entries(MEMBERS)) {
+    members[key] = await seedMember(server, { ...fields, voucher: members[voucherKey] });
   }
+
+  setClockToPast(server, 5 * HOUR_MS);
+  members.noor = await createIntroducedProfile(server, {
+    username: 'noor_h',
+    displayName: 'Noor H.',
+    homeLabel: 'Bergen St & Underhill Ave',
+    home: offsetFromHome({ northM: -180, eastM: 520 }),
+    interests: ['cooking', 'pets', 'languages', 'gardening'],
+    introduction:
+      "Hi! I moved to Bergen St last month with my beagle, Pickle. You'll find us at the greenmarket most Saturdays.",
+  });
   return members;
 }

@@ -24,7 +24,7 @@ export const usernameSchema = createTextSchema({
   .toLowerCase()
   .refine((username) => /^[a-z0-9_]*$/.test(username), withMessage('username'));
 
-export const profileFieldsSchema = z.object({
+const profileFieldsSchema = z.object({
   username: usernameSchema,
   displayName: createTextSchema({ max: MAX_DISPLAY_NAME_LENGTH }),
   avatarUrl: photoUrlSchema.nullable(),
@@ -48,6 +48,30 @@ export const updateProfileSchema = profileFieldsSchema
     ...withMessage('coordinates'),
     path: ['homeLat'],
   });
+
+const homeSchema = z.object({
+  lat: latSchema,
+  lng: lngSchema,
+  label: profileFieldsSchema.shape.homeLabel,
+});
+
+const profileFormSchema = profileFieldsSchema
+  .pick({ username: true, displayName: true, interests: true })
+  .extend({ home: homeSchema.nullable().refine(Boolean, withMessage('coordinates')) });
+
+// The forms edit the home corner as one field, and PATCH /me takes it as three.
+function flattenHome({ home, ...fields }) {
+  return { ...fields, homeLat: home.lat, homeLng: home.lng, homeLabel: home.label };
+}
+
+export const onboardingFormSchema = profileFormSchema
+  .extend({ acceptsRules: profileFieldsSchema.shape.acceptsRules })
+  .transform(flattenHome);
+
+/** `avatar` has `fileName` for a photo on the phone and `url` once it is on the server. */
+export const editProfileFormSchema = profileFormSchema
+  .extend({ avatar: z.object({ fileName: z.string(), url: photoUrlSchema }).partial().nullable() })
+  .transform(flattenHome);
 
 /** Accepts ZIP+4 and spaces, and yields the five digits. */
 export const postalCodeLookupSchema = z.object({

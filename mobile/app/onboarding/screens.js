@@ -1,1 +1,3 @@
-export const ONBOARDING_SCREENS = [];
+import OnboardingScreen from './OnboardingScreen';
+
+export const ONBOARDING_SCREENS = [{ name: 'Onboarding', component: OnboardingScreen }];

@@ -1,1 +1,3 @@
-export const SETTINGS_SCREENS = [];
+import SettingsScreen from './SettingsScreen';
+
+export const SETTINGS_SCREENS = [{ name: 'Settings', component: SettingsScreen, path: 'settings' }];

@@ -5,9 +5,6 @@ import { ICON_BY_INTEREST } from './interestIcons';
 export default function InterestBadges({ interests, tone }) {
   const { t } = useTranslation();
 
-  if (interests.length === 0) {
-    return null;
-  }
   return (
     <Row wraps gap="xs">
       {interests.map((interest) => (

@@ -1,1 +1,3 @@
 export { default as BrowseRadiusSheet } from './BrowseRadiusSheet';
+export { default as DisplaySettings } from './DisplaySettings';
+export { default as NeighborhoodSettings } from './NeighborhoodSettings';

@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 export function selectCompletedExchanges(profileId) {
   return sql`
     SELECT *, (owner_id = ${profileId}) = (listing_kind = 'give') AS is_giver,
+      NOT is_gift OR offered_listing_title IS NOT NULL AS is_trade,
       CASE WHEN owner_id = ${profileId} THEN requester_id ELSE owner_id END AS other_profile_id
     FROM requests
     WHERE status = 'done' AND (owner_id = ${profileId} OR requester_id = ${profileId})`;
@@ -12,8 +13,8 @@ export function selectCompletedExchanges(profileId) {
 /** One row of totals. A trade counts as both given and received. */
 export function selectExchangeTotals(profileId) {
   return sql`
-    SELECT count(*) FILTER (WHERE is_giver OR NOT is_gift)::integer AS "givenCount",
-      count(*) FILTER (WHERE NOT is_giver OR NOT is_gift)::integer AS "receivedCount",
+    SELECT count(*) FILTER (WHERE is_giver OR is_trade)::integer AS "givenCount",
+      count(*) FILTER (WHERE NOT is_giver OR is_trade)::integer AS "receivedCount",
       count(DISTINCT other_profile_id)::integer AS "neighborCount"
     FROM (${selectCompletedExchanges(profileId)}) exchange`;
 }

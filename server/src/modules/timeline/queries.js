@@ -7,7 +7,7 @@ import { selectCompletedExchanges } from './fragments.js';
 export function selectTimelineExchanges(db, viewerId, { cursor, limit }) {
   return db.queryRows(sql`
     SELECT exchange.id, exchange.completed_at AS "completedAt", exchange.is_giver AS "isGiver",
-      exchange.is_gift AS "isGift", false AS "isLoan",
+      exchange.is_trade AS "isTrade", exchange.return_due_at IS NOT NULL AS "isLoan",
       exchange.listing_kind AS "listingKind", exchange.listing_title AS "listingTitle",
       exchange.offered_listing_title AS "offeredListingTitle", exchange.terms,
       CASE WHEN other_profile.id IS NOT NULL THEN ${selectProfileSummary('other_profile')} END

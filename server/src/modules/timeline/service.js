@@ -9,7 +9,7 @@ function getReturnTitle({ listingKind, offeredListingTitle, terms }) {
 
 function createTimelineEntry(exchange) {
   const listedItem = { title: exchange.listingTitle, isLoan: exchange.isLoan };
-  const returnItem = exchange.isGift ? null : { title: getReturnTitle(exchange), isLoan: false };
+  const returnItem = exchange.isTrade ? { title: getReturnTitle(exchange), isLoan: false } : null;
   return {
     ...exchange,
     given: exchange.isGiver ? listedItem : returnItem,

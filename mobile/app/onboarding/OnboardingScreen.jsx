@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { HeroScreen } from '../../components/common';
+import { ProfileFields, ProfileSubmitButton, RulesField } from '../../components/profiles';
+import { Button, Column, Row, Text } from '../../components/ui';
+import { useMe } from '../../hooks/useMe';
+import { useOnboardingForm } from '../../hooks/useOnboardingForm';
+import { useSignOut } from '../../hooks/useSignOut';
+
+export default function OnboardingScreen({ navigation }) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const { signOut } = useSignOut();
+  const { control, submitForm } = useOnboardingForm();
+
+  return (
+    <HeroScreen
+      leading={null}
+      hero={
+        <Column gap="xs">
+          <Text variant="title" color="onHeader">
+            {t('onboarding.title')}
+          </Text>
+          <Text color="onHeader">{t('onboarding.message')}</Text>
+        </Column>
+      }
+      footer={
+        <ProfileSubmitButton control={control} label={t('common.continue')} onPress={submitForm} />
+      }
+    >
+      <ProfileFields control={control} cornerHint={t('profiles.form.cornerHint')} />
+      <RulesField control={control} />
+      <Column>
+        <Text variant="caption" color="textMuted" isCentered>
+          {t('onboarding.signedInAs', { email: me.email })}
+        </Text>
+        <Row stacksOnLargeText>
+          <Button
+            fills
+            variant="text"
+            isCompact
+            label={t('settings.signOut.label')}
+            onPress={signOut}
+          />
+          <Button
+            fills
+            variant="text"
+            isCompact
+            label={t('onboarding.deleteAccount')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </Row>
+      </Column>
+    </HeroScreen>
+  );
+}

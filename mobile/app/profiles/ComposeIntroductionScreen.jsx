@@ -1,0 +1,62 @@
+import { MAX_INTRODUCTION_LENGTH } from '@stoopside/domain/schemas/vouches';
+import { useTranslation } from 'react-i18next';
+import { FormTextField, Screen, ScreenScroll } from '../../components/common';
+import { InfoRow } from '../../components/profiles';
+import { Button, Card } from '../../components/ui';
+import { useIntroductionForm } from '../../hooks/useIntroductionForm';
+import { useMe } from '../../hooks/useMe';
+
+export default function ComposeIntroductionScreen() {
+  const { t } = useTranslation();
+  const isPosted = useMe().introduction !== null;
+  const { control, isSaving, submitForm, withdrawIntroduction } = useIntroductionForm();
+
+  return (
+    <Screen
+      leading="close"
+      title={t('vouches.introduction.title')}
+      footer={
+        <Button
+          label={isPosted ? t('common.saveChanges') : t('vouches.introduction.submit')}
+          isLoading={isSaving}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ScreenScroll>
+        <FormTextField
+          control={control}
+          name="introduction"
+          label={t('vouches.introduction.label')}
+          placeholder={t('vouches.introduction.placeholder')}
+          characterLimit={MAX_INTRODUCTION_LENGTH}
+          multiline
+          keyboardType="default"
+          autoComplete="off"
+          autoCapitalize="sentences"
+          returnKeyType="default"
+        />
+        <Card>
+          <InfoRow
+            icon="eye-outline"
+            title={t('vouches.introduction.audienceTitle')}
+            detail={t('vouches.introduction.audienceDetail')}
+          />
+          <InfoRow
+            icon="lock-outline"
+            tone="accent"
+            title={t('vouches.introduction.privacyTitle')}
+            detail={t('vouches.introduction.privacyDetail')}
+          />
+        </Card>
+        {isPosted && (
+          <Button
+            variant="dangerSoft"
+            label={t('vouches.introduction.withdraw')}
+            onPress={withdrawIntroduction}
+          />
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { MAX_VOUCHES_PER_WINDOW, VOUCH_WINDOW_DAYS } from '@stoopside/domain/schemas/vouches';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../hooks/useMe';
+import { formatWelcomeMessage } from '../../utils/formatWelcomeMessage';
+import { HeroScreen } from '../common';
+import InfoRow from '../profiles/InfoRow';
+import ProfileCard from '../profiles/ProfileCard';
+import { Button, Card, Celebration, Column, Text } from '../ui';
+
+export default function VouchReceivedView() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { voucher } = useMe();
+
+  return (
+    <HeroScreen
+      leading={null}
+      hero={
+        <Column gap="sm" aria-live="polite">
+          <Celebration size={168} />
+          <Text variant="title" color="onHeader" isCentered>
+            {t('vouches.unlocked.title')}
+          </Text>
+          <Text color="onHeader" isCentered>
+            {formatWelcomeMessage(t, voucher)}
+          </Text>
+        </Column>
+      }
+      footer={
+        <Button
+          label={t('vouches.unlocked.start')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
+        />
+      }
+    >
+      {voucher && <ProfileCard profileId={voucher.id} summary={voucher} />}
+      <Card>
+        <InfoRow
+          icon="gift-outline"
+          title={t('vouches.unlocked.postTitle')}
+          detail={t('vouches.unlocked.postDetail')}
+        />
+        <InfoRow
+          icon="chat-outline"
+          title={t('vouches.unlocked.chatTitle')}
+          detail={t('vouches.unlocked.chatDetail')}
+        />
+        <InfoRow
+          icon="handshake-outline"
+          title={t('vouches.unlocked.vouchTitle')}
+          detail={t('vouches.unlocked.vouchDetail', {
+            max: MAX_VOUCHES_PER_WINDOW,
+            windowDays: VOUCH_WINDOW_DAYS,
+          })}
+        />
+      </Card>
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import { postalCodeLookupSchema } from '@stoopside/domain/schemas/profiles';
+import { useTranslation } from 'react-i18next';
+import { useLazyLocatePostalCodeQuery } from '../services/api/profiles';
+import { useSchemaForm } from './useSchemaForm';
+
+/** A form with the field `postalCode`. Submitting passes the code's center `{ lat, lng }` to `onLocate`. */
+export function usePostalCodeLookup(onLocate) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(postalCodeLookupSchema, { postalCode: '' });
+  const [locatePostalCode, { currentData, isFetching }] = useLazyLocatePostalCodeQuery();
+
+  const submitLookup = form.handleSubmit(async ({ postalCode }) => {
+    const { data, error } = await locatePostalCode(postalCode);
+    if (error) {
+      const message = error.status === 404 ? t('profiles.postalCode.unknown') : error.message;
+      form.setError('postalCode', { message });
+    } else {
+      onLocate({ lat: data.lat, lng: data.lng });
+    }
+  });
+
+  return {
+    control: form.control,
+    foundPostalCode: currentData?.postalCode,
+    isFetching,
+    submitLookup,
+  };
+}
