@@ -92,7 +92,10 @@ export default {
         motionUsagePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'default' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -17,5 +17,6 @@ export function useFormatters() {
     formatDate: (time, options = { month: 'short', day: 'numeric' }) =>
       new Intl.DateTimeFormat(languageTag, options).format(new Date(time)),
     formatName: (profile) => profile?.displayName ?? t('common.formerNeighbor'),
+    formatFirstName: (profile) => profile?.displayName?.split(' ')[0] ?? t('common.formerNeighbor'),
   };
 }

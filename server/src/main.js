@@ -1,4 +1,5 @@
 import { createDiskMediaStore } from './adapters/diskMediaStore.js';
+import { createGorushPushSender } from './adapters/gorushPushSender.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { systemClock } from './adapters/systemClock.js';
 import { readConfig } from './config.js';
@@ -26,9 +27,12 @@ async function main() {
     pool,
     clock: systemClock,
     mailer: createSmtpMailer(config),
-    pushSender: null,
+    pushSender: config.pushGatewayUrl ? createGorushPushSender(config) : null,
     mediaStore: await createMediaStore(config),
   });
+  if (!config.pushGatewayUrl) {
+    server.context.logger.warn('PUSH_GATEWAY_URL is not set: notifications appear only in the app');
+  }
   await server.startWorkers();
   await server.listen();
 

@@ -8,10 +8,11 @@ import { exitOnError, OperatorError } from '../errors.js';
 import { startJobQueue } from '../jobs/jobQueue.js';
 import { createLogger } from '../logger.js';
 import { createModeratorCommand } from './createModerator.js';
+import { importEventsCommand } from './importEvents.js';
 import { importPlacesCommand } from './importPlaces.js';
 
 /** Each is `{ name, usage, options, run(context, { values, positionals }) }`; `run` returns its report. */
-const COMMANDS = [createModeratorCommand, importPlacesCommand];
+const COMMANDS = [createModeratorCommand, importPlacesCommand, importEventsCommand];
 
 const USAGE = [
   'Usage:',
