@@ -9,7 +9,7 @@ const UNKNOWN_DATABASE_CODE = '3D000';
 
 const getQuotedName = (databaseUrl) => escapeIdentifier(new URL(databaseUrl).pathname.slice(1));
 
-function replaceDatabaseName(databaseUrl, databaseName) {
+export function replaceDatabaseName(databaseUrl, databaseName) {
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;

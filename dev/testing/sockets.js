@@ -1,19 +1,11 @@
-import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
+import { openSocket } from './remoteClient.js';
 
 /** Resolves to a connected client socket, which closes when the test ends. */
-export function connectSocket(server, { token }) {
-  const socket = io(server.url, {
-    auth: { token },
-    transports: ['websocket'],
-    reconnection: false,
-    forceNew: true,
-  });
+export async function connectSocket(server, { token }) {
+  const socket = await openSocket(server.url, token);
   onTestFinished(() => socket.close());
-  return new Promise((resolve, reject) => {
-    socket.once('connect', () => resolve(socket));
-    socket.once('connect_error', reject);
-  });
+  return socket;
 }
 
 /** Call it before the action that causes the event, and await it afterwards. */
