@@ -2,6 +2,7 @@
 export const MAP_COLORS = {
   pinRim: '#FFFFFF',
   pinShadow: 'rgba(20, 33, 27, 0.3)',
+  home: '#41606D',
   position: '#2B7FFF',
   positionHalo: 'rgba(43, 127, 255, 0.2)',
 };

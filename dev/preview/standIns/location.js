@@ -7,6 +7,9 @@ const coordinates = isDenied ? null : fromGridPoint({ column: 0.1, row: 0 });
 
 export const location = {
   requestPosition: async () => ({ isDenied, coordinates }),
-  getPositionIfPermitted: async () => coordinates,
+  watchPosition(onChange) {
+    const timer = setTimeout(() => coordinates && onChange(coordinates));
+    return () => clearTimeout(timer);
+  },
   getStreetName: async (point) => getCornerLabel(point),
 };

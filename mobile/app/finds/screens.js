@@ -1,1 +1,16 @@
-export const FIND_SCREENS = [];
+import ComposeFindScreen from './ComposeFindScreen';
+import DirectionsScreen from './DirectionsScreen';
+import FindDetailScreen from './FindDetailScreen';
+import PlaceDetailScreen from './PlaceDetailScreen';
+
+export const FIND_SCREENS = [
+  {
+    name: 'ComposeFind',
+    component: ComposeFindScreen,
+    path: 'corner',
+    options: { animation: 'slide_from_bottom' },
+  },
+  { name: 'Directions', component: DirectionsScreen },
+  { name: 'FindDetail', component: FindDetailScreen, path: 'finds/:findId' },
+  { name: 'PlaceDetail', component: PlaceDetailScreen, path: 'places/:placeId' },
+];

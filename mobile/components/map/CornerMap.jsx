@@ -26,10 +26,13 @@ export default function CornerMap({ corner, pinIcon, onMove }) {
   const me = useMe();
   const mapRef = useRef(null);
   const visibleRegion = useRef(null);
+  const centeredCorner = useRef(corner);
   const { lat, lng } = corner ?? {};
 
   useEffect(() => {
-    if (lat !== undefined) {
+    const isCentered = lat === centeredCorner.current?.lat && lng === centeredCorner.current?.lng;
+    if (lat !== undefined && !isCentered) {
+      centeredCorner.current = { lat, lng };
       const region = createRegion({ lat, lng }, CORNER_RADIUS_M);
       const isZoomedCloser = visibleRegion.current?.latDelta < region.latDelta;
       mapRef.current.moveTo(isZoomedCloser ? { ...visibleRegion.current, lat, lng } : region);

@@ -26,7 +26,9 @@ export default function MapCanvas({ padding, isStatic, style, ...mapProps }) {
 
   return (
     <View style={[styles.frame, isStatic && styles.static, style]}>
+      {/* Google Maps reads its color scheme only when it is created. */}
       <MapView
+        key={isDark}
         tileUrl={config?.mapTileUrl}
         lineColor={colors.primary}
         padding={padding}

@@ -33,12 +33,12 @@ function NativeMarker({ marker }) {
   const markerRef = useRef(null);
   const [loadCount, setLoadCount] = useState(0);
 
-  // Android shows a bitmap of the pin, which must be taken again after the pin's photo has loaded.
+  // Android shows a bitmap of the pin, which must be redrawn when its photo loads or its text changes.
   useEffect(() => {
-    if (Platform.OS === 'android' && loadCount > 0) {
+    if (Platform.OS === 'android') {
       markerRef.current.redraw();
     }
-  }, [loadCount]);
+  }, [loadCount, label]);
 
   return (
     <Marker
@@ -95,7 +95,7 @@ export default function NativeMap({
       ref={mapRef}
       initialRegion={toNativeRegion(initialRegion)}
       mapType={tileUrl && Platform.OS === 'android' ? 'none' : 'standard'}
-      mapPadding={isReady ? padding : undefined}
+      mapPadding={padding}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       customMapStyle={GOOGLE_MAP_STYLE}
       showsPointsOfInterests={false}
@@ -120,8 +120,9 @@ export default function NativeMap({
           lineDashPattern={[2, 10]}
         />
       )}
+      {/* Android reads zIndex only when it creates a marker, so the key includes it. */}
       {markers.map((marker) => (
-        <NativeMarker key={marker.id} marker={marker} />
+        <NativeMarker key={`${marker.id}:${marker.zIndex}`} marker={marker} />
       ))}
     </MapView>
   );

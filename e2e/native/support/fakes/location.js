@@ -4,7 +4,7 @@ import { DEFAULT_HOME } from '@stoopside/dev/testing/factories/profiles';
 export function createFakeLocation() {
   return {
     requestPosition: jest.fn().mockResolvedValue({ isDenied: false, coordinates: DEFAULT_HOME }),
-    getPositionIfPermitted: jest.fn().mockResolvedValue(null),
+    watchPosition: jest.fn(() => () => {}),
     getStreetName: jest.fn().mockResolvedValue('Dean St'),
   };
 }

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Screen } from '../../components/common';
+import { GoneFindNotice } from '../../components/finds';
+import { DirectionsMap, DirectionsSummary } from '../../components/map';
+import { Button } from '../../components/ui';
+import { useDeviceServices } from '../../context/DeviceServicesContext';
+import { useToast } from '../../context/ToastContext';
+import { useDirections } from '../../hooks/useDirections';
+import { useStyles } from '../../hooks/useStyles';
+import { getMapsAppUrl } from '../../utils/directions';
+
+export default function DirectionsScreen({ route }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { isMapAvailable, system } = useDeviceServices();
+  const showToast = useToast();
+  const { destination } = route.params;
+  const directions = useDirections(destination);
+
+  function openMapsApp() {
+    system
+      .openUrl(getMapsAppUrl(destination))
+      .catch(() => showToast(t('map.directions.noMapsApp'), 'error'));
+  }
+
+  return (
+    <Screen
+      title={t('map.directions.title')}
+      footer={
+        <Button icon="directions" label={t('map.directions.openMapsApp')} onPress={openMapsApp} />
+      }
+    >
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {destination.type === 'find' && <GoneFindNotice findId={destination.id} />}
+        {isMapAvailable && (
+          <DirectionsMap destination={destination} directions={directions} style={styles.map} />
+        )}
+        <DirectionsSummary destination={destination} directions={directions} />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const createStyles = ({ spacing, radii }) => ({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  map: { flexGrow: 1, minHeight: 220, borderRadius: radii.card },
+});

@@ -1,0 +1,7 @@
+import { useTimeLeft } from '../../hooks/useTimeLeft';
+import { Badge } from '../ui';
+
+export default function TimeLeftBadge({ find }) {
+  const { label } = useTimeLeft(find);
+  return <Badge tone="accent" label={label} />;
+}

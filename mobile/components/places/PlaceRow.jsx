@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useStockFormatter } from '../../hooks/useStockFormatter';
+import { useWalkLabel } from '../../hooks/useWalkLabel';
+import { PIN_TYPES } from '../../utils/pinTypes';
+import { RowCard } from '../cards';
+import { Badge } from '../ui';
+
+export default function PlaceRow({ place, onPress }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatStock = useStockFormatter();
+  const walkLabel = useWalkLabel(place.distanceM);
+  const stockBadge = formatStock(place);
+
+  return (
+    <RowCard
+      photo={{ illustration: PIN_TYPES[place.type].illustration, tintId: place.type }}
+      badges={stockBadge && <Badge {...stockBadge} />}
+      title={place.name}
+      caption={`${t(`places.types.${place.type}`)} · ${walkLabel}`}
+      onPress={onPress ?? (() => navigation.navigate('PlaceDetail', { placeId: place.id }))}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { getTimeLeftMs } from '@stoopside/domain/finds';
+import { useGetFindQuery } from '../services/api/finds';
+import { useFindEvents } from './useFindEvents';
+import { useNow } from './useNow';
+
+/**
+ * Keeps one find current. `find` is undefined unless it can be shown. A cached find that has expired
+ * gets the 404 that the server would now send.
+ */
+export function useFind(findId) {
+  const serverQuery = useGetFindQuery(findId);
+  const now = useNow();
+  const find = serverQuery.currentData;
+  useFindEvents(find && { lat: find.lat, lng: find.lng, radiusM: 1 });
+
+  const isExpired = Boolean(find) && getTimeLeftMs(find, now) <= 0;
+  const query = isExpired ? { ...serverQuery, error: { status: 404 } } : serverQuery;
+  const isMissing = query.error?.status === 404;
+  return { query, find: isMissing ? undefined : find, isGone: isMissing || Boolean(find?.goneAt) };
+}

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { createCornerPath } from '@stoopside/domain/locationLink';
+import { findFormSchema } from '@stoopside/domain/schemas/finds';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useToast } from '../context/ToastContext';
+import { submitItem } from '../store/offlineQueueThunks';
+import { playSuccessHaptic } from '../utils/haptics';
+import { useDraftForm } from './useDraftForm';
+
+/** Sets `spottedAt` whenever a photo is added. Returns whether that has happened since mounting. */
+function useCaptureTime(form) {
+  const [hasNewPhoto, setHasNewPhoto] = useState(false);
+
+  useEffect(() => {
+    let photoCount = form.getValues('photos').length;
+    return form.subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        const isPhotoAdded = values.photos.length > photoCount;
+        photoCount = values.photos.length;
+        if (isPhotoAdded) {
+          form.setValue('spottedAt', new Date(Date.now()).toISOString());
+          setHasNewPhoto(true);
+        }
+      },
+    });
+  }, [form]);
+  return hasNewPhoto;
+}
+
+/** The form of a new find. With `linkedCoordinates` it starts at that corner, in a draft of its own. */
+export function useFindComposer({ linkedCoordinates, draftKey }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const [findId] = useState(() => randomUUID());
+  const resourceKey = `find:${findId}`;
+  const key = draftKey ?? (linkedCoordinates ? createCornerPath(linkedCoordinates) : 'find');
+  const defaultValues = {
+    photos: [],
+    title: '',
+    corner: linkedCoordinates ? { ...linkedCoordinates, label: '' } : null,
+    spottedAt: null,
+  };
+  const { form, restoredDraft, getDraftValues, discardDraft } = useDraftForm(
+    findFormSchema,
+    defaultValues,
+    key,
+  );
+  const hasNewPhoto = useCaptureTime(form);
+
+  async function submitFind({ title, corner, spottedAt }) {
+    Keyboard.dismiss();
+    const { lat, lng, label: cornerLabel } = corner;
+    const values = getDraftValues();
+    const { status } = await dispatch(
+      submitItem({
+        id: findId,
+        endpointName: 'createFind',
+        payload: { id: findId, title, lat, lng, cornerLabel, spottedAt },
+        resourceKey,
+        label: title,
+        photos: values.photos,
+        draft: { key, values, route: { name: 'ComposeFind' } },
+      }),
+    );
+    if (!navigation.isFocused()) {
+      return;
+    }
+    // After a refusal the form stays open, and the queue shows the reason.
+    if (status === 'sent') {
+      playSuccessHaptic();
+      showToast(t('finds.compose.posted'));
+      navigation.replace('FindDetail', { findId });
+    } else if (status === 'waiting') {
+      showToast(t('finds.compose.waiting'), 'info');
+      navigation.goBack();
+    }
+  }
+
+  return {
+    form,
+    findId,
+    resourceKey,
+    hasNewPhoto,
+    restoredDraft,
+    discardDraft,
+    submitForm: form.handleSubmit(submitFind),
+  };
+}
