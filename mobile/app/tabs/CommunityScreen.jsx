@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { BoardTab, CommunityTabBar } from '../../components/board';
 import { Screen } from '../../components/common';
+import { FindsTab } from '../../components/finds';
+import { PlacesTab } from '../../components/places';
 
 const TABS = ['board', 'finds', 'places', 'events', 'search'];
 
@@ -21,6 +23,8 @@ export default function CommunityScreen({ navigation, route }) {
       }
     >
       {tab === 'board' && <BoardTab />}
+      {tab === 'finds' && <FindsTab />}
+      {tab === 'places' && <PlacesTab />}
     </Screen>
   );
 }
