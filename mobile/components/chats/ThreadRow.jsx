@@ -35,8 +35,7 @@ export default function ThreadRow({
       {startsDay && <DaySeparator time={message.createdAt} />}
       {message.kind === 'text' && <TextMessage message={message} {...textMessageProps} />}
       {message.kind === 'mutual_like' && <MutualLikeCard {...cardProps} onRequest={onRequest} />}
-      {/* The key resets the card's forms when the list recycles this row. */}
-      {message.requestId ? <RequestMessage key={message.id} {...cardProps} /> : null}
+      {message.requestId ? <RequestMessage {...cardProps} /> : null}
     </View>
   );
 }
