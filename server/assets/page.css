@@ -172,6 +172,10 @@ input {
   background: var(--danger);
   color: var(--on-danger);
 }
+.button.plain {
+  background: none;
+  color: var(--primary);
+}
 .error {
   color: var(--danger);
   font-weight: 700;

@@ -1,5 +1,19 @@
-export const SAFETY_SCREENS = [];
+import BlockedProfilesScreen from './BlockedProfilesScreen';
+import DeleteAccountScreen from './DeleteAccountScreen';
+import ModerationQueueScreen from './ModerationQueueScreen';
+import ReportDetailScreen from './ReportDetailScreen';
+import ReportScreen from './ReportScreen';
+import SuspendedScreen from './SuspendedScreen';
 
-export const ACCOUNT_SCREENS = [];
+export const SAFETY_SCREENS = [
+  { name: 'Report', component: ReportScreen, options: { animation: 'slide_from_bottom' } },
+  { name: 'BlockedProfiles', component: BlockedProfilesScreen, path: 'blocks' },
+  { name: 'ModerationQueue', component: ModerationQueueScreen, path: 'moderation' },
+  { name: 'ReportDetail', component: ReportDetailScreen, path: 'moderation/reports/:reportId' },
+];
 
-export const SUSPENDED_SCREENS = [];
+export const ACCOUNT_SCREENS = [
+  { name: 'DeleteAccount', component: DeleteAccountScreen, path: 'delete-account' },
+];
+
+export const SUSPENDED_SCREENS = [{ name: 'Suspended', component: SuspendedScreen }];

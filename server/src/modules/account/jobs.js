@@ -1,1 +1,26 @@
-export const accountJobs = [];
+import {
+  DELETE_MEDIA_FILES_JOB,
+  deleteMediaFiles,
+  deleteUnattachedUploads,
+} from '../media/deletionService.js';
+import { deleteExpiredRows, deleteOldNotifications } from './cleanupService.js';
+
+// For the jobs that scan whole tables or delete thousands of files.
+const LONG_JOB_OPTIONS = { expireInSeconds: 3600 };
+
+export const accountJobs = [
+  { name: 'delete-expired-rows', cron: '20 * * * *', handle: deleteExpiredRows },
+  {
+    name: 'delete-old-notifications',
+    cron: '30 8 * * *',
+    handle: deleteOldNotifications,
+    queueOptions: LONG_JOB_OPTIONS,
+  },
+  {
+    name: 'delete-unattached-uploads',
+    cron: '40 8 * * *',
+    handle: deleteUnattachedUploads,
+    queueOptions: LONG_JOB_OPTIONS,
+  },
+  { name: DELETE_MEDIA_FILES_JOB, handle: deleteMediaFiles, queueOptions: LONG_JOB_OPTIONS },
+];

@@ -1,0 +1,5 @@
+import { PolicyView } from '../../components/help';
+
+export default function CommunityRulesScreen() {
+  return <PolicyView name="rules" illustration="handshake" />;
+}

@@ -1,0 +1,23 @@
+import { POLICIES } from '@stoopside/domain/policies';
+import { useAppLocale } from '../../hooks/useAppLocale';
+import { HeroMessage, HeroScreen } from '../common';
+import { CardList } from '../ui';
+import ContactCard from './ContactCard';
+import InfoRow from './InfoRow';
+
+/** A whole screen that shows the policy `name`: 'rules' or 'privacy'. */
+export default function PolicyView({ name, illustration }) {
+  const locale = useAppLocale();
+  const { title, summary, sections } = POLICIES[locale][name];
+
+  return (
+    <HeroScreen hero={<HeroMessage illustration={illustration} title={title} message={summary} />}>
+      <CardList>
+        {sections.map((section) => (
+          <InfoRow key={section.icon} {...section} />
+        ))}
+      </CardList>
+      <ContactCard />
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Card, Column, IconCircle, Row, Text } from '../ui';
+import { ACTION_STYLES } from './actionStyles';
+import NoteQuote from './NoteQuote';
+
+const TIME_FORMAT = { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' };
+
+export default function AuditLogEntry({ action, onPress }) {
+  const { t } = useTranslation();
+  const { formatDate, formatName } = useFormatters();
+  const { type, targetType, targetTitle, author, moderator, note, createdAt } = action;
+  const name = formatName(author);
+  const targetLabel = t(`moderation.targets.${targetType}`);
+  const target = targetTitle || t('moderation.untitledTarget', { type: targetLabel, name });
+
+  return (
+    <Card onPress={onPress}>
+      <Row gap="md" stacksOnLargeText>
+        <IconCircle {...ACTION_STYLES[type]} />
+        <Column fills>
+          <Text variant="rowTitle">{t(`moderation.actions.${type}.logged`, { name, target })}</Text>
+          <Text variant="caption" color="textMuted">
+            {`${formatName(moderator)} · ${formatDate(createdAt, TIME_FORMAT)}`}
+          </Text>
+        </Column>
+      </Row>
+      <NoteQuote note={note} />
+    </Card>
+  );
+}

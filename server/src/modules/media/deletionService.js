@@ -1,0 +1,48 @@
+import { basename } from 'node:path';
+import { addDuration, DAY_MS } from '@stoopside/domain/durations';
+import { getThumbnailUrl } from '@stoopside/domain/media';
+import { disableStatementTimeout, runInTransaction } from '../../db/transaction.js';
+import { enqueueJob } from '../../jobs/enqueueJob.js';
+import * as queries from './deletionQueries.js';
+import { selectMediaColumns } from './queries.js';
+
+export const DELETE_MEDIA_FILES_JOB = 'delete-media-files';
+
+// Long enough for a phone that uploaded a photo and went offline before it sent the listing.
+const UNATTACHED_UPLOAD_LIFETIME_MS = 7 * DAY_MS;
+
+const getUrls = (uploads) => uploads.map(({ url }) => url);
+
+// A job deletes the files, so that a rollback keeps them and a storage failure is retried.
+async function enqueueFileDeletion(transaction, uploads) {
+  if (uploads.length > 0) {
+    await enqueueJob(transaction, DELETE_MEDIA_FILES_JOB, { urls: getUrls(uploads) });
+  }
+}
+
+export async function deleteMediaFiles({ mediaStore }, { urls }) {
+  for (const url of urls) {
+    await Promise.all([
+      mediaStore.deleteFile(basename(url)),
+      mediaStore.deleteFile(basename(getThumbnailUrl(url))),
+    ]);
+  }
+}
+
+export async function deleteOwnerUploads(transaction, ownerId) {
+  await enqueueFileDeletion(transaction, await queries.deleteOwnerUploads(transaction.db, ownerId));
+}
+
+export function deleteUnattachedUploads(context) {
+  const createdBefore = addDuration(context.clock.now(), -UNATTACHED_UPLOAD_LIFETIME_MS);
+
+  return runInTransaction(context, async (transaction) => {
+    const { db } = transaction;
+    await disableStatementTimeout(transaction);
+    const mediaColumns = await selectMediaColumns(db);
+    const candidates = await queries.lockUnattachedUploads(db, mediaColumns, createdBefore);
+    // The second statement sees an attachment that committed while the first one ran.
+    const uploads = await queries.deleteUnattachedUploads(db, mediaColumns, getUrls(candidates));
+    await enqueueFileDeletion(transaction, uploads);
+  });
+}

@@ -1,0 +1,77 @@
+// Each action is a conditional UPDATE, so a repeated or concurrent call has one effect and one log entry.
+import { runInTransaction } from '../../db/transaction.js';
+import { ApiError } from '../../errors.js';
+import { disconnectRoom, getProfileRoom } from '../../realtime/events.js';
+import { createNotifications } from '../notifications/service.js';
+import { publishProfileUpdate } from '../profiles/service.js';
+import { cancelOpenRequests } from '../requests/closureService.js';
+import * as queries from './actionQueries.js';
+import { getReport } from './queueService.js';
+
+async function setRemovedAt({ db }, report, removedAt) {
+  if (report.targetType === 'profile') {
+    throw new ApiError(409, 'profile_not_removable');
+  }
+  return (await queries.updateRemovedAt(db, report, removedAt)) > 0;
+}
+
+async function setSuspendedAt(transaction, { author }, suspendedAt) {
+  if (!author) {
+    throw new ApiError(409, 'report_has_no_author');
+  }
+  const isChanged = (await queries.updateSuspendedAt(transaction.db, author.id, suspendedAt)) > 0;
+  publishProfileUpdate(transaction, author.id);
+  return isChanged;
+}
+
+async function removeContent(transaction, report) {
+  if (report.targetType === 'listing') {
+    await cancelOpenRequests(transaction, { listingId: report.targetId });
+  }
+  const isChanged = await setRemovedAt(transaction, report, transaction.clock.now());
+  if (isChanged && report.author) {
+    await createNotifications(transaction, {
+      type: 'content_removed',
+      recipientIds: [report.author.id],
+      path: 'rules',
+      params: { title: report.snapshot.title },
+    });
+  }
+  return isChanged;
+}
+
+async function suspendAuthor(transaction, report) {
+  const isChanged = await setSuspendedAt(transaction, report, transaction.clock.now());
+  await cancelOpenRequests(transaction, { profileId: report.author.id });
+  disconnectRoom(transaction, getProfileRoom(report.author.id));
+  return isChanged;
+}
+
+/** Each effect resolves to whether it changed the target or its author. */
+const EFFECT_BY_ACTION_TYPE = {
+  dismiss: () => false,
+  remove: removeContent,
+  restore: (transaction, report) => setRemovedAt(transaction, report, null),
+  suspend: suspendAuthor,
+  unsuspend: (transaction, report) => setSuspendedAt(transaction, report, null),
+};
+
+/** Applies the action, resolves every open report on the same target, and writes the audit log. */
+export function applyModerationAction(context, viewer, { reportId, type, note }) {
+  return runInTransaction(context, async (transaction) => {
+    const { db, clock } = transaction;
+    const report = await getReport(transaction, viewer, reportId);
+    const isChanged = await EFFECT_BY_ACTION_TYPE[type](transaction, report);
+
+    const resolvedReports = await queries.resolveOpenReports(db, report, clock.now());
+    const loggedReports = isChanged ? [report, ...resolvedReports] : resolvedReports;
+    const loggedReportIds = loggedReports.map(({ id }) => id);
+    await queries.insertActions(
+      db,
+      loggedReportIds,
+      { moderatorId: viewer.id, type, note },
+      clock.now(),
+    );
+    return getReport(transaction, viewer, reportId);
+  });
+}
