@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@stoopside/domain/durations';
-import { addToWallClock } from '@stoopside/domain/wallClock';
+import { addToWallClock, getWallClockDate } from '@stoopside/domain/wallClock';
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { enUS } from 'date-fns/locale/en-US';
@@ -20,7 +20,8 @@ const TIME_FORMATS = ['H:mm', 'H:mm:ss', 'ha', 'h:mma', 'h:mm:ssa'];
 const REFERENCE_DATE = new Date(2050, 0, 15);
 
 // Days since SPREADSHEET_EPOCH, which is how a spreadsheet exports a cell without a date format.
-const SERIAL_NUMBER = /^[4-6]\d{4}[.,]\d+$/;
+const SERIAL_DATE = /^[4-6]\d{4}$/;
+const SERIAL_DATE_TIME = /^[4-6]\d{4}[.,]\d+$/;
 const SPREADSHEET_EPOCH = '1899-12-30';
 
 const TIME_PATTERN = String.raw`\d{1,2}(?:[:h]\d\d){1,2}(?: ?[ap]m)?|\d{1,2}(?:\.\d\d)? ?[ap]m`;
@@ -28,6 +29,9 @@ const OFFSET_PATTERN = String.raw`z|[+-](?:0\d|1[0-4])(?::?[0-5]\d)?`;
 const CELL_PARTS = new RegExp(
   `^(?:(?<dateText>.*?)[ t,])??(?<timeText>${TIME_PATTERN}) ?(?<offsetText>${OFFSET_PATTERN})?$`,
 );
+
+// Outside the ISO form, 10:00-12:00 is more likely a range than a time with an offset.
+const TIME_RANGE = /(?:^| )\d{1,2}:\d\d ?-\d\d:\d\d$/;
 
 const UNREADABLE = { error: 'Must be a date with its year and a time, such as 2027-03-14 18:30.' };
 
@@ -53,6 +57,9 @@ function normalizeDate(dateText) {
 
 /** Lists each distinct 'YYYY-MM-DD' in this century that `dateText` can mean. */
 function listDateReadings(dateText, dateOrder) {
+  if (SERIAL_DATE.test(dateText)) {
+    return [getWallClockDate(readSerialNumber(dateText))];
+  }
   const normalizedText = normalizeDate(dateText);
   const numericFormats =
     FORMATS_BY_DATE_ORDER[dateOrder] ?? Object.values(FORMATS_BY_DATE_ORDER).flat();
@@ -91,7 +98,7 @@ function readSerialNumber(cell) {
  * `dateOrder`, one of DATE_ORDERS, decides a date such as 03/04/2027, which is otherwise an error.
  */
 export function parseDateTimeCell(cell, { dateOrder, defaultDate } = {}) {
-  if (SERIAL_NUMBER.test(cell)) {
+  if (SERIAL_DATE_TIME.test(cell)) {
     return { isoText: readSerialNumber(cell) };
   }
   const {
@@ -99,7 +106,7 @@ export function parseDateTimeCell(cell, { dateOrder, defaultDate } = {}) {
     timeText,
     offsetText,
   } = normalizeCell(cell).match(CELL_PARTS)?.groups ?? {};
-  if (!dateText || !timeText) {
+  if (!dateText || !timeText || TIME_RANGE.test(cell)) {
     return UNREADABLE;
   }
   const dates = listDateReadings(dateText, dateOrder);

@@ -44,15 +44,17 @@ function createChoiceCellSchema(choices) {
   return z.preprocess((cell) => (cell ? (findChoice(cell) ?? cell) : choices[0]), z.enum(choices));
 }
 
+const singleLineSchema = z.string().overwrite((cell) => cell.replace(/\s+/g, ' '));
+
 const cellsSchema = z.looseObject({
-  title: eventFieldsSchema.shape.title,
+  title: singleLineSchema.pipe(eventFieldsSchema.shape.title),
   time_zone: z.preprocess((cell) => cell.replace(/\s/g, '_'), timeZoneSchema),
-  place_text: eventFieldsSchema.shape.placeText,
+  place_text: singleLineSchema.pipe(eventFieldsSchema.shape.placeText),
   lat: latCellSchema,
   lng: lngCellSchema,
   description: eventFieldsSchema.shape.description,
   kind: createChoiceCellSchema(EVENT_KINDS),
-  host: createTextSchema({ max: MAX_TITLE_LENGTH }),
+  host: singleLineSchema.pipe(createTextSchema({ max: MAX_TITLE_LENGTH })),
   status: createChoiceCellSchema(['confirmed', 'canceled', 'cancelled']),
   uid: createTextSchema({ max: MAX_UID_LENGTH }),
 });
@@ -94,10 +96,15 @@ const instantSchema = z.any().transform(({ instant, error }, context) => {
   return instant;
 });
 
+/** Ignores case, spacing and punctuation, which a spreadsheet's autocorrection changes. */
+function getImportKey({ uid, title, starts_at: startsAt, place_text: placeText }) {
+  const names = [title, placeText].map((text) => normalizeName(text.normalize('NFKC')));
+  return uid ? `uid:${uid}` : [startsAt.toISOString(), ...names].join(':');
+}
+
 function createEvent(cells) {
-  const naturalKey = [cells.title, cells.starts_at.toISOString(), cells.place_text];
   return {
-    importKey: cells.uid ? `uid:${cells.uid}` : JSON.stringify(naturalKey).toLowerCase(),
+    importKey: getImportKey(cells),
     kind: cells.kind,
     title: cells.title,
     description: cells.description,

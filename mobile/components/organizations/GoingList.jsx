@@ -1,0 +1,12 @@
+import { ScreenList } from '../common';
+import { SkeletonRows } from '../ui';
+import PersonRow from './PersonRow';
+
+const renderProfile = ({ item }) => <PersonRow profile={item} />;
+
+/** The neighbors who signed up for an event or a weekly ask. It takes the props of ScreenList. */
+export default function GoingList(props) {
+  return (
+    <ScreenList renderItem={renderProfile} skeleton={<SkeletonRows hasAvatars />} {...props} />
+  );
+}

@@ -1,0 +1,159 @@
+import { addEventAttendee, createEvent } from '@stoopside/dev/testing/factories/events';
+import { createListing } from '@stoopside/dev/testing/factories/listings';
+import {
+  createOrganization,
+  createOrgMember,
+} from '@stoopside/dev/testing/factories/organizations';
+import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
+import { listStoredNotifications } from '@stoopside/dev/testing/notifications';
+import { setUpTestServer } from '@stoopside/dev/testing/testServer';
+import sql from 'sql-template-tag';
+import { describe, expect, it } from 'vitest';
+import { runInTransaction } from '../../db/transaction.js';
+import { leaveAllOrganizations } from './service.js';
+
+const server = setUpTestServer();
+
+const removeMember = (organization, member, actor = member) =>
+  actor.api.delete(`/organizations/${organization.id}/members/${member.id}`);
+
+const getOrganization = (organization, viewer) =>
+  viewer.api.get(`/organizations/${organization.id}`);
+
+const getRole = async (organization, member) =>
+  (await getOrganization(organization, member)).body.role;
+
+describe('removing a member', () => {
+  it('is allowed for a steward', async () => {
+    const organization = await createOrganization(server);
+    const member = await createOrgMember(server, organization);
+
+    await removeMember(organization, member, organization.steward);
+
+    expect(await getRole(organization, member)).toBeNull();
+  });
+
+  it('is refused for a non-steward', async () => {
+    const organization = await createOrganization(server);
+    const member = await createOrgMember(server, organization);
+
+    expect((await removeMember(organization, organization.steward, member)).status).toBe(403);
+  });
+
+  it('succeeds once when two stewards remove each other at the same time', async () => {
+    const organization = await createOrganization(server);
+    const otherSteward = await createOrgMember(server, organization, { role: 'steward' });
+
+    const responses = await Promise.all([
+      removeMember(organization, otherSteward, organization.steward),
+      removeMember(organization, organization.steward, otherSteward),
+    ]);
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([204, 403]);
+  });
+});
+
+describe('steward succession', () => {
+  it('promotes the longest-standing member when the last steward leaves', async () => {
+    const organization = await createOrganization(server);
+    const senior = await createOrgMember(server, organization);
+    await createOrgMember(server, organization);
+
+    await removeMember(organization, organization.steward);
+
+    expect(await getRole(organization, senior)).toBe('steward');
+  });
+
+  it('promotes nobody while another steward remains', async () => {
+    const organization = await createOrganization(server);
+    const senior = await createOrgMember(server, organization);
+    await createOrgMember(server, organization, { role: 'steward' });
+
+    await removeMember(organization, organization.steward);
+
+    expect(await getRole(organization, senior)).toBe('member');
+  });
+
+  it('promotes a member when the last two stewards leave at the same time', async () => {
+    const organization = await createOrganization(server);
+    const member = await createOrgMember(server, organization);
+    const otherSteward = await createOrgMember(server, organization, { role: 'steward' });
+
+    await Promise.all([
+      removeMember(organization, organization.steward),
+      removeMember(organization, otherSteward),
+    ]);
+
+    expect(await getRole(organization, member)).toBe('steward');
+  });
+
+  it('skips a suspended member', async () => {
+    const organization = await createOrganization(server);
+    const senior = await createOrgMember(server, organization);
+    const junior = await createOrgMember(server, organization);
+    await server.db.execute(
+      sql`UPDATE profiles SET suspended_at = created_at WHERE id = ${senior.id}`,
+    );
+
+    await removeMember(organization, organization.steward);
+
+    expect(await getRole(organization, junior)).toBe('steward');
+  });
+
+  it('runs for every organization in leaveAllOrganizations', async () => {
+    const member = await createActiveProfile(server);
+    const { steward } = await createOrganization(server, { members: [member] });
+    await createOrganization(server, { steward, members: [member] });
+
+    await runInTransaction(server.context, (transaction) =>
+      leaveAllOrganizations(transaction, steward.id),
+    );
+
+    const { body } = await member.api.get('/me/organizations');
+    expect(body.items).toMatchObject([{ role: 'steward' }, { role: 'steward' }]);
+  });
+});
+
+describe('the last member leaving', () => {
+  it('archives the organization', async () => {
+    const organization = await createOrganization(server);
+
+    await removeMember(organization, organization.steward);
+
+    expect((await getOrganization(organization, organization.steward)).status).toBe(404);
+  });
+
+  it('tells attendees that its upcoming events are cancelled', async () => {
+    const event = await createEvent(server);
+    const attendee = await createActiveProfile(server);
+    await addEventAttendee(event, attendee);
+
+    await removeMember(event.organization, event.steward);
+
+    expect(await listStoredNotifications(server, attendee)).toMatchObject([
+      { type: 'event_cancelled' },
+    ]);
+  });
+
+  it('succeeds when repeated', async () => {
+    const organization = await createOrganization(server);
+    await removeMember(organization, organization.steward);
+
+    expect((await removeMember(organization, organization.steward)).status).toBe(204);
+  });
+});
+
+describe("a former member's listing", () => {
+  it.each([
+    ['community', null],
+    ['members_only', 'Dean Street Mutual Aid'],
+  ])('with visibility %s has orgName %s', async (visibility, expectedOrgName) => {
+    const organization = await createOrganization(server);
+    const owner = await createOrgMember(server, organization);
+    const listing = await createListing(server, { owner, orgId: organization.id, visibility });
+
+    await removeMember(organization, owner);
+
+    expect((await owner.api.get(`/listings/${listing.id}`)).body.orgName).toBe(expectedOrgName);
+  });
+});
