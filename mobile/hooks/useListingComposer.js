@@ -40,6 +40,7 @@ export function useListingComposer(params, listing) {
   const store = useStore();
   const showToast = useToast();
   const [listingId] = useState(() => listing?.id ?? randomUUID());
+  const resourceKey = getListingResourceKey(listingId);
   const draftKey = getDraftKey(params);
   const { form, restoredDraft, getDraftValues, discardDraft } = useDraftForm(
     createListingSchema,
@@ -77,7 +78,7 @@ export function useListingComposer(params, listing) {
       submitItem({
         endpointName: listing ? 'updateListing' : 'createListing',
         payload: { ...fields, id: listingId },
-        resourceKey: getListingResourceKey(listingId),
+        resourceKey,
         label: fields.title,
         photos: values.photos,
         draft: { key: draftKey, values, route: { name: 'ComposeListing', params } },
@@ -91,7 +92,7 @@ export function useListingComposer(params, listing) {
 
   return {
     form,
-    listingId,
+    resourceKey,
     restoredDraft,
     discardDraft,
     submitForm: form.handleSubmit(submitListing),

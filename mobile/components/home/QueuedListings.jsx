@@ -44,7 +44,7 @@ function QueuedListingRow({ item }) {
       }
       onPress={() => navigation.navigate('Outbox')}
     >
-      <UploadProgress listingId={item.payload.id} />
+      <UploadProgress resourceKey={item.resourceKey} />
     </RowCard>
   );
 }

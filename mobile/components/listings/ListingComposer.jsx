@@ -17,7 +17,7 @@ import UploadProgress from './UploadProgress';
 export default function ListingComposer({ params, listing }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { form, listingId, restoredDraft, discardDraft, submitForm } = useListingComposer(
+  const { form, resourceKey, restoredDraft, discardDraft, submitForm } = useListingComposer(
     params,
     listing,
   );
@@ -34,7 +34,7 @@ export default function ListingComposer({ params, listing }) {
       title={listing ? t('listings.compose.editTitle') : t('listings.compose.newTitle')}
       footer={
         <>
-          <UploadProgress listingId={listingId} />
+          <UploadProgress resourceKey={resourceKey} />
           <Button
             label={listing ? t('common.saveChanges') : t('listings.compose.post')}
             isLoading={isSubmitting}

@@ -4,6 +4,7 @@ import { useMe } from '../../hooks/useMe';
 import { getListingPhoto } from '../../utils/listingPhoto';
 import { OfflineBanner, PhotoScreen } from '../common';
 import ProfileCard from '../profiles/ProfileCard';
+import { ListingRequestsSection } from '../requests';
 import { CardList, MenuRow } from '../ui';
 import ListingSavesSection from './ListingSavesSection';
 import ListingSummary from './ListingSummary';
@@ -40,7 +41,10 @@ export default function ListingDetail({ listing, onRefresh }) {
         </CardList>
       )}
       {isOwner ? (
-        <>{listing.saveCount > 0 && <ListingSavesSection listing={listing} />}</>
+        <>
+          <ListingRequestsSection listing={listing} />
+          {listing.saveCount > 0 && <ListingSavesSection listing={listing} />}
+        </>
       ) : (
         <ProfileCard profileId={listing.ownerId} summary={listing.owner} />
       )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsLiked, useLike } from '../../hooks/useLike';
 import { useSaveToggle } from '../../hooks/useSaveToggle';
 import { useVouchGuard } from '../../hooks/useVouchGuard';
+import { RequestButton } from '../requests';
 import { IconButton, Row } from '../ui';
 import SecondaryBarButton from './SecondaryBarButton';
 
@@ -36,6 +37,7 @@ export default function NeighborActionBar({ listing }) {
         label={isSaved ? t('listings.detail.saved') : t('listings.detail.save')}
         onPress={toggleSave}
       />
+      <RequestButton listing={listing} />
     </Row>
   );
 }

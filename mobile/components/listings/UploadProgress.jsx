@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
-import { selectLatestListingItem } from '../../store/queuedListings';
+import { useQueuedItems } from '../../hooks/useQueuedItems';
 import { Column, ProgressBar, Text } from '../ui';
 
-/** Renders only while the offline queue is uploading photos for the listing. */
-export default function UploadProgress({ listingId }) {
+/** Renders only while the offline queue is uploading photos for `resourceKey`. */
+export default function UploadProgress({ resourceKey }) {
   const { t } = useTranslation();
-  const item = useSelector((state) => selectLatestListingItem(state, listingId));
+  const [item] = useQueuedItems((queuedItem) => queuedItem.resourceKey === resourceKey);
 
   if (item?.status !== 'sending' || item.photos.every(({ url }) => url)) {
     return null;

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { createListing, createOrderedListings } from '@stoopside/dev/testing/factories/listings';
 import { createUpload } from '@stoopside/dev/testing/factories/media';
+import { createOrganization } from '@stoopside/dev/testing/factories/organizations';
 import {
   createActiveProfile,
   createPendingProfile,
@@ -51,5 +53,42 @@ describe('POST /listings', () => {
     const { body } = await member.api.post('/listings', { ...LISTING, photoUrls: [photoUrl] });
 
     expect(body.code).toBe('unknown_photo');
+  });
+
+  it.each([
+    ['title', { title: ' ab ' }],
+    ['description', { description: 'a'.repeat(1001) }],
+    ['photoUrls', { photoUrls: ['1.jpg', '2.jpg', '3.jpg', '4.jpg'] }],
+    ['visibility', { visibility: 'members_only' }],
+    ['isLoan', { isLoan: true, category: 'skill' }],
+  ])('refuses an invalid %s', async (fieldName, fields) => {
+    const member = await createActiveProfile(server);
+
+    const { body } = await member.api.post('/listings', { ...LISTING, ...fields });
+
+    expect(Object.keys(body.fields)).toEqual([fieldName]);
+  });
+
+  it('refuses an organization that the member does not belong to', async () => {
+    const { id: orgId } = await createOrganization(server);
+    const member = await createActiveProfile(server);
+
+    expect((await member.api.post('/listings', { ...LISTING, orgId })).status).toBe(403);
+  });
+
+  it("refuses the id of another member's listing", async () => {
+    const { id } = await createListing(server);
+    const member = await createActiveProfile(server);
+
+    expect((await member.api.post('/listings', { ...LISTING, id })).body.code).toBe('id_conflict');
+  });
+
+  it('refuses the 101st listing in a day', async () => {
+    const owner = await createActiveProfile(server);
+    await createOrderedListings(server, Array(100).fill('Step ladder'), { owner });
+
+    const response = await owner.api.post('/listings', LISTING);
+
+    expect(response).toMatchObject({ status: 429, body: { code: 'listing_limit', max: 100 } });
   });
 });

@@ -1,7 +1,10 @@
 import { createListing } from '@stoopside/dev/testing/factories/listings';
 import { createActiveProfile, offsetFromHome } from '@stoopside/dev/testing/factories/profiles';
+import { createAcceptedRequest } from '@stoopside/dev/testing/factories/requests';
+import { listTitles } from '@stoopside/dev/testing/listTitles';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { MINUTE_MS } from '@stoopside/domain/durations';
+import { getDistanceM, getPrivacyCellCenter } from '@stoopside/domain/geo';
 import { describe, expect, it } from 'vitest';
 
 const server = setUpTestServer();
@@ -34,5 +37,44 @@ describe('GET /listings', () => {
       .body;
 
     expect(new Set([...firstPage.items, ...secondPage.items].map(({ id }) => id)).size).toBe(3);
+  });
+
+  it('omits a listing that is in progress', async () => {
+    const { requester } = await createAcceptedRequest(server);
+
+    expect(await listTitles(requester, '/listings')).toEqual([]);
+  });
+
+  it.each([
+    ['kind=ask', 'Asked good'],
+    ['category=skill', 'Given skill'],
+  ])('filters by %s', async (queryString, expectedTitle) => {
+    const { owner } = await createListing(server, { kind: 'ask', title: 'Asked good' });
+    await createListing(server, { owner, category: 'skill', title: 'Given skill' });
+
+    expect(await listTitles(owner, `/listings?${queryString}`)).toEqual([expectedTitle]);
+  });
+
+  it("measures distanceM to the center of the owner's privacy cell", async () => {
+    const ownerHome = offsetFromHome({ northM: 900 });
+    const viewerHome = offsetFromHome({ eastM: 100 });
+    await createListing(server, { owner: await createActiveProfile(server, { home: ownerHome }) });
+    const viewer = await createActiveProfile(server, { home: viewerHome });
+
+    const { body } = await viewer.api.get('/listings');
+
+    expect(body.items[0].distanceM).toBe(
+      Math.round(getDistanceM(viewerHome, getPrivacyCellCenter(ownerHome))),
+    );
+  });
+
+  it('omits a listing whose owner has moved out of the radius', async () => {
+    const { owner } = await createListing(server);
+    const viewer = await createActiveProfile(server);
+    const { lat, lng } = offsetFromHome({ northM: 20_000 });
+
+    await owner.api.patch('/me', { homeLat: lat, homeLng: lng });
+
+    expect(await listTitles(viewer, '/listings')).toEqual([]);
   });
 });

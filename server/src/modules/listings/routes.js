@@ -6,6 +6,7 @@ import {
   updateListingSchema,
 } from '@stoopside/domain/schemas/listings';
 import { createPageSchema } from '../../http/serialization.js';
+import { closeListing } from '../requests/closureService.js';
 import { bumpListing, relistListing, updateListing } from './ownerService.js';
 import { listingDetailSchema, listingSchema, publicListingSchema } from './schemas.js';
 import {
@@ -76,6 +77,18 @@ export function registerListingRoutes(app, context) {
       response: { 200: listingDetailSchema },
     },
     handler: ({ viewer, params }) => bumpListing(context, viewer, params.id),
+  });
+
+  app.post('/listings/:id/close', {
+    schema: {
+      summary: 'Close a listing and decline its pending requests',
+      params: idParamsSchema,
+      response: { 200: listingDetailSchema },
+    },
+    async handler({ viewer, params }) {
+      await closeListing(context, viewer, params.id);
+      return getListing(context, viewer, params.id);
+    },
   });
 
   app.post('/listings/:id/relist', {

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+import { createListing } from '@stoopside/dev/testing/factories/listings';
+import { createOrganization } from '@stoopside/dev/testing/factories/organizations';
+import { createAcceptedRequest } from '@stoopside/dev/testing/factories/requests';
+
+const openAsRosa = ({ openApp, seed }, path) => openApp({ member: seed.members.rosa, path });
+const openDetail = (tools, { id }) => openAsRosa(tools, `listings/${id}`);
+
+export const SCENES = {
+  detail: (tools) => openDetail(tools, tools.seed.listings.bike),
+  'detail-longest': (tools) => openDetail(tools, tools.seed.listings.long),
+  'detail-loan': (tools) => openDetail(tools, tools.seed.listings.projector),
+  'detail-own': (tools) => openDetail(tools, tools.seed.listings.starter),
+  'detail-closed': (tools) => openDetail(tools, tools.seed.deck.closedListing),
+  'detail-gone': (tools) => openDetail(tools, { id: randomUUID() }),
+
+  async 'detail-loading'(tools) {
+    await tools.holdRequests('/listings/');
+    await openDetail(tools, tools.seed.listings.bike);
+  },
+
+  async 'detail-error'(tools) {
+    await tools.failRequests('/listings/');
+    await openDetail(tools, tools.seed.listings.bike);
+  },
+
+  async 'detail-saves'(tools) {
+    await openDetail(tools, tools.seed.listings.spanish);
+    await tools.waitForText('Saved by');
+    await tools.scrollToText('Maximiliana');
+  },
+
+  async 'detail-in-progress'(tools) {
+    const { listings, members } = tools.seed;
+    await createAcceptedRequest(tools.server, {
+      listing: listings.dog,
+      requester: members.maximiliana,
+    });
+    await openDetail(tools, listings.dog);
+  },
+
+  async 'detail-hidden'(tools) {
+    const { rosa, dev } = tools.seed.members;
+    const organization = await createOrganization(tools.server, {
+      name: 'Bergen Street Tenants',
+      steward: rosa,
+      members: [dev],
+    });
+    const listing = await createListing(tools.server, {
+      owner: dev,
+      orgId: organization.id,
+      visibility: 'members_only',
+    });
+    await rosa.api.post(`/listings/${listing.id}/hide`);
+    await openDetail(tools, listing);
+  },
+
+  async 'detail-menu'(tools) {
+    await openDetail(tools, tools.seed.listings.bike);
+    await tools.press('More options');
+  },
+
+  async 'close-prompt'(tools) {
+    await openDetail(tools, tools.seed.listings.starter);
+    await tools.press('Close');
+  },
+
+  async 'photo-viewer'(tools) {
+    await openDetail(tools, tools.seed.listings.bike);
+    await tools.press('Open photo 1 of 3');
+  },
+
+  saved: (tools) => openAsRosa(tools, 'saved'),
+  'saved-empty': ({ openApp, seed }) => openApp({ member: seed.members.lena, path: 'saved' }),
+  mine: (tools) => openAsRosa(tools, 'my-listings'),
+  'mine-empty': ({ openApp, seed }) => openApp({ member: seed.members.theo, path: 'my-listings' }),
+
+  async 'mine-closed'(tools) {
+    await openAsRosa(tools, 'my-listings');
+    await tools.press('Closed', 'radio');
+  },
+
+  async 'bump-refused'(tools) {
+    const { starter } = tools.seed.listings;
+    await tools.seed.members.rosa.api.post(`/listings/${starter.id}/bump`);
+    await openDetail(tools, starter);
+    await tools.press('Bump');
+    await tools.waitForText('Already bumped');
+  },
+
+  'check-in': (tools) => openAsRosa(tools, `profile?listingId=${tools.seed.listings.starter.id}`),
+  'check-in-resolved': (tools) =>
+    openAsRosa(tools, `profile?listingId=${tools.seed.deck.closedListing.id}`),
+};
