@@ -1,13 +1,14 @@
-import { lightFormat } from 'date-fns/lightFormat';
+import { getWallClockDate } from '@stoopside/domain/wallClock';
 import { useUpdateTermsMutation } from '../services/api/requests';
 import { createTermsFormSchema } from '../utils/requestFormSchemas';
+import { getDeviceWallClock } from '../utils/timeZones';
 import { useDraftForm } from './useDraftForm';
 
 export function useTermsForm({ id, listing, terms, returnDueAt }, onSaved) {
   const [updateTerms, { isLoading, error }] = useUpdateTermsMutation();
   const { form, discardDraft } = useDraftForm(
     createTermsFormSchema(listing?.isLoan),
-    { terms, returnDueAt: returnDueAt ? lightFormat(returnDueAt, 'yyyy-MM-dd') : '' },
+    { terms, returnDueAt: returnDueAt ? getWallClockDate(getDeviceWallClock(returnDueAt)) : '' },
     `terms:${id}`,
   );
 

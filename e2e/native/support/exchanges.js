@@ -1,0 +1,13 @@
+import { createListing } from '@stoopside/dev/testing/factories/listings';
+import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
+
+/** Resolves to `{ owner, requester, listing }` for the request factories: Marcus asks Rosa. */
+export async function createParties(server, listingFields) {
+  const owner = await createActiveProfile(server, { displayName: 'Rosa M.' });
+  const requester = await createActiveProfile(server, { displayName: 'Marcus T.' });
+  return { owner, requester, listing: await createListing(server, { ...listingFields, owner }) };
+}
+
+export function launchInThread(phone, member, { chatId }) {
+  return phone.launchApp({ member, path: `chats/${chatId}` });
+}
