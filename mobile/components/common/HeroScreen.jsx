@@ -15,6 +15,7 @@ export default function HeroScreen({
   actions,
   footer,
   onRefresh,
+  scrollRef,
   children,
 }) {
   const styles = useStyles(createStyles);
@@ -31,6 +32,7 @@ export default function HeroScreen({
           </Row>
         )}
         <FormScrollView
+          ref={scrollRef}
           onRefresh={onRefresh}
           style={styles.scroll}
           contentContainerStyle={styles.scrollContent}

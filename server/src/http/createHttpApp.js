@@ -59,6 +59,10 @@ export function createHttpApp(context) {
     sendError(new ApiError(404, 'not_found'), request, reply),
   );
   app.addHook('onResponse', logResponse);
+  // Otherwise a connection whose request finishes during shutdown would idle for the full timeout.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
 
   // Many clients send a JSON content type with an action that has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');

@@ -10,7 +10,7 @@ import { findSocketEvents } from '../modules/finds/socketEvents.js';
 import { getAuthTokenRoom, getProfileRoom } from './events.js';
 
 /** Each is `{ name, access, schema, handle(context, viewer, payload, socket) }`. */
-const SOCKET_EVENTS = [...chatSocketEvents, ...findSocketEvents];
+export const SOCKET_EVENTS = [...chatSocketEvents, ...findSocketEvents];
 
 // The adapter replaces a dropped LISTEN connection without releasing it, which would drain the pool.
 function createAdapterPool(pool) {
