@@ -64,6 +64,7 @@ header {
   background: var(--header);
   color: #fff;
   text-align: center;
+  text-wrap: balance;
 }
 main {
   display: grid;

@@ -23,7 +23,7 @@ const post = (profile, path, body) => requireSuccess(profile.api.post(path, body
 async function addListingHistory(server, { member, neighbor, photoUrl }) {
   const neighborListing = await createListing(server, { owner: neighbor, title: 'Desk lamp' });
   await createListing(server, { owner: member, kind: 'ask', title: 'Desk lamp' });
-  await createListing(server, { owner: neighbor, kind: 'ask', title: `${MEMBER_MARKER} kite` });
+  await createListing(server, { owner: neighbor, kind: 'ask', title: 'Kite' });
   const listing = await createListing(server, {
     owner: member,
     title: `${MEMBER_MARKER} kite`,

@@ -1,5 +1,5 @@
 import { POLICIES } from '@stoopside/domain/policies';
-import { useAppLocale } from '../../hooks/useAppLocale';
+import { useTranslation } from 'react-i18next';
 import { HeroMessage, HeroScreen } from '../common';
 import { CardList } from '../ui';
 import ContactCard from './ContactCard';
@@ -7,8 +7,8 @@ import InfoRow from './InfoRow';
 
 /** A whole screen that shows the policy `name`: 'rules' or 'privacy'. */
 export default function PolicyView({ name, illustration }) {
-  const locale = useAppLocale();
-  const { title, summary, sections } = POLICIES[locale][name];
+  const { i18n } = useTranslation();
+  const { title, summary, sections } = POLICIES[i18n.language][name];
 
   return (
     <HeroScreen hero={<HeroMessage illustration={illustration} title={title} message={summary} />}>

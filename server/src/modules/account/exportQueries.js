@@ -15,7 +15,9 @@ const QUERY_BY_SECTION_NAME = {
     FROM messages WHERE sender_id = ${profileId} AND kind = 'text'`,
   requests: (profileId) => sql`
     SELECT id, requester_id AS "requesterId", owner_id AS "ownerId", listing_title AS "listingTitle",
-      offered_listing_title AS "offeredListingTitle", note, terms, status,
+      offered_listing_title AS "offeredListingTitle", status,
+      CASE WHEN requester_id = ${profileId} THEN note END AS note,
+      CASE WHEN requester_id = ${profileId} OR accepted_at IS NOT NULL THEN terms END AS terms,
       completed_at AS "completedAt", created_at AS "createdAt"
     FROM requests WHERE requester_id = ${profileId} OR owner_id = ${profileId}`,
   reviews: (profileId) => sql`
