@@ -1,6 +1,4 @@
-import { readFileSync } from 'node:fs';
-
-const DEFAULT_PHOTO = readFileSync(new URL('../testing/fixtures/photo.jpg', import.meta.url));
+import { createPhotoForm } from '../testing/photoForm.js';
 
 /** Calls routes in-process as the owner of `token`. Each call resolves to `{ status, headers, body }`. */
 export function createInjectClient(app, token) {
@@ -22,10 +20,6 @@ export function createInjectClient(app, token) {
     put: (url, body, options) => sendRequest('PUT', url, body, options),
     patch: (url, body, options) => sendRequest('PATCH', url, body, options),
     delete: (url, options) => sendRequest('DELETE', url, undefined, options),
-    uploadPhoto(content = DEFAULT_PHOTO) {
-      const form = new FormData();
-      form.append('file', new Blob([content]), 'photo.jpg');
-      return sendRequest('POST', '/media', form);
-    },
+    uploadPhoto: (content) => sendRequest('POST', '/media', createPhotoForm(content)),
   };
 }

@@ -1,4 +1,5 @@
 import { io } from 'socket.io-client';
+import { createPhotoForm } from './photoForm.js';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 
@@ -25,6 +26,7 @@ export function createRemoteClient(url, token) {
     post: (path, body) => sendRequest('POST', path, body),
     patch: (path, body) => sendRequest('PATCH', path, body),
     delete: (path) => sendRequest('DELETE', path),
+    uploadPhoto: (content) => sendRequest('POST', '/media', createPhotoForm(content)),
   };
 }
 
