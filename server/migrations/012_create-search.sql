@@ -89,12 +89,13 @@ BEGIN ATOMIC
   FROM list_query_words(query) AS words, unnest(words) WITH ORDINALITY AS term (word, word_index);
 END;
 
--- Requires a spelling key of every word, in its singular or as written.
+-- Requires a spelling key of every word, with or without a plural "s".
 CREATE FUNCTION to_spelling_query(query text)
 RETURNS tsquery LANGUAGE sql IMMUTABLE PARALLEL SAFE
 BEGIN ATOMIC
   SELECT string_agg('(' || array_to_string(
-    list_spelling_keys(regexp_replace(word, '^(.{4,})s$', '\& \1')), ' | ') || ')', ' & ')::tsquery
+    list_spelling_keys(regexp_replace(word, '^(.{3,}[^s])s?$', '\1 \1s')), ' | '
+  ) || ')', ' & ')::tsquery
   FROM unnest(list_query_words(query)) AS word;
 END;
 
@@ -106,9 +107,10 @@ ALTER TABLE listings
     THEN to_text_vector(normalize_text(title || ' ' || description)) END) STORED,
   ADD spelling_vector tsvector GENERATED ALWAYS AS (CASE WHEN status = 'available'
     THEN array_to_tsvector(list_spelling_keys(normalize_text(title))) END) STORED;
+-- As an array, several cells take one index scan; `grid_cell = ANY` would take one for each cell.
 -- With fastupdate, every search would also scan the index's list of pending entries.
 CREATE INDEX listings_search_index ON listings
-  USING gin (grid_cell, title_vector, text_vector, spelling_vector)
+  USING gin ((ARRAY[grid_cell]), title_vector, text_vector, spelling_vector)
   WITH (fastupdate = off) WHERE status = 'available';
 
 -- An area holds few enough of the other types to filter the rows that their grid_cell index finds.

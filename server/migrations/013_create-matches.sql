@@ -60,7 +60,7 @@ RETURN first_terms[1] = second_terms[1]
 ALTER TABLE listings ADD match_terms text[] GENERATED ALWAYS AS (
   CASE WHEN status = 'available' THEN list_match_terms(title) END) STORED;
 CREATE INDEX listings_match_index ON listings ((match_terms[1]), kind, grid_cell)
-  WHERE status = 'available';
+  INCLUDE (match_terms, lat, lng, owner_id, last_activity_at, id) WHERE status = 'available';
 
 -- A row records that a member was told about a listing or a find, which happens at most once.
 CREATE TABLE match_alerts (

@@ -1,1 +1,3 @@
-export const SEARCH_SCREENS = [];
+import MatchesScreen from './MatchesScreen';
+
+export const SEARCH_SCREENS = [{ name: 'Matches', component: MatchesScreen }];

@@ -1,9 +1,8 @@
-import { idParamsSchema, pageQuerySchema } from '@stoopside/domain/schemas/common';
 import { matchQuerySchema } from '@stoopside/domain/schemas/search';
 import { createPageSchema } from '../../http/serialization.js';
 import { listingSchema } from '../listings/schemas.js';
 import { swapSuggestionSchema } from './schemas.js';
-import { listListingMatches, listSwapSuggestions, listTitleMatches } from './service.js';
+import { listSwapSuggestions, listTitleMatches } from './service.js';
 
 export function registerMatchRoutes(app, context) {
   app.get('/matches', {
@@ -13,16 +12,6 @@ export function registerMatchRoutes(app, context) {
       response: { 200: createPageSchema(listingSchema) },
     },
     handler: ({ viewer, query }) => listTitleMatches(context, viewer, query),
-  });
-
-  app.get('/listings/:id/matches', {
-    schema: {
-      summary: 'List the matches of your own listing',
-      params: idParamsSchema,
-      querystring: pageQuerySchema,
-      response: { 200: createPageSchema(listingSchema) },
-    },
-    handler: ({ viewer, params, query }) => listListingMatches(context, viewer, params.id, query),
   });
 
   app.get('/swap-suggestions', {

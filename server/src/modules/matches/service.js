@@ -1,5 +1,4 @@
 import { createPage } from '../../db/pagination.js';
-import { getOwnListing } from '../listings/ownerService.js';
 import { getBrowseArea } from '../profiles/browseArea.js';
 import * as queries from './queries.js';
 
@@ -15,14 +14,6 @@ export async function listTitleMatches({ db }, viewer, { kind, title, cursor, li
     limit,
   });
   return createPage(rows, limit, (listing) => [listing.lastActivityAt, listing.id]);
-}
-
-export async function listListingMatches(context, viewer, listingId, query) {
-  const { status, kind, title } = await getOwnListing(context, viewer, listingId);
-  if (status !== 'available') {
-    return { items: [], nextCursor: null };
-  }
-  return listTitleMatches(context, viewer, { ...query, kind, title });
 }
 
 export async function listSwapSuggestions({ db }, viewer) {

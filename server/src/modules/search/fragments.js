@@ -1,10 +1,27 @@
-import sql from 'sql-template-tag';
-import { isListingBrowsableBy, selectListingColumns } from '../listings/fragments.js';
+import sql, { raw } from 'sql-template-tag';
+import {
+  isListingBrowsableBy,
+  LISTINGS_WITH_OWNERS,
+  selectListingColumns,
+} from '../listings/fragments.js';
 
 /**
- * Selects the most recently active browsable listings that meet an indexed text `condition`.
- * Each OFFSET 0 is an optimization barrier. Without the first, PostgreSQL may walk a whole cell in
- * time order looking for a rare word; without the second, it reads the owner of every match.
+ * `matchType` is 'title', 'text' (the whole text but not the title alone) or 'spelling'.
+ * Each tsquery is a subquery, so that the plan does not depend on word statistics.
+ */
+export function isSearchMatch(tableAlias, { matchType, wordQuery, spellingQuery }) {
+  const table = raw(tableAlias);
+  const isTitleMatch = sql`${table}.title_vector @@ (SELECT ${wordQuery}::tsquery)`;
+  return {
+    title: isTitleMatch,
+    text: sql`${table}.text_vector @@ (SELECT ${wordQuery}::tsquery) AND NOT ${isTitleMatch}`,
+    spelling: sql`${table}.spelling_vector @@ (SELECT ${spellingQuery}::tsquery)`,
+  }[matchType];
+}
+
+/**
+ * Selects the most recently active browsable listings that meet a selective, indexed `condition`.
+ * It sorts the candidates first, and checks visibility only until it has `limit` rows.
  */
 export function selectNewestListings(viewer, condition, limit) {
   return sql`
@@ -15,8 +32,7 @@ export function selectNewestListings(viewer, condition, limit) {
     SELECT browsable.*
     FROM (SELECT * FROM candidates ORDER BY last_activity_at DESC, id DESC) candidate,
     LATERAL (
-      SELECT ${selectListingColumns(viewer)}
-      FROM listings listing JOIN profiles owner ON owner.id = listing.owner_id
+      SELECT ${selectListingColumns(viewer)} FROM ${LISTINGS_WITH_OWNERS}
       WHERE listing.id = candidate.id AND ${isListingBrowsableBy(viewer.id)}
       LIMIT 1
     ) browsable

@@ -1,22 +1,23 @@
+import { PLACE_TYPES } from '@stoopside/domain/places';
+import { EVENT_KINDS } from '@stoopside/domain/schemas/events';
 import { SEARCH_TYPES } from '@stoopside/domain/schemas/search';
 import * as z from 'zod';
 import { createPageSchema, timestampSchema } from '../../http/serialization.js';
 import { listingSchema } from '../listings/schemas.js';
 
-const searchResultSchema = z.object({
+/** A result of the type 'listing' has every field of a listing. The optional fields serve the others. */
+const searchResultSchema = listingSchema.partial().extend({
   type: z.enum(SEARCH_TYPES),
   id: z.string(),
   title: z.string(),
   distanceM: z.int(),
-  photoUrl: z.string().nullable(),
-  // A listing's or an event's kind, or a place's type.
-  subtype: z.string().nullable(),
-  // A find's corner or an event's venue.
-  locationLabel: z.string().nullable(),
-  // When a listing was last active, a find was spotted or an event starts.
-  time: timestampSchema.nullable(),
-  timeZone: z.string().nullable(),
-  listing: listingSchema.nullable(),
+  photoUrl: z.string().nullable().optional(),
+  locationLabel: z.string().optional(),
+  expiresAt: timestampSchema.optional(),
+  eventKind: z.enum(EVENT_KINDS).optional(),
+  startsAt: timestampSchema.optional(),
+  timeZone: z.string().optional(),
+  placeType: z.enum(PLACE_TYPES).optional(),
 });
 
 /** `isApproximate` says that nothing matched the query, so the items match a close spelling. */

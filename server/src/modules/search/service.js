@@ -1,59 +1,39 @@
-import { addDuration, DAY_MS } from '@stoopside/domain/durations';
 import { idSchema } from '@stoopside/domain/schemas/common';
-import { SEARCH_TYPES } from '@stoopside/domain/schemas/search';
 import * as z from 'zod';
 import { createPage, decodeCursor } from '../../db/pagination.js';
 import { getBrowseArea } from '../profiles/browseArea.js';
+import * as listingQueries from './listingQueries.js';
 import * as queries from './queries.js';
 
-// A common word fills a page from the first window, so its older matches are never read.
-const ACTIVITY_WINDOWS_MS = [DAY_MS, 10 * DAY_MS, null];
+// From this many matches, scanning the newest listings fills a page sooner than sorting the matches.
+export const COMMON_MATCH_COUNT = 1500;
 const MAX_SORT_VALUE = Date.UTC(9999, 0);
-
-function toListingResult(listing) {
-  const { id, title, distanceM, photoUrls, kind, lastActivityAt } = listing;
-  return {
-    type: 'listing',
-    id,
-    title,
-    distanceM,
-    photoUrl: photoUrls[0] ?? null,
-    subtype: kind,
-    locationLabel: null,
-    time: lastActivityAt,
-    timeZone: null,
-    listing,
-    sortValue: lastActivityAt.getTime(),
-  };
-}
 
 async function searchListings(db, viewer, search) {
   if (search.type && search.type !== 'listing') {
     return [];
   }
-  const results = [];
-  for (const windowMs of ACTIVITY_WINDOWS_MS) {
-    const listings = await queries.selectMatchingListings(db, viewer, {
-      ...search,
-      activeSince: windowMs && addDuration(search.now, -windowMs),
-      after: results.at(-1) ?? search.after,
-      limit: search.limit - results.length,
-    });
-    results.push(...listings.map(toListingResult));
-    if (results.length === search.limit) {
-      break;
-    }
+  const { matchCount } = await listingQueries.countMatches(db, search, COMMON_MATCH_COUNT);
+  if (matchCount === 0) {
+    return [];
   }
-  return results;
+  const listings =
+    matchCount < COMMON_MATCH_COUNT
+      ? await listingQueries.selectRareMatches(db, viewer, search)
+      : await listingQueries.selectCommonMatches(db, viewer, search);
+  return listings.map((listing) => ({
+    ...listing,
+    type: 'listing',
+    sortValue: listing.lastActivityAt.getTime(),
+  }));
 }
 
 async function searchOtherTypes(db, viewer, search) {
   if (search.kind || search.type === 'listing') {
     return [];
   }
-  const types = search.type ? [search.type] : SEARCH_TYPES.filter((type) => type !== 'listing');
-  const rows = await queries.selectNearestMatches(db, { ...search, types });
-  return rows.map((row) => ({ ...row, listing: null, sortValue: row.distanceM }));
+  const rows = await queries.selectNearestMatches(db, search);
+  return rows.map((row) => ({ ...row, ...row.details, sortValue: row.distanceM }));
 }
 
 /** Results come in this order. A stage runs only while the page is not full. */

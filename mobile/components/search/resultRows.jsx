@@ -1,0 +1,90 @@
+// Search results mix several types, so each row starts with a badge that names its type.
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useWalkLabel } from '../../hooks/useWalkLabel';
+import { getEventKindStyle } from '../../utils/events';
+import { PIN_TYPES } from '../../utils/pinTypes';
+import { RowCard } from '../cards';
+import TimeLeftBadge from '../finds/TimeLeftBadge';
+import { Badge } from '../ui';
+
+const EVENT_TIME_FORMAT = {
+  weekday: 'short',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+};
+
+export function FindResultRow({ find }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const walkLabel = useWalkLabel(find.distanceM);
+
+  return (
+    <RowCard
+      photo={{ url: find.photoUrl, tintId: find.id }}
+      badges={
+        <>
+          <Badge tone="neutral" icon={PIN_TYPES.find.icon} label={t('search.types.find')} />
+          <TimeLeftBadge find={find} />
+        </>
+      }
+      title={find.title}
+      caption={[find.locationLabel, walkLabel].filter(Boolean).join(' · ')}
+      onPress={() => navigation.push('FindDetail', { findId: find.id })}
+    />
+  );
+}
+
+export function EventResultRow({ event }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormatters();
+  const { icon, illustration } = getEventKindStyle(event.eventKind);
+  const startText = formatDate(event.startsAt, { ...EVENT_TIME_FORMAT, timeZone: event.timeZone });
+
+  return (
+    <RowCard
+      photo={{ url: event.photoUrl, illustration, tintId: event.id }}
+      badges={<Badge tone="neutral" icon={icon} label={t(`events.kinds.${event.eventKind}`)} />}
+      title={event.title}
+      caption={`${startText} · ${event.locationLabel}`}
+      onPress={() => navigation.push('EventDetail', { eventId: event.id })}
+    />
+  );
+}
+
+export function PlaceResultRow({ place }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const walkLabel = useWalkLabel(place.distanceM);
+  const { icon, illustration } = PIN_TYPES[place.placeType];
+
+  return (
+    <RowCard
+      photo={{ illustration, tintId: place.placeType }}
+      badges={<Badge tone="neutral" icon={icon} label={t(`places.types.${place.placeType}`)} />}
+      title={place.title}
+      caption={walkLabel}
+      onPress={() => navigation.push('PlaceDetail', { placeId: place.id })}
+    />
+  );
+}
+
+export function OrganizationResultRow({ organization }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDistance } = useFormatters();
+
+  return (
+    <RowCard
+      photo={{ url: organization.photoUrl, illustration: 'houses', tintId: organization.id }}
+      badges={<Badge tone="neutral" icon="account-group" label={t('search.types.organization')} />}
+      title={organization.title}
+      caption={t('common.distance.about', { distance: formatDistance(organization.distanceM) })}
+      onPress={() => navigation.push('Organization', { orgId: organization.id })}
+    />
+  );
+}
