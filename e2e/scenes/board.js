@@ -1,0 +1,36 @@
+import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
+
+const path = 'community/board';
+const QUIET_HOME = { lat: 41.7, lng: -73.92 };
+
+async function openBoardAt(sectionTitle, { openApp, scrollToText, seed }) {
+  await openApp({ member: seed.members.rosa, path });
+  await scrollToText(sectionTitle);
+}
+
+export const SCENES = {
+  top: ({ openApp, seed }) => openApp({ member: seed.members.rosa, path }),
+  asks: (tools) => openBoardAt("This week's asks", tools),
+  neighbors: (tools) => openBoardAt('Neighbors like you', tools),
+  organizations: (tools) => openBoardAt('Organizations', tools),
+
+  async empty({ openApp, server }) {
+    await openApp({ member: await createActiveProfile(server, { home: QUIET_HOME }), path });
+  },
+
+  async loading({ openApp, holdRequests, seed }) {
+    await holdRequests('/board');
+    await openApp({ member: seed.members.rosa, path });
+  },
+
+  async error({ openApp, failRequests, seed }) {
+    await failRequests('/board');
+    await openApp({ member: seed.members.rosa, path });
+  },
+
+  async offline({ openApp, waitForText, goOffline, seed }) {
+    await openApp({ member: seed.members.rosa, path });
+    await waitForText('Around the block');
+    await goOffline();
+  },
+};
