@@ -2,6 +2,7 @@ import { createDatabase } from './db/database.js';
 import { createHttpApp } from './http/createHttpApp.js';
 import { startJobQueue, startJobWorkers } from './jobs/jobQueue.js';
 import { createLogger } from './logger.js';
+import { createViewerCache } from './modules/auth/viewerCache.js';
 import { updateMediaOrigin } from './modules/media/service.js';
 import { attachSocketServer, createSocketServer } from './realtime/socketServer.js';
 
@@ -18,6 +19,7 @@ export async function createServer({
   mediaStore,
   logger = createLogger(config.logLevel),
 }) {
+  const io = createSocketServer(pool, logger);
   const context = {
     config,
     clock,
@@ -27,7 +29,8 @@ export async function createServer({
     logger,
     pool,
     db: createDatabase(pool),
-    io: createSocketServer(pool, logger),
+    io,
+    viewerCache: createViewerCache(io),
     jobQueue: await startJobQueue(config.databaseUrl, logger),
   };
   const app = createHttpApp(context);
