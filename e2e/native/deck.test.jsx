@@ -8,6 +8,7 @@ import { createUpload } from '@stoopside/dev/testing/factories/media';
 import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
 import { listTitles } from '@stoopside/dev/testing/listTitles';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { press } from './support/actions';
 import { findTopCard, launchWithCards, swipeCard } from './support/deck';
 import { setUpTestApp } from './support/testApp';

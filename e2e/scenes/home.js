@@ -71,14 +71,10 @@ export const SCENES = {
     await tools.press('Pass');
   },
 
-  async 'empty-area'(tools) {
-    await tools.seed.members.rosa.api.patch('/me', {
-      homeLat: 42.65,
-      homeLng: -73.75,
-      homeLabel: '',
-    });
-    await openHome(tools);
-    await tools.scrollToText('will show up here');
+  async 'empty-area'({ openApp, seed }) {
+    const { theo } = seed.members;
+    await theo.api.patch('/me', { homeLat: 42.65, homeLng: -73.75, homeLabel: '' });
+    await openApp({ member: theo, path: 'home' });
   },
 
   async 'first-save'(tools) {

@@ -5,6 +5,7 @@ import { ListingRow } from '../../components/cards';
 import { Screen, ScreenList } from '../../components/common';
 import { Deck } from '../../components/deck';
 import { EmptyFeed, FeedFilters, HomeTitle, QueuedListings } from '../../components/home';
+import { SwapSuggestionCard } from '../../components/matches';
 import { NotificationBell } from '../../components/notifications';
 import { BrowseRadiusSheet } from '../../components/settings';
 import { Column, SectionHeader } from '../../components/ui';
@@ -37,6 +38,7 @@ export default function HomeScreen() {
           <>
             <QueuedListings />
             <Deck onChangeRadius={openRadiusSheet} />
+            <SwapSuggestionCard />
             <Column gap="md">
               <SectionHeader title={t('listings.feed.title')} />
               <FeedFilters filters={filters} onChange={setFilters} />

@@ -1,10 +1,8 @@
 import { View } from 'react-native';
 import { useDeck } from '../../hooks/useDeck';
-import { QueryState } from '../common';
 import { Column } from '../ui';
 import DeckButtons from './DeckButtons';
-import DeckSkeleton from './DeckSkeleton';
-import EmptyDeck from './EmptyDeck';
+import DeckFallback from './DeckFallback';
 import SwipeableCard from './SwipeableCard';
 
 /** Lists the mounted cards, back to front. The last swiped one stays mounted, so that it can slide back in. */
@@ -28,15 +26,7 @@ export default function Deck({ onChangeRadius }) {
     <Column gap="xl">
       <View>
         {!topCard && (
-          <QueryState query={query} skeleton={<DeckSkeleton />}>
-            {({ nextCursor }) =>
-              nextCursor && query.isFetching ? (
-                <DeckSkeleton />
-              ) : (
-                <EmptyDeck onUndo={undoLastPass} onChangeRadius={onChangeRadius} />
-              )
-            }
-          </QueryState>
+          <DeckFallback query={query} onUndo={undoLastPass} onChangeRadius={onChangeRadius} />
         )}
         {listLayers(deck).map(({ card, position }) => (
           <SwipeableCard

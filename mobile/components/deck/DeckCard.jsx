@@ -68,7 +68,7 @@ export default function DeckCard({ card, onLike, onPass, onUndo }) {
 
 const createStyles = ({ spacing }) => ({
   card: { flexGrow: 1 },
-  photo: { flexGrow: 1, minHeight: 160 },
+  photo: { flexGrow: 1, minHeight: 160, pointerEvents: 'none' },
   badges: { position: 'absolute', top: spacing.md, left: spacing.md, right: spacing.md },
   text: { padding: spacing.lg, paddingTop: spacing.md },
   owner: { maxWidth: '100%' },

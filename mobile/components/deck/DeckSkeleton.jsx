@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { useDeckCardHeight } from '../../hooks/useDeckCardHeight';
 import { useStyles } from '../../hooks/useStyles';
 import { Card, Column, Row, Skeleton } from '../ui';
@@ -5,11 +6,12 @@ import { Card, Column, Row, Skeleton } from '../ui';
 const BUTTON_SIZES = [48, 64, 64, 48];
 
 export default function DeckSkeleton() {
+  const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const height = useDeckCardHeight();
 
   return (
-    <Column gap="xl">
+    <Column accessible aria-busy aria-label={t('common.loading')} gap="xl">
       <Card style={[styles.card, { height }]}>
         <Skeleton radius="card" style={styles.photo} />
         <Skeleton width="70%" height={20} />

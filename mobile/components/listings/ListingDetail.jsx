@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/useMe';
 import { getListingPhoto } from '../../utils/listingPhoto';
 import { OfflineBanner, PhotoScreen } from '../common';
+import { ListingMatchesSection } from '../matches';
 import ProfileCard from '../profiles/ProfileCard';
 import { ListingRequestsSection } from '../requests';
 import { CardList, MenuRow } from '../ui';
@@ -43,6 +44,7 @@ export default function ListingDetail({ listing, onRefresh }) {
       {isOwner ? (
         <>
           <ListingRequestsSection listing={listing} />
+          <ListingMatchesSection listing={listing} />
           {listing.saveCount > 0 && <ListingSavesSection listing={listing} />}
         </>
       ) : (

@@ -2,6 +2,7 @@ import { MAX_TITLE_LENGTH } from '@stoopside/domain/limits';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../common';
+import { MatchHint } from '../matches';
 import { Column } from '../ui';
 
 export default function ListingTitleField({ form }) {
@@ -23,6 +24,7 @@ export default function ListingTitleField({ form }) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('description')}
       />
+      <MatchHint kind={kind} title={title} />
     </Column>
   );
 }
