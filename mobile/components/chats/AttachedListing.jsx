@@ -21,9 +21,11 @@ export default function AttachedListing({ listing }) {
     >
       {!isLargeText && <Photo {...getListingPhoto(listing)} style={styles.photo} />}
       <Column fills>
-        <Text variant="caption" color="textMuted">
-          {t(`chats.aboutListing.${listing.kind}`)}
-        </Text>
+        {!isLargeText && (
+          <Text variant="caption" color="textMuted">
+            {t(`chats.aboutListing.${listing.kind}`)}
+          </Text>
+        )}
         <Text variant="label" numberOfLines={2}>
           {listing.title}
         </Text>

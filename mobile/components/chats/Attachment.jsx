@@ -6,7 +6,7 @@ export default function Attachment({ removeLabel, onRemove, children }) {
   const styles = useStyles(createStyles);
 
   return (
-    <Row isSpread style={styles.attachment}>
+    <Row gap="md" style={styles.attachment}>
       {children}
       <IconButton icon="close" label={removeLabel} onPress={onRemove} />
     </Row>

@@ -8,17 +8,17 @@ import { useMessageComposer } from '../../hooks/useMessageComposer';
 import { useStyles } from '../../hooks/useStyles';
 import { MIN_TARGET_SIZE } from '../../styles/theme';
 import { PhotoSourceSheet } from '../modals';
-import { FieldError, IconButton, Row } from '../ui';
+import { Column, FieldError, IconButton, Row, Text } from '../ui';
 import Attachment from './Attachment';
 
-/** Holds the typed text, so that a keystroke re-renders nothing else. Props go to useMessageComposer. */
-export default function MessageComposer(props) {
+/** Holds the typed text, so that a keystroke re-renders nothing else. */
+export default function MessageComposer({ placeholder, ...composerOptions }) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles(createStyles);
   const { photoFiles } = useDeviceServices();
   const { control, photo, photoPicker, canSend, removePhoto, sendMessage } =
-    useMessageComposer(props);
+    useMessageComposer(composerOptions);
   const { field, fieldState } = useController({ control, name: 'body' });
 
   return (
@@ -26,6 +26,9 @@ export default function MessageComposer(props) {
       {photo && (
         <Attachment removeLabel={t('chats.composer.removePhoto')} onRemove={removePhoto}>
           <Image source={photoFiles.getUri(photo.fileName)} style={styles.photo} />
+          <Column fills>
+            <Text variant="label">{t('chats.photo')}</Text>
+          </Column>
         </Attachment>
       )}
       <FieldError message={fieldState.error?.message} />
@@ -39,7 +42,7 @@ export default function MessageComposer(props) {
         <TextInput
           multiline
           aria-label={t('chats.composer.label')}
-          placeholder={t('chats.composer.label')}
+          placeholder={placeholder}
           placeholderTextColor={colors.textMuted}
           value={field.value}
           onChangeText={field.onChange}
@@ -65,7 +68,7 @@ export default function MessageComposer(props) {
 }
 
 const createStyles = ({ colors, spacing, radii, typography }) => ({
-  photo: { width: 72, height: 72, borderRadius: radii.input },
+  photo: { width: 52, height: 52, borderRadius: radii.input },
   controls: { alignItems: 'flex-end' },
   input: {
     ...typography.input,

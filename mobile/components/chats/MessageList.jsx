@@ -13,7 +13,7 @@ const NEWEST_MESSAGE_MAX_OFFSET = 120;
 const getRowKey = ({ message }) => message.id;
 const getRowType = ({ message }) => message.kind;
 
-/** The list is inverted: offset 0 is the newest message, which so stays above the keyboard. */
+/** The list is inverted: offset 0 is the newest message, so it stays above the keyboard. */
 export default function MessageList({ rows, query, otherProfile, onRequest }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useGetListingQuery } from '../../services/api/listings';
 import { BottomBar } from '../common';
@@ -15,6 +16,7 @@ export default function ThreadFooter({ chat, listingId, draftKey, onRequest }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const name = useFormatters().formatFirstName(chat.otherProfile);
   const { currentData: listing } = useGetListingQuery(listingId ?? skipToken);
   const isDraftRefused = useSelector((state) => Boolean(state.drafts[draftKey]?.refusal));
 
@@ -52,6 +54,9 @@ export default function ThreadFooter({ chat, listingId, draftKey, onRequest }) {
         <MessageComposer
           // A refused message becomes the draft again, which the composer reads when it mounts.
           key={`${draftKey}:${isDraftRefused}`}
+          placeholder={
+            isLargeText ? t('chats.composer.label') : t('chats.composer.placeholder', { name })
+          }
           chatId={chat.id}
           listingId={listingId}
           draftKey={draftKey}

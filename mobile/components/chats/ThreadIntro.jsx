@@ -7,7 +7,7 @@ import { Avatar, Column, StateCard, Text } from '../ui';
 export default function ThreadIntro({ otherProfile, isEmpty }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const name = useFormatters().formatName(otherProfile);
+  const name = useFormatters().formatFirstName(otherProfile);
 
   if (isEmpty) {
     return (

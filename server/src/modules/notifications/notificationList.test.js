@@ -8,6 +8,7 @@ import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
 import { listStoredNotifications } from '@stoopside/dev/testing/notifications';
 import { connectSocket, waitForEvent } from '@stoopside/dev/testing/sockets';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
+import { DAY_MS } from '@stoopside/domain/durations';
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { createNotifications } from './service.js';
@@ -139,5 +140,20 @@ describe('POST /notifications/read', () => {
     await sender.api.post('/notifications/read', { path: `chats/${id}` });
 
     expect(await countUnread(recipient)).toBe(1);
+  });
+});
+
+describe('the delete-expired-notifications job', () => {
+  it.each([
+    [90, 1],
+    [91, 0],
+  ])('after %i days leaves %i notifications', async (ageInDays, expectedCount) => {
+    const member = await createActiveProfile(server);
+    await notifyMember(member);
+    server.clock.advance(ageInDays * DAY_MS);
+
+    await server.runScheduledJob('delete-expired-notifications');
+
+    expect(await listNotifications(member)).toHaveLength(expectedCount);
   });
 });

@@ -87,6 +87,10 @@ export function markPathRead(db, { profileId, path, now }) {
     WHERE profile_id = ${profileId} AND path = ${path} AND read_at IS NULL`);
 }
 
+export function deleteNotificationsBefore(db, time) {
+  return db.execute(sql`DELETE FROM notifications WHERE created_at < ${time}`);
+}
+
 /** The lock makes a concurrent sign-out either wait and then remove the row, or prevent the insert. */
 export function upsertDeviceToken(db, authTokenId, { token, platform }) {
   return db.execute(sql`

@@ -1,10 +1,13 @@
+import { addDuration, DAY_MS } from '@stoopside/domain/durations';
 import { createPage } from '../../db/pagination.js';
+import { disableStatementTimeout, runInTransaction } from '../../db/transaction.js';
 import { emitToProfiles } from '../../realtime/events.js';
 import { formatNotification } from './formatNotification.js';
 import { enqueuePushes } from './pushService.js';
 import * as queries from './queries.js';
 
 const MAX_UNREAD_COUNT = 99;
+const RETENTION_MS = 90 * DAY_MS;
 // An open thread marks the message read within this time, and a read notification is not pushed.
 const MESSAGE_PUSH_DELAY_SECONDS = 1;
 
@@ -49,6 +52,16 @@ export async function markAllNotificationsRead({ db, clock }, profileId) {
 
 export async function markNotificationsReadByPath({ db, clock }, profileId, path) {
   await queries.markPathRead(db, { profileId, path, now: clock.now() });
+}
+
+export function deleteExpiredNotifications(context) {
+  return runInTransaction(context, async (transaction) => {
+    await disableStatementTimeout(transaction);
+    await queries.deleteNotificationsBefore(
+      transaction.db,
+      addDuration(context.clock.now(), -RETENTION_MS),
+    );
+  });
 }
 
 /** A device token belongs to the last account that registered it, until that session ends. */
