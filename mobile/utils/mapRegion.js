@@ -3,8 +3,8 @@
 import { getBoundingBox, getDistanceM } from '@stoopside/domain/geo';
 import { MAX_AREA_RADIUS_M } from '@stoopside/domain/schemas/areas';
 
-const FIT_SCALE = 1.7;
-const MIN_FIT_DELTA = 0.001;
+const FIT_SCALE = 1.6;
+const FIT_MARGIN_DEGREES = 0.001;
 const AREA_STEPS_PER_DEGREE = 200;
 const AREA_RADIUS_STEP_M = 2000;
 const MAX_AREA_OFFSET_M = 500;
@@ -20,7 +20,7 @@ export function createRegion(center, radiusM) {
 function fitAxis(values) {
   const min = Math.min(...values);
   const max = Math.max(...values);
-  return [(min + max) / 2, Math.min(90, Math.max(MIN_FIT_DELTA, (max - min) * FIT_SCALE))];
+  return [(min + max) / 2, Math.min(90, (max - min) * FIT_SCALE + FIT_MARGIN_DEGREES)];
 }
 
 /** Returns the region that shows all of `points` with a margin. */

@@ -38,20 +38,11 @@ export default function StreetGrid({ viewport, isDark }) {
   const getX = (column) => (column - centerPoint.column) * blockWidth;
   const getY = (row) => (row - centerPoint.row) * blockHeight;
   const streetWidth = Math.min(18, blockHeight * 0.26);
+  const avenueWidth = streetWidth * 1.45;
 
   return (
     <svg aria-hidden width="100%" height="100%" style={{ background: colors.land }}>
       <g transform={`translate(${center.x} ${center.y}) rotate(${GRID_ROTATION_DEGREES})`}>
-        {PARKS.map(({ column, row, width, height }) => (
-          <rect
-            key={`${column} ${row}`}
-            x={getX(column)}
-            y={getY(row)}
-            width={width * blockWidth}
-            height={height * blockHeight}
-            fill={colors.park}
-          />
-        ))}
         <path
           d={rows.map((row) => `M${-radius} ${getY(row)}H${radius}`).join('')}
           stroke={colors.road}
@@ -60,8 +51,18 @@ export default function StreetGrid({ viewport, isDark }) {
         <path
           d={columns.map((column) => `M${getX(column)} ${-radius}V${radius}`).join('')}
           stroke={colors.road}
-          strokeWidth={streetWidth * 1.45}
+          strokeWidth={avenueWidth}
         />
+        {PARKS.map(({ column, row, width, height }) => (
+          <rect
+            key={`${column} ${row}`}
+            x={getX(column) + avenueWidth / 2}
+            y={getY(row) + streetWidth / 2}
+            width={width * blockWidth - avenueWidth}
+            height={height * blockHeight - streetWidth}
+            fill={colors.park}
+          />
+        ))}
         {blockHeight >= MIN_LABELED_BLOCK_HEIGHT_PX && (
           <g fill={colors.label} fontFamily="JakartaMedium" fontSize={10} textAnchor="middle">
             {rows.map((row) => (

@@ -64,7 +64,12 @@ export default function FindList({ content, selectedTypes, onTypesChange, onShow
       <View style={[styles.buttons, { bottom: bottomInset + spacing.sm }]}>
         <MapButtons
           viewButton={
-            onShowMap && { icon: 'map-outline', label: t('map.showMap'), onPress: onShowMap }
+            onShowMap && {
+              variant: 'secondary',
+              icon: 'map-outline',
+              label: t('map.showMap'),
+              onPress: onShowMap,
+            }
           }
         />
       </View>

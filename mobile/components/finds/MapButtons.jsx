@@ -15,7 +15,7 @@ function FloatingButton(props) {
   );
 }
 
-/** Floats over the map or its list. `viewButton` is `{ icon, label, onPress }`; `children` follow it. */
+/** Floats over the map or its list. `viewButton` holds Button props; `children` follow it. */
 export default function MapButtons({ viewButton, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);

@@ -33,7 +33,8 @@ export default function CornerLabelInput({ value, onChangeText }) {
 
 const createStyles = ({ colors, spacing, radii, typography }) => ({
   box: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     paddingHorizontal: spacing.md,
     borderRadius: radii.input,
     borderWidth: 1,

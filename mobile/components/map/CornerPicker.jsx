@@ -9,6 +9,7 @@ import CornerMap from './CornerMap';
 /**
  * A field for a corner `{ lat, lng, label }`, chosen on the map or by GPS. An empty label is filled in
  * with the street's name. With `shouldLocate` it tries GPS by itself while `value` is null.
+ * `hasName={false}` leaves out the label's input.
  */
 export default function CornerPicker({
   label,
@@ -18,6 +19,7 @@ export default function CornerPicker({
   onChange,
   error,
   shouldLocate,
+  hasName = true,
 }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
@@ -48,8 +50,8 @@ export default function CornerPicker({
       <Card isFlush>
         {isMapAvailable && <CornerMap corner={value} pinIcon={pinIcon} onMove={moveCorner} />}
         <Column gap="sm" style={styles.details}>
-          {value ? (
-            <Row>
+          {value && hasName ? (
+            <Row stacksOnLargeText>
               <CornerLabelInput value={value.label} onChangeText={changeLabel} />
               <IconButton
                 icon="crosshairs-gps"

@@ -40,6 +40,6 @@ export default function DirectionsCard({ destination }) {
 }
 
 const createStyles = ({ spacing }) => ({
-  map: { height: 128 },
+  map: { height: 116 },
   text: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -18,9 +18,8 @@ export default function DirectionsSummary({ destination, directions }) {
         </Column>
       </Row>
       <Column>
-        <Text variant="rowTitle">
-          {[destination.name, destination.cornerLabel].filter(Boolean).join(' · ')}
-        </Text>
+        <Text variant="rowTitle">{destination.name}</Text>
+        {destination.cornerLabel ? <Text>{destination.cornerLabel}</Text> : null}
         <Text variant="caption" color="textMuted">
           {directions.position ? t('map.directions.fromPosition') : t('map.directions.fromHome')}
         </Text>

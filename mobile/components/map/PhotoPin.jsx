@@ -22,7 +22,7 @@ export default function PhotoPin({ find, isSelected, onLoad }) {
       />
       {find.isQueued && (
         <View style={styles.waitingIcon}>
-          <IconCircle icon="clock-outline" tone="accent" size={26} />
+          <IconCircle icon="clock-outline" tone="accent" size={22} />
         </View>
       )}
     </PinFrame>
@@ -33,5 +33,5 @@ const createStyles = ({ colors, radii }) => ({
   pin: { width: 50, height: 50, borderRadius: radii.input + 3 },
   selected: { width: 60, height: 60, borderColor: colors.primary },
   photo: { width: '100%', height: '100%', borderRadius: radii.input, pointerEvents: 'none' },
-  waitingIcon: { position: 'absolute' },
+  waitingIcon: { position: 'absolute', top: -8, right: -8 },
 });

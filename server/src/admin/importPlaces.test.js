@@ -46,8 +46,8 @@ describe('import-places', () => {
     expect(await importFile(CSV.replace('gate', 'door'))).toContain('0 created, 1 updated');
   });
 
-  it('stores a repeated row once', async () => {
-    const report = await importFile(`${CSV}\nCAFÉ FRIDGE,fridge,41.88121,-87.6235,`);
+  it('stores a row once when it is repeated with other case, punctuation and rounding', async () => {
+    const report = await importFile(`${CSV}\nCAFÉ-FRIDGE,fridge,41.88121,-87.6235,`);
 
     expect(report).toContain('1 created, 0 updated, 0 unchanged, 1 repeated');
   });

@@ -5,7 +5,7 @@ import { OperatorError } from '../errors.js';
 import { getTranslator } from '../localization/translator.js';
 
 const MAX_REPORTED_VALUE_LENGTH = 60;
-const DECIMAL_NUMBER = /^[-+−]?\d+([.,]\d+)?$/;
+const DECIMAL_NUMBER = /^[-+−]?\d+([.,]\d+)?(e[-+]?\d+)?$/i;
 
 export async function readImportFile(filePath) {
   try {

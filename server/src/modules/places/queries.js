@@ -39,17 +39,17 @@ export function updateStockStatus(db, { placeId, status, now }) {
 
 /** `places` must have distinct import keys. Resolves to `{ createdCount, updatedCount }`. */
 export function upsertPlaces(db, places) {
+  // EXCEPT drops unchanged rows before their generated columns are computed.
   // The final SELECT sees the table as it was before the INSERT.
   return db.queryRow(sql`
     WITH written AS (
-      INSERT INTO places AS place (import_key, type, name, notes, lat, lng)
+      INSERT INTO places (import_key, type, name, notes, lat, lng)
       SELECT * FROM json_to_recordset(${JSON.stringify(places)}::json)
         AS imported("importKey" text, type text, name text, notes text, lat float8, lng float8)
+      EXCEPT SELECT import_key, type, name, notes, lat, lng FROM places
       ON CONFLICT (import_key) DO UPDATE
       SET type = excluded.type, name = excluded.name, notes = excluded.notes,
         lat = excluded.lat, lng = excluded.lng
-      WHERE (place.type, place.name, place.notes, place.lat, place.lng)
-        <> (excluded.type, excluded.name, excluded.notes, excluded.lat, excluded.lng)
       RETURNING id
     )
     SELECT (count(*) - count(previous.id))::integer AS "createdCount",

@@ -36,9 +36,10 @@ export async function reportStockStatus(context, viewer, placeId, status) {
   return { ...place, stockStatus: status, stockReportedAt: now };
 }
 
-// Four decimals are about 10 m, so a spreadsheet that rounds the coordinates adds no duplicate.
+// Ignores case, punctuation and digits below about 10 m, all of which a spreadsheet may change.
 function getImportKey({ openStreetMapId, type, name, lat, lng }) {
-  return openStreetMapId ?? [type, name.toLowerCase(), lat.toFixed(4), lng.toFixed(4)].join('|');
+  const nameKey = name.toLowerCase().replace(/[\p{P}\s]/gu, '');
+  return openStreetMapId ?? [type, nameKey, lat.toFixed(4), lng.toFixed(4)].join('|');
 }
 
 /** Creates or updates each of `places`. Of several with the same import key, the last one is stored. */
