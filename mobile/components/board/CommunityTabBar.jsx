@@ -15,7 +15,10 @@ export default function CommunityTabBar({ tabs, selectedTab, onSelect }) {
 
   useEffect(() => {
     // The end of the previous tab stays in view, which shows that the row scrolls.
-    scrollViewRef.current.scrollTo({ x: Math.max(0, selectedOffset - MIN_TARGET_SIZE) });
+    scrollViewRef.current.scrollTo({
+      x: Math.max(0, selectedOffset - MIN_TARGET_SIZE),
+      animated: false,
+    });
   }, [selectedOffset]);
 
   function handleTabLayout(tab, { x }) {

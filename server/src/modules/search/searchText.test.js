@@ -56,6 +56,13 @@ describe('search text', () => {
     expect(await listSearchTitles(owner, 'coffee table')).toEqual([]);
   });
 
+  it('finds a listing whose description has a word over the tsvector limit', async () => {
+    const description = `${'椅'.repeat(900)} walnut`;
+    const { owner, title } = await createListing(server, { description });
+
+    expect(await listSearchTitles(owner, 'walnut')).toEqual([title]);
+  });
+
   it('answers arbitrary text without a server error', async () => {
     const { owner } = await createListing(server);
 
