@@ -11,6 +11,10 @@ const EVENT = {
 };
 
 // Only the native module is replaced, so the package's own JavaScript runs.
+jest.mock('expo', () => {
+  const nativeModule = {};
+  return { ...jest.requireActual('expo'), requireNativeModule: () => nativeModule };
+});
 const nativeCalendar = requireNativeModule('ExpoCalendar');
 
 function setUpPhone({ os, version, isGranted = true }) {
