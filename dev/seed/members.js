@@ -73,6 +73,7 @@ const MEMBERS = {
   },
   theo: {
     username: 'theo_p',
+    ageDays: 2,
     displayName: 'Theo P.',
     homeLabel: 'Pacific St & Vanderbilt Ave',
     northM: 30,
@@ -104,9 +105,9 @@ async function seedMember(server, { northM, eastM, voucher, ...fields }) {
 }
 
 export async function seedMembers(server) {
-  setClockToPast(server, 90 * DAY_MS);
   const members = {};
-  for (const [key, { voucherKey, ...fields }] of Object.entries(MEMBERS)) {
+  for (const [key, { voucherKey, ageDays = 90, ...fields }] of Object.entries(MEMBERS)) {
+    setClockToPast(server, ageDays * DAY_MS);
     members[key] = await seedMember(server, { ...fields, voucher: members[voucherKey] });
   }
 

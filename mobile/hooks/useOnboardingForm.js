@@ -10,8 +10,11 @@ import { ONBOARDING_HINT } from './useVouchPrompts';
 
 const DRAFT_KEY = 'onboarding';
 
-/** A successful submit changes GET /me, which moves the session on to the member screens. */
-export function useOnboardingForm() {
+/**
+ * A successful submit changes GET /me, which moves the session on to the member screens.
+ * `onRulesRequired` is called when only the acceptance of the rules is missing.
+ */
+export function useOnboardingForm({ onRulesRequired }) {
   const dispatch = useDispatch();
   const me = useMe();
   const defaultValues = { ...getProfileFormValues(me), acceptsRules: me.acceptsRules };
@@ -25,8 +28,16 @@ export function useOnboardingForm() {
     }
   }
 
+  function handleInvalid({ acceptsRules, ...otherErrors }) {
+    if (Object.keys(otherErrors).length === 0) {
+      onRulesRequired();
+    } else {
+      reportInvalidFields(otherErrors);
+    }
+  }
+
   return {
     control: form.control,
-    submitForm: form.handleSubmit(completeOnboarding, reportInvalidFields),
+    submitForm: form.handleSubmit(completeOnboarding, handleInvalid),
   };
 }

@@ -16,11 +16,10 @@ export function useProfileSave(form) {
     return !error;
   }
 
-  // The form focuses an invalid text field, which scrolls to it. The other fields may be off screen.
-  function reportInvalidFields({ username, displayName, home, acceptsRules }) {
-    const message = (home?.label ?? home ?? acceptsRules)?.message;
-    if (message && !username && !displayName) {
-      showToast(message, 'info');
+  // The form focuses an invalid text field, which scrolls to it. The corner may be off screen.
+  function reportInvalidFields({ username, displayName, home }) {
+    if (home && !username && !displayName) {
+      showToast((home.label ?? home).message, 'info');
     }
   }
 

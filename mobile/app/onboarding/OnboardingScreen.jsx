@@ -1,4 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { HeroScreen } from '../../components/common';
 import { ProfileFields, ProfileSubmitButton, RulesField } from '../../components/profiles';
 import { Button, Column, Row, Text } from '../../components/ui';
@@ -10,11 +12,19 @@ export default function OnboardingScreen({ navigation }) {
   const { t } = useTranslation();
   const me = useMe();
   const { signOut } = useSignOut();
-  const { control, submitForm } = useOnboardingForm();
+  const scrollRef = useRef(null);
+
+  function scrollToRules() {
+    Keyboard.dismiss();
+    scrollRef.current.scrollToEnd();
+  }
+
+  const { control, submitForm } = useOnboardingForm({ onRulesRequired: scrollToRules });
 
   return (
     <HeroScreen
       leading={null}
+      scrollRef={scrollRef}
       hero={
         <Column gap="xs">
           <Text variant="title" color="onHeader">

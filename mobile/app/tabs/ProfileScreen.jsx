@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { HeroScreen, OfflineBanner } from '../../components/common';
 import { CheckInSheet, MyListingsSection, SavedSection } from '../../components/listings';
+import { MyOrganizationsSection } from '../../components/organizations';
 import { OwnProfileHero, ProfileTotals, TimelineSection } from '../../components/profiles';
 import { CardList, MenuRow, Notice } from '../../components/ui';
 import { useMe } from '../../hooks/useMe';
@@ -47,6 +48,7 @@ export default function ProfileScreen({ navigation, route }) {
       <SavedSection />
       <TimelineSection />
       <MyListingsSection />
+      <MyOrganizationsSection />
       <CardList>
         <MenuRow
           icon="account-heart-outline"

@@ -24,31 +24,33 @@ export default function HomeCornerField({ control, hint }) {
   }
 
   return (
-    <Column gap="sm">
-      <Row isSpread wraps>
-        <Text variant="rowTitle">{t('profiles.form.corner')}</Text>
-        {isMapAvailable && (
-          <Button
-            variant="text"
-            isCompact
-            label={showsPostalCode ? t('profiles.postalCode.hide') : t('profiles.postalCode.show')}
-            onPress={() => setShowsPostalCode(!showsPostalCode)}
-            style={styles.toggle}
-          />
-        )}
-      </Row>
+    <>
       {showsPostalCode && <PostalCodeField onLocate={handleLocate} />}
-      <CornerPicker
-        pinIcon="home"
-        hint={hint}
-        value={value}
-        onChange={onChange}
-        error={error?.message}
-      />
-    </Column>
+      <Column gap="sm">
+        <Row isSpread wraps>
+          <Text variant="rowTitle">{t('profiles.form.corner')}</Text>
+          {!showsPostalCode && (
+            <Button
+              variant="text"
+              isCompact
+              label={t('profiles.postalCode.show')}
+              onPress={() => setShowsPostalCode(true)}
+              style={styles.postalCodeButton}
+            />
+          )}
+        </Row>
+        <CornerPicker
+          pinIcon="home"
+          hint={hint}
+          value={value}
+          onChange={onChange}
+          error={error?.message}
+        />
+      </Column>
+    </>
   );
 }
 
 const createStyles = ({ spacing }) => ({
-  toggle: { marginVertical: -spacing.sm, paddingHorizontal: 0 },
+  postalCodeButton: { maxWidth: '100%', marginVertical: -spacing.sm, paddingHorizontal: 0 },
 });

@@ -1,7 +1,7 @@
 import { listSharedInterests } from '@stoopside/domain/sharedInterests';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/useMe';
-import { Column, Text } from '../ui';
+import { Column, Row, Text } from '../ui';
 import InterestBadges from './InterestBadges';
 
 function InterestGroup({ label, interests, tone }) {
@@ -9,7 +9,7 @@ function InterestGroup({ label, interests, tone }) {
     return null;
   }
   return (
-    <Column gap="xs">
+    <Column fills gap="xs">
       <Text variant="captionStrong" color="textMuted">
         {label}
       </Text>
@@ -25,8 +25,11 @@ export default function ProfileInterests({ profile }) {
   const sharedInterests =
     profile.id === me.id ? [] : listSharedInterests(profile.interests, me.interests);
 
+  if (profile.interests.length === 0) {
+    return null;
+  }
   return (
-    <>
+    <Row wraps gap="md">
       <InterestGroup
         label={t('profiles.neighbor.sharedInterests')}
         interests={sharedInterests}
@@ -41,6 +44,6 @@ export default function ProfileInterests({ profile }) {
         interests={profile.interests.filter((interest) => !sharedInterests.includes(interest))}
         tone="neutral"
       />
-    </>
+    </Row>
   );
 }

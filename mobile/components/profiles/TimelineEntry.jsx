@@ -21,14 +21,14 @@ function getDirection({ given, received }) {
   return given ? 'to' : 'from';
 }
 
-function ItemLine({ verb, title }) {
-  const { t } = useTranslation();
-
-  return (
-    <Text>
-      {verb} <Text variant="label">{title ?? t('profiles.timeline.unnamedReturn')}</Text>
-    </Text>
-  );
+/** Lists `{ verbKey, title }` for each side of the exchange, with an unnamed return last. */
+function listSides({ given, received }) {
+  const givenSide = given && { verbKey: given.isLoan ? 'lent' : 'gave', title: given.title };
+  const receivedSide = received && {
+    verbKey: received.isLoan ? 'borrowed' : 'received',
+    title: received.title,
+  };
+  return (given?.title ? [givenSide, receivedSide] : [receivedSide, givenSide]).filter(Boolean);
 }
 
 /** With `hasConnector` a line leads down to the next entry. */
@@ -38,7 +38,7 @@ export default function TimelineEntry({ entry, hasConnector }) {
   const { formatDate, formatName } = useFormatters();
   const isLargeText = useIsLargeText();
   const now = useNow();
-  const { given, received, otherProfile, thankYou, completedAt } = entry;
+  const { otherProfile, terms, thankYou, completedAt } = entry;
   const direction = getDirection(entry);
   const date = isSameYear(completedAt, now)
     ? formatDate(completedAt)
@@ -53,23 +53,20 @@ export default function TimelineEntry({ entry, hasConnector }) {
         </View>
       )}
       <Column fills>
-        {given && (
-          <ItemLine
-            verb={given.isLoan ? t('profiles.timeline.lent') : t('profiles.timeline.gave')}
-            title={given.title}
-          />
-        )}
-        {received && (
-          <ItemLine
-            verb={
-              received.isLoan ? t('profiles.timeline.borrowed') : t('profiles.timeline.received')
-            }
-            title={received.title}
-          />
-        )}
+        {listSides(entry).map(({ verbKey, title }) => (
+          <Text key={verbKey}>
+            {t(`profiles.timeline.${verbKey}`)}{' '}
+            {title ? <Text variant="label">{title}</Text> : t('profiles.timeline.unnamedReturn')}
+          </Text>
+        ))}
         <Text variant="caption" color="textMuted">
           {t(`profiles.timeline.${direction}`, { name: formatName(otherProfile) })} · {date}
         </Text>
+        {terms ? (
+          <Text variant="caption" color="textMuted">
+            {t('profiles.timeline.terms', { terms })}
+          </Text>
+        ) : null}
         {thankYou ? <Quote text={thankYou} style={styles.thankYou} /> : null}
       </Column>
     </View>

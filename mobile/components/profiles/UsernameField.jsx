@@ -1,8 +1,12 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useUsernameCheck } from '../../hooks/useUsernameCheck';
 import { Badge, TextField } from '../ui';
+
+// This Android keyboard has no word suggestions, which conflict with lowercasing during typing.
+const KEYBOARD_TYPE = Platform.select({ android: 'visible-password', default: 'ascii-capable' });
 
 export default function UsernameField({ control }) {
   const { t } = useTranslation();
@@ -23,7 +27,7 @@ export default function UsernameField({ control }) {
       error={errorMessage ?? fieldState.error?.message}
       hint={isAvailable && isLargeText ? availableLabel : t('profiles.form.usernameHint')}
       trailing={isAvailable && !isLargeText && <Badge icon="check" label={availableLabel} />}
-      keyboardType="ascii-capable"
+      keyboardType={KEYBOARD_TYPE}
       autoComplete="username-new"
       autoCapitalize="none"
       autoCorrect={false}

@@ -22,7 +22,7 @@ export default function VouchLinkCard({ url }) {
   return (
     <Card style={styles.card}>
       <View accessible role="img" aria-label={t('vouches.wait.qrCode')} style={styles.code}>
-        <QRCode value={url} size={140} color={colors.onTint} backgroundColor={colors.onHeader} />
+        <QRCode value={url} size={124} color={colors.onTint} backgroundColor={colors.onHeader} />
       </View>
       <Row wraps style={styles.status}>
         <Badge tone="accent" icon="clock-outline" label={t('vouches.waiting')} />
@@ -40,7 +40,7 @@ export default function VouchLinkCard({ url }) {
 }
 
 const createStyles = ({ colors, spacing, radii }) => ({
-  card: { gap: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  card: { gap: 0, paddingTop: spacing.sm, paddingBottom: 0 },
   // Dark on white in both themes, because some scanners cannot read an inverted code.
   code: {
     alignSelf: 'center',

@@ -2,14 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/useMe';
 import { useShareLink } from '../../hooks/useShareLink';
+import { useStyles } from '../../hooks/useStyles';
 import { HeroMessage, HeroScreen, OfflineBanner } from '../common';
 import InfoRow from '../profiles/InfoRow';
-import { Button, Card, CardList, MenuRow } from '../ui';
+import { Button, CardList, Column, MenuRow } from '../ui';
 import VouchLinkCard from './VouchLinkCard';
 
 export default function VouchPendingView() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const styles = useStyles(createStyles);
   const { getLinkUrl, shareLink } = useShareLink();
   const me = useMe();
   const path = `vouch/${me.vouchToken}`;
@@ -43,6 +45,19 @@ export default function VouchPendingView() {
       <OfflineBanner />
       <VouchLinkCard url={getLinkUrl(path)} />
       <CardList>
+        <Column gap="md" style={styles.facts}>
+          <InfoRow
+            icon="check"
+            title={t('vouches.wait.browseTitle')}
+            detail={t('vouches.wait.browseDetail')}
+          />
+          <InfoRow
+            icon="lock-outline"
+            tone="accent"
+            title={t('vouches.wait.lockedTitle')}
+            detail={t('vouches.wait.lockedDetail')}
+          />
+        </Column>
         <MenuRow
           icon={me.introduction ? 'check' : 'hand-wave-outline'}
           label={t('vouches.introduction.title')}
@@ -52,19 +67,10 @@ export default function VouchPendingView() {
           onPress={() => navigation.navigate('ComposeIntroduction')}
         />
       </CardList>
-      <Card>
-        <InfoRow
-          icon="check"
-          title={t('vouches.wait.browseTitle')}
-          detail={t('vouches.wait.browseDetail')}
-        />
-        <InfoRow
-          icon="lock-outline"
-          tone="accent"
-          title={t('vouches.wait.lockedTitle')}
-          detail={t('vouches.wait.lockedDetail')}
-        />
-      </Card>
     </HeroScreen>
   );
 }
+
+const createStyles = ({ spacing }) => ({
+  facts: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

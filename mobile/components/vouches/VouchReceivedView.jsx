@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_VOUCHES_PER_WINDOW, VOUCH_WINDOW_DAYS } from '@stoopside/domain/schemas/vouches';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useMe } from '../../hooks/useMe';
+import { useStyles } from '../../hooks/useStyles';
 import { formatWelcomeMessage } from '../../utils/formatWelcomeMessage';
 import { HeroScreen } from '../common';
 import InfoRow from '../profiles/InfoRow';
@@ -11,6 +13,7 @@ import { Button, Card, Celebration, Column, Text } from '../ui';
 export default function VouchReceivedView() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const styles = useStyles(createStyles);
   const { voucher } = useMe();
 
   return (
@@ -18,7 +21,9 @@ export default function VouchReceivedView() {
       leading={null}
       hero={
         <Column gap="sm" aria-live="polite">
-          <Celebration size={168} />
+          <View style={styles.celebration}>
+            <Celebration size={140} />
+          </View>
           <Text variant="title" color="onHeader" isCentered>
             {t('vouches.unlocked.title')}
           </Text>
@@ -58,3 +63,13 @@ export default function VouchReceivedView() {
     </HeroScreen>
   );
 }
+
+const createStyles = ({ colors, spacing, radii }) => ({
+  celebration: {
+    alignSelf: 'center',
+    marginBottom: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.round,
+    backgroundColor: colors.surface,
+  },
+});

@@ -5,6 +5,7 @@ import { runInTransaction } from '../../db/transaction.js';
 import { ApiError, requireFound } from '../../errors.js';
 import { emitToProfiles } from '../../realtime/events.js';
 import { createRandomToken } from '../auth/secrets.js';
+import { evictViewer } from '../auth/viewerCache.js';
 import { moveOwnerListings } from '../listings/service.js';
 import { assertOwnUploads } from '../media/service.js';
 import * as queries from './queries.js';
@@ -45,6 +46,7 @@ export async function isUsernameAvailable({ db }, username) {
 
 /** Every write to a profile's own fields, status or suspension must call this. */
 export function publishProfileUpdate(context, profileId) {
+  evictViewer(context, profileId);
   emitToProfiles(context, [profileId], 'profile:update', { id: profileId });
 }
 

@@ -2,9 +2,8 @@ import { createPage } from '../../db/pagination.js';
 import { selectTimelineExchanges } from './queries.js';
 
 // An offered listing belongs to the requester, who on an Ask is the giver, so there it is not the return.
-function getReturnTitle({ listingKind, offeredListingTitle, terms }) {
-  const returnedListingTitle = listingKind === 'give' ? offeredListingTitle : null;
-  return returnedListingTitle || terms || null;
+function getReturnTitle({ listingKind, offeredListingTitle }) {
+  return listingKind === 'give' ? offeredListingTitle : null;
 }
 
 function createTimelineEntry(exchange) {
