@@ -55,6 +55,19 @@ export const SCENES = {
 
   thread: openConversation,
 
+  async 'thread-earlier-page'(tools) {
+    const chat = await createChat(tools.server, { recipient: tools.seed.members.rosa });
+    for (let number = 1; number <= 50; number += 1) {
+      const sender = number % 3 === 0 ? chat.recipient : chat.sender;
+      await createMessage(chat, { sender, body: `Box ${number} is packed` });
+    }
+    await openThreadWith(tools, chat.sender);
+    await tools.waitForText('Box 50 is packed');
+    await tools.page.mouse.move(200, 400);
+    await tools.page.mouse.wheel(0, -3000);
+    await tools.waitForText('Box 20 is packed');
+  },
+
   'thread-empty': async (tools) =>
     openThreadWith(tools, await createActiveProfile(tools.server, { displayName: 'Ana R.' })),
 

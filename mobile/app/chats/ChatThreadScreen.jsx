@@ -51,7 +51,11 @@ export default function ChatThreadScreen({ route }) {
           />
         ) : (
           <ScreenScroll>
-            <QueryState query={chat ? messagesQuery : chatQuery} skeleton={<ThreadSkeleton />} />
+            <QueryState
+              query={chat ? messagesQuery : chatQuery}
+              skeleton={<ThreadSkeleton />}
+              gone={{ illustration: 'speechBalloon', title: t('chats.gone'), message: null }}
+            />
           </ScreenScroll>
         )}
         {chat && (

@@ -32,7 +32,11 @@ export default function ChatRow({ chat, isFirst, isLast }) {
             <Text variant="rowTitle" numberOfLines={lineCount} style={styles.text}>
               {formatName(chat.otherProfile)}
             </Text>
-            <Text variant="caption" color={chat.isUnread ? 'primary' : 'textMuted'}>
+            <Text
+              variant="caption"
+              color={chat.isUnread ? 'primary' : 'textMuted'}
+              style={styles.time}
+            >
               {ageOrDay}
             </Text>
           </Row>
@@ -61,4 +65,5 @@ const createStyles = ({ colors, spacing, radii }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.lg },
   divided: { borderTopWidth: 1, borderTopColor: colors.border },
   text: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });

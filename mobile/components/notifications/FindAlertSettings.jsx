@@ -45,16 +45,22 @@ export default function FindAlertSettings({ settings, permission, onChange }) {
             label={t('notifications.settings.alertRadius')}
             detail={formatWalkTime(settings.alertRadiusM)}
           />
-          <ChoiceChips
-            label={t('notifications.settings.alertRadius')}
-            options={ALERT_RADII_M.map((value) => ({ value, label: formatDistance(value) }))}
-            value={settings.alertRadiusM}
-            onChange={(alertRadiusM) => onChange({ alertRadiusM })}
-          />
+          <Column style={styles.choices}>
+            <ChoiceChips
+              label={t('notifications.settings.alertRadius')}
+              options={ALERT_RADII_M.map((value) => ({ value, label: formatDistance(value) }))}
+              value={settings.alertRadiusM}
+              onChange={(alertRadiusM) => onChange({ alertRadiusM })}
+            />
+          </Column>
         </Column>
       )}
     </CardList>
   );
 }
 
-const createStyles = ({ spacing }) => ({ radius: { padding: spacing.lg } });
+const createStyles = ({ spacing }) => ({
+  radius: { padding: spacing.lg },
+  // Keeps the four chips on one line at the default text size.
+  choices: { marginRight: -spacing.md },
+});
