@@ -1,7 +1,14 @@
-import { DAY_MS, HOUR_MS } from '@stoopside/domain/durations';
+import { addDuration, DAY_MS, HOUR_MS } from '@stoopside/domain/durations';
+import { getWallClockDate } from '@stoopside/domain/wallClock';
+import {
+  convertToInstant,
+  convertToWallClock,
+} from '@stoopside/server/modules/organizations/timeZones';
 import { createMessage } from '../testing/factories/chats.js';
 import { requireSuccess } from '../testing/factories/responses.js';
 import { seedListing } from './listings.js';
+
+const TIME_ZONE = 'America/New_York';
 
 /** Posts a listing `ageDays` ago, and leaves the clock there for the steps that follow. */
 export function seedPastListing(server, ageDays, fields) {
@@ -22,9 +29,8 @@ export async function seedMutualLike(firstListing, secondListing) {
   await requireSuccess(secondListing.owner.api.post('/likes', { listingId: firstListing.id }));
 }
 
-/** Returns the ISO time of `hour` o'clock, in this machine's zone, `dayCount` days from today. */
-export function getUpcomingTime(dayCount, hour) {
-  const date = new Date(Date.now() + dayCount * DAY_MS);
-  date.setHours(hour, 0, 0, 0);
-  return date.toISOString();
+/** Returns the ISO time of `timeOfDay` ('HH:mm') in Brooklyn, `dayCount` days from today. */
+export function getUpcomingTime(dayCount, timeOfDay) {
+  const wallClock = convertToWallClock(addDuration(Date.now(), dayCount * DAY_MS), TIME_ZONE);
+  return convertToInstant(`${getWallClockDate(wallClock)}T${timeOfDay}`, TIME_ZONE).toISOString();
 }

@@ -53,7 +53,7 @@ export async function seedLoan(server, { rosa, lena }) {
     }),
     requester: rosa,
     note: 'I have three pictures and a coat rack to put up.',
-    returnDueAt: getUpcomingTime(3, 18),
+    returnDueAt: getUpcomingTime(3, '18:00'),
   });
   await sendMessage(lena, loan, 'The spare battery is in the bottom tray.');
   return loan;
@@ -70,7 +70,7 @@ export async function seedPickup(server, { rosa, lena }) {
     note: 'This would be perfect for our hallway.',
   });
   await createConfirmedPickup(exchange, {
-    time: getUpcomingTime(2, 10),
+    time: getUpcomingTime(2, '10:00'),
     spot: 'The green gate on Dean St',
   });
   await sendMessage(rosa, exchange, "I'll leave it by the gate");

@@ -1,4 +1,3 @@
-import { getListingStatus } from '@stoopside/dev/testing/exchangeState';
 import {
   applyRequestAction,
   createAcceptedRequest,
@@ -9,9 +8,8 @@ import {
 import { addDuration, DAY_MS } from '@stoopside/domain/durations';
 import { formatWallClock } from '@stoopside/domain/wallClock';
 import { screen } from '@testing-library/react-native';
-import sql from 'sql-template-tag';
 import { press, typeText } from './support/actions';
-import { createParties, launchInThread } from './support/exchanges';
+import { createParties, fetchListingStatus, launchInThread } from './support/exchanges';
 import { pickDateTime } from './support/pickDateTime';
 import { setUpTestApp } from './support/testApp';
 
@@ -60,8 +58,8 @@ describe('a review', () => {
     await press('No');
 
     await screen.findByText('Thanks. Your answer stays private.');
-    const review = await server.db.queryRow(sql`SELECT would_again AS "wouldAgain" FROM reviews`);
-    expect(review.wouldAgain).toBe(false);
+    const { rows } = await server.context.pool.query('SELECT would_again FROM reviews');
+    expect(rows).toEqual([{ would_again: false }]);
   });
 
   it("carries the receiver's thank-you to the giver", async () => {
@@ -105,13 +103,13 @@ describe('a pickup', () => {
     await press(/Plan the pickup/);
     await pickDateTime('Option 1', wallClockTime);
     await typeText('Meeting spot', 'The green gate');
-    await press('Propose pickup');
+    await press('Propose times');
   }
 
   it('waits for the other party after it is proposed', async () => {
     await submitPickup(formatWallClock(addDuration(Date.now(), 3 * DAY_MS)));
 
-    await screen.findByText('You proposed a pickup');
+    await screen.findByText('You proposed a time and place');
     expect(await screen.findByText('Waiting for Marcus to pick a time')).toBeOnTheScreen();
   });
 
@@ -160,6 +158,6 @@ describe('a loan', () => {
     await press('Returned');
 
     await screen.findByText('You marked the exchange done');
-    expect(await getListingStatus(server, loan.listing)).toBe('available');
+    expect(await fetchListingStatus(loan.listing)).toBe('available');
   });
 });

@@ -1,4 +1,3 @@
-import { getListingStatus } from '@stoopside/dev/testing/exchangeState';
 import { createListing } from '@stoopside/dev/testing/factories/listings';
 import {
   applyRequestAction,
@@ -6,9 +5,8 @@ import {
   createExchangeRequest,
 } from '@stoopside/dev/testing/factories/requests';
 import { screen, waitFor } from '@testing-library/react-native';
-import sql from 'sql-template-tag';
 import { press, typeText } from './support/actions';
-import { createParties, launchInThread } from './support/exchanges';
+import { createParties, fetchListingStatus, launchInThread } from './support/exchanges';
 import { setUpTestApp } from './support/testApp';
 
 const LONG_NOTE = `${'I would put it to good use. '.repeat(17)}Thank you!`;
@@ -40,7 +38,7 @@ describe('acceptance check 6: request flow', () => {
     await press('Accept');
 
     await screen.findByText('You accepted the request');
-    expect(await getListingStatus(server, pending.listing)).toBe('in_progress');
+    expect(await fetchListingStatus(pending.listing)).toBe('in_progress');
   });
 
   it("removes Edit terms from the requester's open thread on acceptance", async () => {
@@ -118,7 +116,7 @@ describe('a pending request', () => {
     await launchInThread(phone, pending.owner, pending);
     await screen.findByText('Two loaves');
     // A direct update emits no event, as when the socket has lost one.
-    await server.db.execute(sql`UPDATE requests SET terms = 'One loaf', terms_version = 2`);
+    await server.context.pool.query("UPDATE requests SET terms = 'One loaf', terms_version = 2");
 
     await press('Accept');
 

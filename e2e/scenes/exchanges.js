@@ -13,7 +13,11 @@ function openThread({ openApp, seed }, { chatId }, member = seed.members.rosa) {
 
 async function openLoanWithProposal(tools, member) {
   const { loan } = tools.seed.exchanges;
-  const times = [getUpcomingTime(1, 9), getUpcomingTime(1, 17), getUpcomingTime(2, 12)];
+  const times = [
+    getUpcomingTime(1, '09:00'),
+    getUpcomingTime(1, '17:00'),
+    getUpcomingTime(2, '12:00'),
+  ];
   await proposePickup(loan.owner, loan, { times, spot: 'The library steps' });
   await openThread(tools, loan, member);
 }

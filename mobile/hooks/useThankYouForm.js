@@ -1,3 +1,4 @@
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../context/ToastContext';
 import { useCreateReviewMutation } from '../services/api/requests';
@@ -14,8 +15,13 @@ export function useThankYouForm({ requestId, wouldAgain, onSaved }) {
     { thankYou: '' },
     `thankYou:${requestId}`,
   );
+  const { isSubmitted } = useFormState({ control: form.control });
+  const answerError = isSubmitted && wouldAgain === null ? t('requests.review.required') : null;
 
   const submitReview = form.handleSubmit(async ({ thankYou }) => {
+    if (wouldAgain === null) {
+      return;
+    }
     const { data } = await createReview({ requestId, wouldAgain, thankYou });
     if (data) {
       showToast(thankYou ? t('requests.thankYou.sent') : t('requests.review.saved'));
@@ -24,5 +30,5 @@ export function useThankYouForm({ requestId, wouldAgain, onSaved }) {
     }
   });
 
-  return { control: form.control, submitReview, isLoading, error };
+  return { control: form.control, submitReview, answerError, isLoading, error };
 }

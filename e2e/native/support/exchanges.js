@@ -11,3 +11,7 @@ export async function createParties(server, listingFields) {
 export function launchInThread(phone, member, { chatId }) {
   return phone.launchApp({ member, path: `chats/${chatId}` });
 }
+
+export async function fetchListingStatus({ id, owner }) {
+  return (await owner.api.get(`/listings/${id}`)).body.status;
+}

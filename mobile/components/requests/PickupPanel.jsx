@@ -19,7 +19,7 @@ export default function PickupPanel({ exchangeRequest }) {
       ) : (
         <Notice
           icon="calendar-clock-outline"
-          title={t('requests.pickup.plan')}
+          title={t('requests.pickup.plan', { context: exchangeRequest.listing?.category })}
           message={t('requests.pickup.planDetail')}
           onPress={openSheet}
         />

@@ -16,7 +16,7 @@ export default function PickupSheet({ exchangeRequest, onClose }) {
   return (
     <BottomSheet
       isOpen
-      title={t('requests.pickup.plan')}
+      title={t('requests.pickup.plan', { context: exchangeRequest.listing?.category })}
       onClose={onClose}
       footer={
         <SubmitFooter

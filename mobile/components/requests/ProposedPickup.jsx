@@ -19,6 +19,7 @@ export default function ProposedPickup({ exchangeRequest, onChange }) {
       icon="calendar-clock-outline"
       title={isOwnProposal ? t('requests.pickup.waiting', { name }) : t('requests.pickup.choose')}
     >
+      <DetailRow icon="map-marker-outline" label={t('requests.pickup.spot')} value={spot} />
       {isOwnProposal ? (
         <DetailRow
           icon="clock-outline"
@@ -39,7 +40,6 @@ export default function ProposedPickup({ exchangeRequest, onChange }) {
           />
         ))
       )}
-      <DetailRow icon="map-marker-outline" label={t('requests.pickup.spot')} value={spot} />
       <Button
         label={t('requests.pickup.proposeOther')}
         variant="text"

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useRequestParty } from '../../hooks/useRequestParty';
 import { useThankYouForm } from '../../hooks/useThankYouForm';
 import { BottomSheet } from '../modals';
-import { ChoiceChips, Column, FieldLabel, Text } from '../ui';
+import { ChoiceChips, Column, FieldError, FieldLabel, Text } from '../ui';
 import NoteField from './NoteField';
 import SubmitFooter from './SubmitFooter';
 
@@ -10,7 +10,7 @@ import SubmitFooter from './SubmitFooter';
 export default function ThankYouSheet({ exchangeRequest, wouldAgain, onAnswer, onClose }) {
   const { t } = useTranslation();
   const { otherName: name } = useRequestParty(exchangeRequest);
-  const { control, submitReview, isLoading, error } = useThankYouForm({
+  const { control, submitReview, answerError, isLoading, error } = useThankYouForm({
     requestId: exchangeRequest.id,
     wouldAgain,
     onSaved: onClose,
@@ -28,7 +28,6 @@ export default function ThankYouSheet({ exchangeRequest, wouldAgain, onAnswer, o
       footer={
         <SubmitFooter
           label={t('requests.thankYou.submit')}
-          isDisabled={wouldAgain === null}
           isLoading={isLoading}
           error={error}
           onPress={submitReview}
@@ -43,6 +42,7 @@ export default function ThankYouSheet({ exchangeRequest, wouldAgain, onAnswer, o
           value={wouldAgain}
           onChange={onAnswer}
         />
+        <FieldError message={answerError} />
         <Text variant="caption" color="textMuted">
           {t('requests.review.privacy', { name })}
         </Text>

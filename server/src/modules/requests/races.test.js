@@ -13,6 +13,7 @@ import {
   postRequestAction,
 } from '@stoopside/dev/testing/factories/requests';
 import { requireSuccess } from '@stoopside/dev/testing/factories/responses';
+import { createBlock } from '@stoopside/dev/testing/factories/safety';
 import { listStoredNotifications } from '@stoopside/dev/testing/notifications';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { MINUTE_MS } from '@stoopside/domain/durations';
@@ -153,12 +154,25 @@ describe('concurrent writes', RACE_OPTIONS, () => {
 
     await Promise.all([
       requester.api.post('/requests', { listingId }),
-      requireSuccess(owner.api.post('/blocks', { profileId: requester.id })),
+      createBlock(owner, requester),
     ]);
 
     expect(
       await server.db.queryRows(sql`SELECT id FROM requests WHERE status = 'pending'`),
     ).toEqual([]);
+  });
+
+  it('release the listing after an accept and the deletion of the requester', async () => {
+    const swap = await createExchangeRequest(server, {
+      offeredListing: await createListing(server),
+    });
+
+    await Promise.all([
+      postAsOwner(swap, 'accept'),
+      requireSuccess(swap.requester.api.delete('/me')),
+    ]);
+
+    expect(await getListingStatus(server, swap.listing)).toBe('available');
   });
 
   it('close two listings whose requests are in the same chats in opposite order', async () => {

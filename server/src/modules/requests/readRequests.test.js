@@ -3,7 +3,7 @@ import {
   createCompletedRequest,
   createExchangeRequest,
 } from '@stoopside/dev/testing/factories/requests';
-import { requireSuccess } from '@stoopside/dev/testing/factories/responses';
+import { createBlock } from '@stoopside/dev/testing/factories/safety';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { MINUTE_MS } from '@stoopside/domain/durations';
 import { describe, expect, it } from 'vitest';
@@ -28,7 +28,7 @@ describe('GET /requests/:id', () => {
 
   it('returns 404 to a party whom the other has blocked', async () => {
     const { id, owner, requester } = await createCompletedRequest(server);
-    await requireSuccess(owner.api.post('/blocks', { profileId: requester.id }));
+    await createBlock(owner, requester);
 
     expect((await requester.api.get(`/requests/${id}`)).status).toBe(404);
   });

@@ -5,7 +5,7 @@ import {
   createCompletedRequest,
   createReview,
 } from '@stoopside/dev/testing/factories/requests';
-import { requireSuccess } from '@stoopside/dev/testing/factories/responses';
+import { createBlock } from '@stoopside/dev/testing/factories/safety';
 import { listStoredNotifications } from '@stoopside/dev/testing/notifications';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { DAY_MS } from '@stoopside/domain/durations';
@@ -108,7 +108,7 @@ describe('a thank-you', () => {
 
   it('returns 404 after the giver has blocked the receiver', async () => {
     const gift = await createCompletedRequest(server);
-    await requireSuccess(gift.owner.api.post('/blocks', { profileId: gift.requester.id }));
+    await createBlock(gift.owner, gift.requester);
 
     expect((await postReview(gift.requester, gift, { thankYou: THANK_YOU })).status).toBe(404);
   });
