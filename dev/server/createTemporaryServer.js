@@ -23,6 +23,7 @@ export async function createTemporaryServer({ templateUrl, ...options } = {}) {
 
     async reset() {
       await deleteAllRows(server.context.pool);
+      server.context.viewerCache.clear();
       server.clock.reset();
       server.mailer.emails.length = 0;
       server.pushSender.pushes.length = 0;

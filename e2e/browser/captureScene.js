@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { auditControls } from './auditControls.js';
 import { openPhonePage } from './chromium.js';
 import { createSceneTools } from './sceneTools.js';
 
@@ -42,8 +43,9 @@ function collectConsoleErrors(page) {
 async function switchToLargeSpanish(page) {
   await page.emulateMedia({ colorScheme: 'light' });
   await page.evaluate(() => {
-    window.previewControls.setFontScale(2);
-    window.previewControls.setLanguage('es');
+    // A page that the server renders has no controls.
+    window.previewControls?.setFontScale(2);
+    window.previewControls?.setLanguage('es');
   });
   await page.setViewportSize({ width: 320, height: 844 });
 }
@@ -65,6 +67,7 @@ export async function captureScene({ browser, server, seed, previewUrl, runScene
   try {
     await runScene(createSceneTools({ page, server, seed, previewUrl }));
     await saveScreenshot('light');
+    errors.push(...(await auditControls(page)));
     await page.emulateMedia({ colorScheme: 'dark' });
     await saveScreenshot('dark');
     await switchToLargeSpanish(page);

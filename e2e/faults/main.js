@@ -4,7 +4,7 @@ import { exitOnError } from '@stoopside/server/errors';
 import { checkOutages } from './checkOutages.js';
 import { checkWrites } from './checkWrites.js';
 import { startFaultyDeployment } from './faultyDeployment.js';
-import { createChatPair, sendWrites } from './workload.js';
+import { connectClient, createChatPair, sendWrites } from './workload.js';
 
 const CHAT_COUNT = 100;
 const WRITES_PER_FAULT = 160;

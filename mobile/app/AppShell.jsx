@@ -6,6 +6,7 @@ import { ErrorBoundary } from '../components/common';
 import { ThemeContext } from '../context/ThemeContext';
 import { useAppLocale } from '../hooks/useAppLocale';
 import { useAppStartup } from '../hooks/useAppStartup';
+import { useIncomingLinks } from '../hooks/useIncomingLinks';
 import { i18n } from '../localization/i18n';
 import { DARK_THEME, LIGHT_THEME } from '../styles/theme';
 import RootNavigator from './RootNavigator';
@@ -17,6 +18,8 @@ export default function AppShell() {
   const systemScheme = useColorScheme();
   const themePreference = useSelector((state) => state.preferences.theme);
   const colorScheme = themePreference === 'system' ? systemScheme : themePreference;
+  // Outside ErrorBoundary, so that recovery does not reopen a link whose screen failed.
+  useIncomingLinks(isReady);
 
   useEffect(() => {
     i18n.changeLanguage(locale);

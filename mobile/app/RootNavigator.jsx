@@ -11,7 +11,6 @@ import { OverlayHost } from '../components/modals';
 import { ProfileContext } from '../context/ProfileContext';
 import { useTheme } from '../context/ThemeContext';
 import { useConnectionMonitor } from '../hooks/useConnectionMonitor';
-import { useIncomingLinks } from '../hooks/useIncomingLinks';
 import { useSession } from '../hooks/useSession';
 import { clearPendingPath } from '../store/linkSlice';
 import { navigateToPath } from './linking';
@@ -56,7 +55,6 @@ function PhaseNavigator({ phase }) {
 export default function RootNavigator() {
   const { phase, profile } = useSession();
   useConnectionMonitor();
-  useIncomingLinks();
 
   return (
     <ProfileContext value={profile}>

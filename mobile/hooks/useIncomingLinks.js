@@ -5,10 +5,13 @@ import { openPath } from '../store/linkSlice';
 import { getPathFromUrl } from '../utils/links';
 
 /** Records the link that launched the app, and each link that arrives while it runs. */
-export function useIncomingLinks() {
+export function useIncomingLinks(isAppReady) {
   const dispatch = useDispatch();
 
   useEffect(() => {
+    if (!isAppReady) {
+      return undefined;
+    }
     function handleUrl(url) {
       const path = url && getPathFromUrl(url);
       if (path) {
@@ -18,5 +21,5 @@ export function useIncomingLinks() {
     getInitialURL().then(handleUrl);
     const subscription = addEventListener('url', ({ url }) => handleUrl(url));
     return () => subscription.remove();
-  }, [dispatch]);
+  }, [dispatch, isAppReady]);
 }

@@ -1,10 +1,10 @@
-import { addListener } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { QUEUE_RETRY_INTERVAL_MS } from '../config/timeouts';
 import { useToast } from '../context/ToastContext';
 import { selectIsOffline } from '../store/connectionSlice';
 import { replayQueue, reportRefusal } from '../store/offlineQueueThunks';
+import { useActionListener } from './useActionListener';
 import { useAppForeground } from './useAppForeground';
 import { useSocketEvent } from './useSocketEvent';
 
@@ -25,8 +25,5 @@ export function useQueueReplay() {
   useSocketEvent('connect', () => dispatch(replayQueue()));
   useAppForeground(() => dispatch(replayQueue()));
 
-  useEffect(() => {
-    const showRefusal = ({ payload: error }) => showToast(error.message, 'error');
-    return dispatch(addListener({ actionCreator: reportRefusal, effect: showRefusal }));
-  }, [dispatch, showToast]);
+  useActionListener(reportRefusal.match, ({ payload: error }) => showToast(error.message, 'error'));
 }

@@ -1,6 +1,5 @@
 CREATE EXTENSION IF NOT EXISTS unaccent;
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
-CREATE EXTENSION IF NOT EXISTS btree_gin;
 
 -- Haversine distance in meters.
 CREATE FUNCTION get_distance_m(from_lat float8, from_lng float8, to_lat float8, to_lng float8)

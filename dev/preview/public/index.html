@@ -28,6 +28,9 @@
       * {
         scrollbar-width: none;
       }
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

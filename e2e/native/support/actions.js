@@ -10,3 +10,12 @@ export async function press(name, role = 'button') {
 export async function typeText(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+/** Goes from Welcome through the email and code screens. */
+export async function signInWithCode(server, email) {
+  await press('Sign in');
+  await typeText('Email', email);
+  await press('Send my code');
+  await screen.findByText('Check your email');
+  await typeText('6-digit code', server.getSignInCode(email));
+}

@@ -1,6 +1,6 @@
 import { startNetworkProxy } from '@stoopside/dev/testing/networkProxy';
 import App from '@stoopside/mobile/app/App';
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, cleanup, render, waitFor } from '@testing-library/react-native';
 import { AppState, Dimensions } from 'react-native';
 import { createFakeDeviceServices } from './fakes/createFakeDeviceServices';
 import { mockSystemEvents } from './systemEvents';
@@ -72,6 +72,10 @@ export async function createPhone(server) {
       const offsetMs = Date.now() + durationMs - new Date().getTime();
       jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + offsetMs);
     },
+
+    /** Waits until the stored JSON of a store slice matches `pattern`. */
+    waitUntilStored: (sliceName, pattern) =>
+      waitFor(() => expect(storedValues.get(`stoopside.${sliceName}`)).toMatch(pattern)),
 
     openLink: (url) => emitSystemEvent('url', { url }),
     pressAndroidBack: () =>

@@ -25,7 +25,7 @@ export default function MenuRow({
       accessibilityHint={detail}
       pressedScale={0.98}
       onPress={() => onPress()}
-      style={styles.row}
+      style={[styles.row, isLargeText && trailing && styles.wrapping]}
       {...props}
     >
       {icon && !isLargeText && (
@@ -47,6 +47,7 @@ export default function MenuRow({
 }
 
 const createStyles = ({ spacing }) => ({
+  wrapping: { flexWrap: 'wrap' },
   row: {
     minHeight: 60,
     flexDirection: 'row',

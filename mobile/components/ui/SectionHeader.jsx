@@ -27,7 +27,12 @@ export default function SectionHeader({ title, action }) {
 
 const createStyles = ({ spacing }) => ({
   // The same height with and without the action's 44 pt target.
-  header: { minHeight: 44, marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  header: {
+    minHeight: 44,
+    alignContent: 'center',
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.sm,
+  },
   title: { flexShrink: 1 },
   action: { paddingHorizontal: 0 },
 });

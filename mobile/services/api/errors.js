@@ -23,6 +23,9 @@ export function createResponseError(status, body) {
 }
 
 /** Whether the failure says nothing about the request itself, so that sending it again can succeed. */
-export function isRetryableError({ status }) {
-  return [NETWORK_ERROR_STATUS, 401, 408, 429].includes(status) || status >= 500;
+export function isRetryableError({ status, name }) {
+  // RTK Query aborts the requests in flight when a revoked token resets its state.
+  return (
+    name === 'AbortError' || [NETWORK_ERROR_STATUS, 401, 408, 429].includes(status) || status >= 500
+  );
 }

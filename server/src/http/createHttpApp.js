@@ -30,6 +30,14 @@ function logResponse(request, reply, done) {
   done();
 }
 
+// Many clients send a default content type with an action that has no body.
+function dropUnusedContentType({ headers }, reply, done) {
+  if (!headers['transfer-encoding'] && !Number(headers['content-length'])) {
+    delete headers['content-type'];
+  }
+  done();
+}
+
 async function registerApi(api, { context }) {
   api.decorateRequest('viewer', null);
   // Runs before the body is read, so a refusal is quick and does not depend on the body.
@@ -37,7 +45,10 @@ async function registerApi(api, { context }) {
     const { access } = request.routeOptions.config;
     if (access !== 'public') {
       const token = request.headers.authorization?.replace(/^Bearer /i, '');
-      request.viewer = await authorizeToken(context, token, access);
+      request.viewer = await authorizeToken(context, token, {
+        access,
+        isRead: request.method === 'GET',
+      });
     }
   });
   registerRoutes(api, context);
@@ -58,17 +69,12 @@ export function createHttpApp(context) {
   app.setNotFoundHandler((request, reply) =>
     sendError(new ApiError(404, 'not_found'), request, reply),
   );
+  app.addHook('onRequest', dropUnusedContentType);
   app.addHook('onResponse', logResponse);
   // Otherwise a connection whose request finishes during shutdown would idle for the full timeout.
   app.addHook('preClose', async () => {
     app.server.keepAliveTimeout = 1;
   });
-
-  // Many clients send a JSON content type with an action that has no body.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
-    parseJson(request, body || '{}', done),
-  );
 
   app.register(helmet, {
     // Link previews on other origins load our photos.

@@ -54,7 +54,7 @@ function handleConnection(context, socket) {
       const acknowledge = eventArguments.find((argument) => typeof argument === 'function');
       try {
         // Authorized per event, because a vouch or suspension can happen while connected.
-        const viewer = await authorizeToken(context, socket.handshake.auth.token, access);
+        const viewer = await authorizeToken(context, socket.handshake.auth.token, { access });
         socket.data.locale = viewer.locale;
         const result = await handle(context, viewer, parseInput(schema, eventArguments[0]), socket);
         acknowledge?.(result ?? {});
@@ -70,7 +70,9 @@ export function attachSocketServer(app, context) {
   const { io } = context;
   io.use(async (socket, next) => {
     try {
-      const viewer = await authorizeToken(context, socket.handshake.auth.token, 'pending');
+      const viewer = await authorizeToken(context, socket.handshake.auth.token, {
+        access: 'pending',
+      });
       socket.data = {
         profileId: viewer.id,
         authTokenId: viewer.authTokenId,

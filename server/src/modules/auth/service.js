@@ -7,6 +7,7 @@ import { disconnectRoom, getAuthTokenRoom, getProfileRoom } from '../../realtime
 import { ensureProfile } from '../profiles/service.js';
 import * as queries from './queries.js';
 import { createRandomToken, createSignInCode, hashSecret } from './secrets.js';
+import { evictViewer } from './viewerCache.js';
 
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_CODE_ATTEMPTS = 5;
@@ -73,10 +74,12 @@ export async function signIn(context, { email, code, languageTag }) {
 
 export async function signOut(context, viewer) {
   await queries.deleteAuthToken(context.db, viewer.authTokenId);
+  evictViewer(context, viewer.id);
   disconnectRoom(context, getAuthTokenRoom(viewer.authTokenId));
 }
 
 export async function revokeAllTokens(context, profileId) {
   await queries.deleteProfileAuthTokens(context.db, profileId);
+  evictViewer(context, profileId);
   disconnectRoom(context, getProfileRoom(profileId));
 }

@@ -1,4 +1,5 @@
 import { MAX_UPLOAD_PIXELS } from '@stoopside/domain/limits';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { ApiError } from '../../errors.js';
 
@@ -9,18 +10,21 @@ const FIT_INSIDE = { fit: 'inside', withoutEnlargement: true };
 
 // No image is decoded twice, so a cache would only hold memory.
 sharp.cache(false);
+// Reading the header of an SVG file already parses all of it.
+sharp.block({ operation: ['VipsForeignLoadSvgFile'] });
+// Bounds memory, and leaves threads of Node's pool free for file reads.
+const limitConcurrency = pLimit(2);
 
 function throwUnsupportedImage() {
   throw new ApiError(415, 'unsupported_image');
 }
 
-async function readHeader(upload) {
-  return sharp(upload, { limitInputPixels: false }).metadata();
+async function readHeader(path) {
+  return sharp(path, { limitInputPixels: false }).metadata();
 }
 
-/** Resolves to an upright JPEG and its WebP thumbnail, both without metadata. */
-export async function encodePhoto(upload) {
-  const { format, width, height } = await readHeader(upload).catch(throwUnsupportedImage);
+async function convertImage(path) {
+  const { format, width, height } = await readHeader(path).catch(throwUnsupportedImage);
   if (!ACCEPTED_FORMATS.includes(format)) {
     throwUnsupportedImage();
   }
@@ -28,7 +32,7 @@ export async function encodePhoto(upload) {
     throw new ApiError(413, 'image_too_large', { maxMegapixels: MAX_UPLOAD_PIXELS / 1_000_000 });
   }
 
-  const photo = await sharp(upload, { autoOrient: true, failOn: 'error' })
+  const photo = await sharp(path, { autoOrient: true, failOn: 'error' })
     .resize(PHOTO_SIZE_PX, PHOTO_SIZE_PX, FIT_INSIDE)
     .flatten({ background: 'white' })
     .jpeg({ quality: 80 })
@@ -39,4 +43,9 @@ export async function encodePhoto(upload) {
     .webp({ quality: 70, effort: 2 })
     .toBuffer();
   return { photo, thumbnail };
+}
+
+/** Resolves to an upright JPEG and its WebP thumbnail, both without metadata. */
+export function encodePhoto(path) {
+  return limitConcurrency(convertImage, path);
 }

@@ -6,10 +6,11 @@ import { storePhoto } from './service.js';
 
 const FILE_NAME_PATTERN = /^[0-9a-f-]{36}\.(jpg|thumb\.webp)$/;
 
-async function readUpload(request) {
+/** Streams the upload to a temporary file, which @fastify/multipart removes after the response. */
+async function saveUpload(request) {
   try {
-    const part = await request.file();
-    return await part.toBuffer();
+    const { files } = await request.saveRequestFiles();
+    return files[0].filepath;
   } catch (error) {
     if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
       throw new ApiError(413, 'upload_too_large', { maxMegabytes: MAX_UPLOAD_BYTES / 1024 ** 2 });
@@ -18,7 +19,8 @@ async function readUpload(request) {
   }
 }
 
-export function registerMediaRoutes(app, context) {
+// A plugin of its own, so that the multipart hooks do not run for other routes.
+async function registerUploadRoute(app, { context }) {
   app.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 5 } });
 
   app.post('/media', {
@@ -30,9 +32,13 @@ export function registerMediaRoutes(app, context) {
     },
     async handler(request, reply) {
       reply.code(201);
-      return storePhoto(context, request.viewer, await readUpload(request));
+      return storePhoto(context, request.viewer, await saveUpload(request));
     },
   });
+}
+
+export function registerMediaRoutes(app, context) {
+  app.register(registerUploadRoute, { context });
 
   app.get('/media/:fileName', {
     config: { access: 'public' },

@@ -9,10 +9,10 @@ import * as queries from './queries.js';
 
 const UPLOAD_LIMIT = { code: 'upload_limit', max: 100, windowMs: DAY_MS };
 
-export async function storePhoto(context, viewer, upload) {
+export async function storePhoto(context, viewer, uploadPath) {
   const { db, clock, config, mediaStore } = context;
   await consumeRateLimit(context, UPLOAD_LIMIT, viewer.id);
-  const { photo, thumbnail } = await encodePhoto(upload);
+  const { photo, thumbnail } = await encodePhoto(uploadPath);
 
   const fileName = `${randomUUID()}.jpg`;
   const url = `${config.publicUrl}/media/${fileName}`;
