@@ -6,7 +6,7 @@ import {
 } from '@stoopside/dev/testing/factories/profiles';
 import { createSavedSearch } from '@stoopside/dev/testing/factories/search';
 import { useAge } from '@stoopside/mobile/hooks/useAge';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { press, typeText } from './support/actions';
 import { setUpTestApp } from './support/testApp';
 
@@ -82,7 +82,7 @@ describe('Search', () => {
     await createListing(server, { title: 'Step ladder' });
     await openSearch();
     await typeQuery('ladder');
-    await press('Step ladder');
+    await userEvent.press(await screen.findByText('Step ladder'));
     await press('Back');
 
     await press('Clear');

@@ -1,11 +1,15 @@
 import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
 
 const path = 'community/board';
-const QUIET_HOME = { lat: 41.7, lng: -73.92 };
+const REMOTE_HOME = { lat: 41.7, lng: -73.92 };
 
 async function openBoardAt(sectionTitle, { openApp, scrollToText, seed }) {
   await openApp({ member: seed.members.rosa, path });
   await scrollToText(sectionTitle);
+}
+
+async function openEmptyBoard({ openApp, server }) {
+  await openApp({ member: await createActiveProfile(server, { home: REMOTE_HOME }), path });
 }
 
 export const SCENES = {
@@ -14,8 +18,11 @@ export const SCENES = {
   neighbors: (tools) => openBoardAt('Neighbors like you', tools),
   organizations: (tools) => openBoardAt('Organizations', tools),
 
-  async empty({ openApp, server }) {
-    await openApp({ member: await createActiveProfile(server, { home: QUIET_HOME }), path });
+  empty: openEmptyBoard,
+
+  async 'empty-organizations'(tools) {
+    await openEmptyBoard(tools);
+    await tools.scrollToText('Organizations');
   },
 
   async loading({ openApp, holdRequests, seed }) {

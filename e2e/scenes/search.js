@@ -21,6 +21,16 @@ export const SCENES = {
     await waitForText('Saved searches');
   },
 
+  async 'start-error'({ openApp, failRequests, seed }) {
+    await failRequests('/saved-searches');
+    await openApp({ member: seed.members.rosa, path });
+  },
+
+  async 'remove-saved'({ openApp, press, seed }) {
+    await openApp({ member: seed.members.rosa, path });
+    await press('Remove “guitar”');
+  },
+
   results: (tools) => openResults('repair', tools),
   'results-find': (tools) => openResults('chair', tools),
   saved: (tools) => openResults('guitar', tools),

@@ -33,6 +33,7 @@ export function useSavedSearches() {
   }
 
   return {
+    query,
     savedSearches: getListItems(query.currentData),
     isUpdating: creation.isLoading || deletion.isLoading,
     saveSearch: guardAction(saveSearch),

@@ -10,7 +10,10 @@ export default function SwapSide({ label, listing }) {
 
   return (
     <Column accessible style={!isLargeText && styles.half}>
-      <Photo {...getListingPhoto(listing)} style={styles.photo} />
+      <Photo
+        {...getListingPhoto(listing)}
+        style={[styles.photo, isLargeText && styles.widePhoto]}
+      />
       <Text variant="caption" color="textMuted" numberOfLines={1}>
         {label}
       </Text>
@@ -24,4 +27,5 @@ export default function SwapSide({ label, listing }) {
 const createStyles = ({ spacing, radii }) => ({
   half: { flex: 1, alignSelf: 'flex-start' },
   photo: { height: 96, marginBottom: spacing.sm, borderRadius: radii.input },
+  widePhoto: { height: 150 },
 });

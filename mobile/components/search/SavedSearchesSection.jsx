@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useSavedSearches } from '../../hooks/useSavedSearches';
 import { useStyles } from '../../hooks/useStyles';
-import { CardList, Column, IconButton, MenuRow, Row, SectionHeader, Text } from '../ui';
+import { CardList, Column, IconButton, MenuRow, Notice, Row, SectionHeader, Text } from '../ui';
 
 export default function SavedSearchesSection({ onSearch }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const confirmAction = useConfirm();
-  const { savedSearches, removeSearch } = useSavedSearches();
+  const { query, savedSearches, removeSearch } = useSavedSearches();
 
   async function handleRemove(savedSearch) {
     const isConfirmed = await confirmAction({
@@ -24,7 +24,15 @@ export default function SavedSearchesSection({ onSearch }) {
   }
 
   if (savedSearches.length === 0) {
-    return null;
+    return query.isError ? (
+      <Notice
+        tone="danger"
+        icon="alert-circle-outline"
+        title={t('search.saved.loadFailed')}
+        message={t('common.tryAgain')}
+        onPress={query.refetch}
+      />
+    ) : null;
   }
   return (
     <Column gap="md">

@@ -1,5 +1,5 @@
 import { getBoundingBox } from '@stoopside/domain/geo';
-import sql, { empty } from 'sql-template-tag';
+import sql, { empty, raw } from 'sql-template-tag';
 import { listGridCells, selectDistanceM } from '../../db/geo.js';
 import {
   isListingBrowsableBy,
@@ -21,12 +21,17 @@ function isWithinFilters({ area, kind, after }) {
     ${after ? sql`AND (listing.last_activity_at, listing.id) < (${new Date(after.sortValue)}, ${after.id})` : empty}`;
 }
 
+// As subqueries, the bounds stay out of the row estimate, with which PostgreSQL would sort the box.
+function isBetween(column, min, max) {
+  return sql`${raw(column)} BETWEEN (SELECT ${min}::float8) AND (SELECT ${max}::float8)`;
+}
+
 /** Lets listings_feed_index skip distant rows. Longitude has no single range at the antimeridian. */
 function isInsideBoundingBox(area) {
   const { minLat, maxLat, minLng, maxLng } = getBoundingBox(area, area.radiusM);
   const crossesAntimeridian = minLng < -180 || maxLng > 180;
-  return sql`listing.lat BETWEEN ${minLat} AND ${maxLat}
-    ${crossesAntimeridian ? empty : sql`AND listing.lng BETWEEN ${minLng} AND ${maxLng}`}`;
+  return sql`${isBetween('listing.lat', minLat, maxLat)}
+    ${crossesAntimeridian ? empty : sql`AND ${isBetween('listing.lng', minLng, maxLng)}`}`;
 }
 
 /** Counts the matches in the area's grid cells, up to `maxCount`. */
