@@ -86,6 +86,22 @@ describe('composing a listing', () => {
   });
 });
 
+describe('a listing edited offline', () => {
+  it('starts the next edit from the queued one', async () => {
+    const { id, owner } = await createListing(server);
+    await phone.launchApp({ member: owner, path: `listings/${id}` });
+    await press('Edit');
+    await typeText('Title', 'Tall ladder');
+    await phone.setAirplaneMode(true);
+    await press('Save changes');
+    await screen.findByText('Your changes are waiting to send');
+
+    await press('Edit');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Tall ladder');
+  });
+});
+
 describe('a listing posted offline', () => {
   async function postOffline() {
     const member = await launchComposer();

@@ -26,9 +26,7 @@ describe('acceptance check 10: bump limits', () => {
 
     await press('Bump');
 
-    expect(
-      await screen.findByText(/^Already bumped. Next bump: Thursday.* 3:20\sPM$/),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText(/bump it again on Thursday.* 3:20\sPM$/)).toBeOnTheScreen();
   });
 
   it('shows no Bump on a closed listing', async () => {
@@ -86,6 +84,17 @@ describe("a neighbor's listing", () => {
       message: listing.title,
       url: `${phone.network.url}/l/listings/${listing.id}`,
     });
+  });
+
+  it('opens from the cached feed while offline', async () => {
+    await createListing(server, { title: 'Desk lamp' });
+    await phone.launchApp({ member: await createActiveProfile(server) });
+    await screen.findAllByText('Desk lamp');
+    await phone.setAirplaneMode(true);
+
+    await press(/Desk lamp.*neighbor_/);
+
+    expect(await screen.findByRole('button', { name: 'Share' })).toBeOnTheScreen();
   });
 
   it('says at the first save that its owner can see the save', async () => {

@@ -17,10 +17,17 @@ async function dragTopCard({ page }, distanceX) {
   await page.mouse.move(195 + distanceX, 330, { steps: 8 });
 }
 
+async function showDrag(tools, distanceX) {
+  // The card does not tilt with Reduce Motion, which the other scenes have on.
+  await tools.page.emulateMedia({ reducedMotion: 'no-preference' });
+  await openHome(tools);
+  await dragTopCard(tools, distanceX);
+}
+
 async function submitListing({ press, typeText, choosePhoto, waitForText }) {
   await press('New post');
   await press('Post a Give');
-  await typeText('Title', 'Oak side table');
+  await typeText('Title', 'Wooden ladder');
   await press('Add a photo');
   await choosePhoto();
   await waitForText('1 of 3');
@@ -42,15 +49,8 @@ export const SCENES = {
     await openHome(tools);
   },
 
-  async 'drag-like'(tools) {
-    await openHome(tools);
-    await dragTopCard(tools, 130);
-  },
-
-  async 'drag-pass'(tools) {
-    await openHome(tools);
-    await dragTopCard(tools, -130);
-  },
+  'drag-like': (tools) => showDrag(tools, 130),
+  'drag-pass': (tools) => showDrag(tools, -130),
 
   async 'longest-card'(tools) {
     await passAllCardsExcept(tools, tools.seed.listings.long);

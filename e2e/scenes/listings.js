@@ -75,6 +75,23 @@ export const SCENES = {
   mine: (tools) => openAsRosa(tools, 'my-listings'),
   'mine-empty': ({ openApp, seed }) => openApp({ member: seed.members.theo, path: 'my-listings' }),
 
+  async 'saved-loading'(tools) {
+    await tools.holdRequests('/saves');
+    await openAsRosa(tools, 'saved');
+  },
+
+  async 'mine-error'(tools) {
+    await tools.failRequests('/me/listings');
+    await openAsRosa(tools, 'my-listings');
+  },
+
+  async 'detail-offline'(tools) {
+    await openAsRosa(tools, 'saved');
+    await tools.waitForText('Mending');
+    await tools.goOffline();
+    await tools.press(/Mending.*June/);
+  },
+
   async 'mine-closed'(tools) {
     await openAsRosa(tools, 'my-listings');
     await tools.press('Closed', 'radio');

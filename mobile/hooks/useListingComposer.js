@@ -3,11 +3,11 @@ import { createListingSchema } from '@stoopside/domain/schemas/listings';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { useToast } from '../context/ToastContext';
 import { deleteDraft } from '../store/draftsSlice';
 import { submitItem } from '../store/offlineQueueThunks';
-import { getListingResourceKey } from '../store/queuedListings';
+import { getListingResourceKey, selectLatestListingItem } from '../store/queuedListings';
 import { playSuccessHaptic } from '../utils/haptics';
 import { useDraftForm } from './useDraftForm';
 
@@ -42,9 +42,13 @@ export function useListingComposer(params, listing) {
   const [listingId] = useState(() => listing?.id ?? randomUUID());
   const resourceKey = getListingResourceKey(listingId);
   const draftKey = getDraftKey(params);
+  // A second offline edit continues from the first.
+  const queuedValues = useSelector(
+    (state) => selectLatestListingItem(state, listingId)?.draft.values,
+  );
   const { form, restoredDraft, getDraftValues, discardDraft } = useDraftForm(
     createListingSchema,
-    getDefaultValues(listing ?? params),
+    queuedValues ? structuredClone(queuedValues) : getDefaultValues(listing ?? params),
     draftKey,
   );
 
@@ -86,6 +90,8 @@ export function useListingComposer(params, listing) {
     );
     // After a refusal the form stays open, and the queue shows the reason.
     if ((status === 'sent' || status === 'waiting') && navigation.isFocused()) {
+      // The keyboard can commit a correction after the submit, which saves the draft again.
+      store.dispatch(deleteDraft(draftKey));
       leaveComposer(status === 'sent');
     }
   }

@@ -1,17 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAge } from '../../hooks/useAge';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMe } from '../../hooks/useMe';
+import { useStyles } from '../../hooks/useStyles';
 import { getListingPhoto } from '../../utils/listingPhoto';
 import ListingBadges from './ListingBadges';
 import RowCard from './RowCard';
 import SaveIconButton from './SaveIconButton';
 
 export default function ListingRow({ listing }) {
+  const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { formatDistance, formatName } = useFormatters();
   const me = useMe();
   const age = useAge(listing.lastActivityAt);
+  // At large text sizes the row stacks, and the bookmark moves onto its photo.
+  const saveButtonProps = useIsLargeText() ? { variant: 'surface', style: styles.overPhoto } : {};
 
   return (
     <RowCard
@@ -23,8 +28,14 @@ export default function ListingRow({ listing }) {
         formatDistance(listing.distanceM),
         age,
       ].join(' · ')}
-      trailing={listing.ownerId !== me.id && <SaveIconButton listing={listing} />}
+      trailing={
+        listing.ownerId !== me.id && <SaveIconButton listing={listing} {...saveButtonProps} />
+      }
       onPress={() => navigation.push('ListingDetail', { listingId: listing.id })}
     />
   );
 }
+
+const createStyles = ({ spacing }) => ({
+  overPhoto: { position: 'absolute', top: spacing.lg, right: spacing.lg },
+});

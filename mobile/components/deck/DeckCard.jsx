@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
+import { useAge } from '../../hooks/useAge';
 import { useDeckCardHeight } from '../../hooks/useDeckCardHeight';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSaveToggle } from '../../hooks/useSaveToggle';
 import { useStyles } from '../../hooks/useStyles';
 import { getListingPhoto } from '../../utils/listingPhoto';
@@ -11,10 +12,11 @@ import SharedInterestBadge from '../profiles/SharedInterestBadge';
 import { Avatar, Column, Photo, Row, Text } from '../ui';
 
 /** One button for a screen reader, with the swipes as its accessibility actions. */
-export default function DeckCard({ card, onLike, onPass, onUndo }) {
+export default function DeckCard({ card, onPress, onLike, onPass, onUndo }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const age = useAge(card.lastActivityAt);
   const minHeight = useDeckCardHeight();
   const { formatDistance, formatName } = useFormatters();
   const { isSaved, toggleSave } = useSaveToggle(card);
@@ -27,6 +29,11 @@ export default function DeckCard({ card, onLike, onPass, onUndo }) {
     [isSaved ? 'unsave' : 'save']: toggleSave,
     ...(onUndo && { undo: onUndo }),
   };
+  const interestBadge = (
+    <Row>
+      <SharedInterestBadge interests={card.sharedInterests} />
+    </Row>
+  );
 
   return (
     <Pressable
@@ -38,29 +45,36 @@ export default function DeckCard({ card, onLike, onPass, onUndo }) {
         label: t(`deck.${action}`),
       }))}
       onAccessibilityAction={({ nativeEvent }) => handlerByAction[nativeEvent.actionName]?.()}
-      onPress={() => navigation.navigate('ListingDetail', { listingId: card.id })}
+      onPress={onPress}
       style={[styles.card, { minHeight }]}
     >
-      <Photo {...getListingPhoto(card)} isFullSize style={styles.photo} />
-      <Row wraps gap="xs" style={styles.badges}>
-        <ListingBadges listing={card} showsCategory tone="surface" />
-      </Row>
-      <Column gap="sm" style={styles.text}>
-        <Text variant="section">{card.title}</Text>
-        <Row wraps isSpread>
-          <Row style={styles.owner}>
-            <Avatar profile={card.owner} size={38} />
-            <Column fills>
-              <Text variant="label" numberOfLines={1}>
-                {name}
-              </Text>
-              <Text variant="caption" color="textMuted">
-                {distance}
-              </Text>
-            </Column>
+      <Photo {...getListingPhoto(card)} isFullSize style={styles.photo}>
+        <Column style={styles.photoOverlay}>
+          <Row wraps gap="xs">
+            <ListingBadges listing={card} showsCategory={!isLargeText} tone="surface" />
           </Row>
-          <SharedInterestBadge interests={card.sharedInterests} />
+          {!isLargeText && interestBadge}
+        </Column>
+      </Photo>
+      <Column gap="xs" style={styles.text}>
+        <Text variant="section">{card.title}</Text>
+        {card.description !== '' && !isLargeText && (
+          <Text color="textMuted" numberOfLines={1}>
+            {card.description}
+          </Text>
+        )}
+        <Row style={styles.owner}>
+          <Avatar profile={card.owner} size={38} />
+          <Column fills>
+            <Text variant="label" numberOfLines={1}>
+              {name}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {`${distance} · ${age}`}
+            </Text>
+          </Column>
         </Row>
+        {isLargeText && interestBadge}
       </Column>
     </Pressable>
   );
@@ -68,8 +82,8 @@ export default function DeckCard({ card, onLike, onPass, onUndo }) {
 
 const createStyles = ({ spacing }) => ({
   card: { flexGrow: 1 },
-  photo: { flexGrow: 1, minHeight: 160, pointerEvents: 'none' },
-  badges: { position: 'absolute', top: spacing.md, left: spacing.md, right: spacing.md },
+  photo: { flexGrow: 1, minHeight: 180, pointerEvents: 'none' },
+  photoOverlay: { position: 'absolute', inset: spacing.md, justifyContent: 'space-between' },
   text: { padding: spacing.lg, paddingTop: spacing.md },
-  owner: { maxWidth: '100%' },
+  owner: { marginTop: spacing.xs },
 });

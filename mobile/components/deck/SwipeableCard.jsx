@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -12,6 +13,8 @@ import DeckCard from './DeckCard';
 import SwipeStamp from './SwipeStamp';
 
 const TILT_AT_THRESHOLD_DEGREES = 5;
+// Further from the center than this, lifting the finger ends a drag and is not a tap.
+const MAX_TAP_OFFSET = 10;
 const NEXT_CARD_OFFSET_Y = 9;
 const NEXT_CARD_SCALE_LOSS = 0.08;
 const DEPTH_SPRING = { damping: 20, stiffness: 300, mass: 1 };
@@ -19,6 +22,7 @@ const DEPTH_SPRING = { damping: 20, stiffness: 300, mass: 1 };
 /** `position` is 'top', 'next', or for the card that was swiped last, 'like' or 'pass'. */
 export default function SwipeableCard({ card, position, onLike, onPass, onUndo }) {
   const styles = useStyles(createStyles);
+  const navigation = useNavigation();
   const me = useMe();
   const tiltDegrees = useReducedMotion() ? 0 : TILT_AT_THRESHOLD_DEGREES;
   const isTop = position === 'top';
@@ -41,13 +45,25 @@ export default function SwipeableCard({ card, position, onLike, onPass, onUndo }
     ],
   }));
 
+  function handlePress() {
+    if (Math.abs(offsetX.get()) < MAX_TAP_OFFSET) {
+      navigation.navigate('ListingDetail', { listingId: card.id });
+    }
+  }
+
   return (
     <Animated.View
       aria-hidden={!isTop}
       style={[styles.frame, !isTop && styles.inactive, animatedStyle]}
     >
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <DeckCard card={card} onLike={onLike} onPass={onPass} onUndo={onUndo} />
+        <DeckCard
+          card={card}
+          onPress={handlePress}
+          onLike={onLike}
+          onPass={onPass}
+          onUndo={onUndo}
+        />
       </GestureDetector>
       <SwipeStamp type="like" progress={progress} />
       <SwipeStamp type="pass" progress={progress} />

@@ -6,7 +6,7 @@ import { OfflineBanner, PhotoScreen } from '../common';
 import { ListingMatchesSection } from '../matches';
 import ProfileCard from '../profiles/ProfileCard';
 import { ListingRequestsSection } from '../requests';
-import { CardList, MenuRow } from '../ui';
+import { CardList, Column, MenuRow } from '../ui';
 import ListingSavesSection from './ListingSavesSection';
 import ListingSummary from './ListingSummary';
 import ListingToolbar from './ListingToolbar';
@@ -42,11 +42,11 @@ export default function ListingDetail({ listing, onRefresh }) {
         </CardList>
       )}
       {isOwner ? (
-        <>
+        <Column gap="lg">
           <ListingRequestsSection listing={listing} />
           <ListingMatchesSection listing={listing} />
           {listing.saveCount > 0 && <ListingSavesSection listing={listing} />}
-        </>
+        </Column>
       ) : (
         <ProfileCard profileId={listing.ownerId} summary={listing.owner} />
       )}

@@ -29,7 +29,7 @@ export default function OwnerActionBar({ listing }) {
     );
   }
   return (
-    <Row wraps>
+    <Row>
       <SecondaryBarButton
         icon="archive-outline"
         label={t('common.close')}

@@ -1,6 +1,6 @@
 import { removeDuplicateIds } from '../../utils/removeDuplicateIds';
 import { api } from './api';
-import { patchAfterSuccess } from './listingPatches';
+import { patchAfterSuccess } from './listingCache';
 
 function removeCachedCard(listingId) {
   return api.util.updateQueryData('getDeck', undefined, (deck) => {

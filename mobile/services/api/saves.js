@@ -1,5 +1,5 @@
 import { api, CURSOR_PAGINATION } from './api';
-import { patchAfterSuccess, patchCachedListing } from './listingPatches';
+import { patchAfterSuccess, patchCachedListing } from './listingCache';
 
 const savesApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -33,15 +33,15 @@ describe('GET /deck', () => {
   });
 });
 
-describe('a liked and a passed listing', () => {
-  async function createViewerWithSwipes() {
-    const [liked, passed] = await createOrderedListings(server, ['Liked', 'Passed', 'Unseen']);
-    const viewer = await createActiveProfile(server);
-    await createLike(viewer, liked);
-    await createPass(viewer, passed);
-    return viewer;
-  }
+async function createViewerWithSwipes() {
+  const [liked, passed] = await createOrderedListings(server, ['Liked', 'Passed', 'Unseen']);
+  const viewer = await createActiveProfile(server);
+  await createLike(viewer, liked);
+  await createPass(viewer, passed);
+  return viewer;
+}
 
+describe('a liked and a passed listing', () => {
   it('leave the deck', async () => {
     const viewer = await createViewerWithSwipes();
 
@@ -60,8 +60,10 @@ describe('a liked and a passed listing', () => {
 
     expect(await listTitles(otherViewer, '/deck')).toEqual(['Liked', 'Passed', 'Unseen']);
   });
+});
 
-  it('differ after DELETE /passes, which restores only the passed one', async () => {
+describe('DELETE /passes', () => {
+  it('returns the passed cards to the deck, and not the liked ones', async () => {
     const viewer = await createViewerWithSwipes();
 
     await viewer.api.delete('/passes');

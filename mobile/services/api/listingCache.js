@@ -18,11 +18,18 @@ export async function patchAfterSuccess({ dispatch, queryFulfilled }, patch) {
   }
 }
 
-/** A thunk that assigns `changes` to the listing in each cached listing detail, list and deck. */
+/** `data` is a listing, or a list that may hold it. */
+function findListing(data, listingId) {
+  return [data, ...getListItems(data)].find((item) => item?.id === listingId);
+}
+
+/** A thunk that assigns `changes` to every cached copy of a listing. */
 export function patchCachedListing(listingId, changes) {
   function updateData(data) {
-    const listings = [data, ...getListItems(data)].filter((item) => item?.id === listingId);
-    listings.forEach((listing) => Object.assign(listing, changes));
+    const listing = findListing(data, listingId);
+    if (listing) {
+      Object.assign(listing, changes);
+    }
   }
 
   return (dispatch, getState) => {
@@ -30,4 +37,15 @@ export function patchCachedListing(listingId, changes) {
       dispatch(api.util.updateQueryData(query.endpointName, query.originalArgs, updateData));
     }
   };
+}
+
+/** Returns a copy of the listing from any cached query, or undefined. */
+export function selectCachedListing(state, listingId) {
+  return api.util
+    .selectInvalidatedBy(state, ['Listing'])
+    .map(({ endpointName, originalArgs }) =>
+      api.endpoints[endpointName].select(originalArgs)(state),
+    )
+    .map(({ data }) => findListing(data, listingId))
+    .find(Boolean);
 }
