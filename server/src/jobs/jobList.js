@@ -7,7 +7,6 @@ import { notificationJobs } from '../modules/notifications/jobs.js';
 import { orgAskJobs } from '../modules/orgAsks/jobs.js';
 import { pickupJobs } from '../modules/pickups/jobs.js';
 import { requestJobs } from '../modules/requests/jobs.js';
-import { savedSearchJobs } from '../modules/savedSearches/jobs.js';
 import { unreadEmailJobs } from '../modules/unreadEmails/jobs.js';
 
 /**
@@ -24,6 +23,5 @@ export const JOBS = [
   ...orgAskJobs,
   ...pickupJobs,
   ...requestJobs,
-  ...savedSearchJobs,
   ...unreadEmailJobs,
 ];

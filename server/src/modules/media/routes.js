@@ -1,23 +1,11 @@
 import multipart from '@fastify/multipart';
 import { MAX_UPLOAD_BYTES } from '@stoopside/domain/limits';
 import * as z from 'zod';
-import { ApiError, requireFound } from '../../errors.js';
+import { requireFound } from '../../errors.js';
+import { receiveUpload } from './receiveUpload.js';
 import { storePhoto } from './service.js';
 
 const FILE_NAME_PATTERN = /^[0-9a-f-]{36}\.(jpg|thumb\.webp)$/;
-
-/** Streams the upload to a temporary file, which @fastify/multipart removes after the response. */
-async function saveUpload(request) {
-  try {
-    const { files } = await request.saveRequestFiles();
-    return files[0].filepath;
-  } catch (error) {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
-      throw new ApiError(413, 'upload_too_large', { maxMegabytes: MAX_UPLOAD_BYTES / 1024 ** 2 });
-    }
-    throw new ApiError(400, 'file_required');
-  }
-}
 
 // A plugin of its own, so that the multipart hooks do not run for other routes.
 async function registerUploadRoute(app, { context }) {
@@ -32,7 +20,7 @@ async function registerUploadRoute(app, { context }) {
     },
     async handler(request, reply) {
       reply.code(201);
-      return storePhoto(context, request.viewer, await saveUpload(request));
+      return receiveUpload(request, (path) => storePhoto(context, request.viewer, path));
     },
   });
 }
