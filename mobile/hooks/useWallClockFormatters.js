@@ -23,7 +23,10 @@ export function useWallClockFormatters() {
     });
   }
 
-  const formatTime = (wallClock) => formatFields(wallClock, { hour: 'numeric', minute: '2-digit' });
+  function formatTime(wallClock) {
+    // A no-break space keeps AM or PM on the line of its digits.
+    return formatFields(wallClock, { hour: 'numeric', minute: '2-digit' }).replace(/ /g, '\u00a0');
+  }
 
   return { formatFields, formatDay, formatTime };
 }

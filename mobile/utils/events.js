@@ -1,5 +1,5 @@
 const STYLE_BY_KIND = {
-  event: { icon: 'calendar-heart', illustration: 'party' },
+  event: { icon: 'calendar-heart', illustration: 'calendar' },
   workshop: { icon: 'hammer-wrench', illustration: 'tools' },
   skill_share: { icon: 'lightbulb-on-outline', illustration: 'lightBulb' },
 };

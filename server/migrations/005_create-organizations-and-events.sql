@@ -30,8 +30,11 @@ CREATE FUNCTION normalize_name(name text)
 RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN ' ' || nullif(trim(regexp_replace(
   lower(unaccent('unaccent', name)), '[[:punct:][:space:]]+', ' ', 'g')), '');
-CREATE INDEX profiles_name_index ON profiles
-  USING gin (normalize_name(coalesce(display_name, '') || ' ' || username) gin_trgm_ops);
+
+-- For a steward's search for new members.
+ALTER TABLE profiles ADD COLUMN search_name text
+  GENERATED ALWAYS AS (normalize_name(coalesce(display_name, '') || ' ' || username)) STORED;
+CREATE INDEX profiles_search_name_index ON profiles USING gin (grid_cell, search_name gin_trgm_ops);
 
 CREATE TABLE org_asks (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -4,16 +4,16 @@ import { withMessage } from '../validationMessages.js';
 // Intl also accepts offsets and abbreviations such as "EST", which ignore daylight saving time.
 const IANA_ZONE_NAME = /^(UTC|[a-z]+(\/[\w+-]+)+)$/i;
 
-function isKnownTimeZone(timeZone) {
-  try {
-    return IANA_ZONE_NAME.test(timeZone) && Boolean(resolveTimeZone(timeZone));
-  } catch {
-    return false;
-  }
-}
-
+/** Returns the canonical spelling of `timeZone`, or '' if it is not an IANA zone. */
 function resolveTimeZone(timeZone) {
-  return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
+  if (!IANA_ZONE_NAME.test(timeZone)) {
+    return '';
+  }
+  try {
+    return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return '';
+  }
 }
 
 const isInThisCentury = (isoText) => isoText.startsWith('20');
@@ -22,8 +22,8 @@ const isInThisCentury = (isoText) => isoText.startsWith('20');
 export const timeZoneSchema = z
   .string()
   .trim()
-  .refine(isKnownTimeZone, { ...withMessage('timeZone'), abort: true })
-  .overwrite(resolveTimeZone);
+  .overwrite(resolveTimeZone)
+  .refine(Boolean, withMessage('timeZone'));
 
 export const dateSchema = z.iso.date().refine(isInThisCentury, withMessage('date'));
 

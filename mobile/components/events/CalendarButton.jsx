@@ -1,15 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useAddToCalendar } from '../../hooks/useAddToCalendar';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useShareLink } from '../../hooks/useShareLink';
 import { Button, IconButton } from '../ui';
 
-/** At large text sizes it is an icon, so that the footer stays one row. */
+const MIN_WIDTH_FOR_LABEL = 380;
+
+/** On a narrow phone or with large text it is an icon, so that the footer stays one row. */
 export default function CalendarButton({ event }) {
   const { t } = useTranslation();
   const addToCalendar = useAddToCalendar();
   const { getLinkUrl } = useShareLink();
   const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
   const label = t('events.calendar.add');
 
   function handlePress() {
@@ -18,7 +22,7 @@ export default function CalendarButton({ event }) {
     addToCalendar({ title, startsAt, endsAt, timeZone, location: placeText, notes });
   }
 
-  return isLargeText ? (
+  return isLargeText || width < MIN_WIDTH_FOR_LABEL ? (
     <IconButton
       variant="secondary"
       icon="calendar-plus"

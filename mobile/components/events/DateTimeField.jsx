@@ -5,7 +5,9 @@ import { Keyboard } from 'react-native';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
+import { useStyles } from '../../hooks/useStyles';
 import { useWallClockFormatters } from '../../hooks/useWallClockFormatters';
 import { getTomorrowNoon } from '../../utils/timeZones';
 import { Column, FieldError, FieldLabel, Row } from '../ui';
@@ -18,6 +20,8 @@ export default function DateTimeField({ label, mode, value, onChange, error }) {
   const { DateTimePicker } = useDeviceServices();
   const { languageTag } = useFormatters();
   const { formatDay, formatTime } = useWallClockFormatters();
+  const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const now = useNow();
   const [pickerMode, setPickerMode] = useState(null);
   const pickerValue = value ? formatWallClock(parseWallClock(value)) : getTomorrowNoon(now);
@@ -47,6 +51,7 @@ export default function DateTimeField({ label, mode, value, onChange, error }) {
           isOpen={pickerMode === 'date'}
           isInvalid={Boolean(error)}
           onPress={() => togglePicker('date')}
+          style={!isLargeText && styles.date}
         />
         {mode === 'datetime' && (
           <FieldButton
@@ -57,6 +62,7 @@ export default function DateTimeField({ label, mode, value, onChange, error }) {
             isOpen={pickerMode === 'time'}
             isInvalid={Boolean(error)}
             onPress={() => togglePicker('time')}
+            style={!isLargeText && styles.time}
           />
         )}
       </Row>
@@ -77,3 +83,5 @@ export default function DateTimeField({ label, mode, value, onChange, error }) {
     </Column>
   );
 }
+
+const createStyles = () => ({ date: { flex: 4 }, time: { flex: 3 } });

@@ -37,18 +37,18 @@ export default function EventRow({ event, isFeatured }) {
           <DateTile wallClock={event.startsAtLocal} isMuted={!isOpen} />
         </Row>
         <Column fills>
-          <Row isSpread wraps gap="xs">
-            <Text variant="rowTitle" color={isOpen ? 'text' : 'textMuted'} style={styles.title}>
-              {event.title}
-            </Text>
-            <EventStatusBadge event={event} />
-          </Row>
+          <Text variant="rowTitle" color={isOpen ? 'text' : 'textMuted'}>
+            {event.title}
+          </Text>
           <Text variant="caption" color="textMuted">
             {[`${weekdayText} ${timeText}`, zoneText].filter(Boolean).join(' · ')}
           </Text>
-          <Text variant="caption" color="textMuted">
-            {event.placeText}
-          </Text>
+          <Row isSpread wraps gap="xs">
+            <Text variant="caption" color="textMuted" style={styles.place}>
+              {event.placeText}
+            </Text>
+            <EventStatusBadge event={event} />
+          </Row>
           {isFeatured && event.hostName ? (
             <Text variant="caption" color="textMuted">
               {t('events.hostedBy', { name: event.hostName })}
@@ -64,5 +64,5 @@ const createStyles = ({ spacing }) => ({
   flyer: { aspectRatio: 1.9 },
   kind: { position: 'absolute', top: spacing.md, left: spacing.md, right: spacing.md },
   summary: { padding: 14 },
-  title: { flexShrink: 1 },
+  place: { flexShrink: 1 },
 });

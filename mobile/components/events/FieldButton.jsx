@@ -10,6 +10,7 @@ export default function FieldButton({
   isOpen,
   isInvalid,
   onPress,
+  style,
 }) {
   const styles = useStyles(createStyles);
 
@@ -20,7 +21,7 @@ export default function FieldButton({
       aria-expanded={isOpen}
       pressedScale={0.98}
       onPress={() => onPress()}
-      style={[styles.button, isOpen && styles.open, isInvalid && styles.invalid]}
+      style={[styles.button, isOpen && styles.open, isInvalid && styles.invalid, style]}
     >
       <Icon name={icon} size={20} color={isOpen ? 'primary' : 'textMuted'} />
       <Text color={text ? 'text' : 'textMuted'} style={styles.text}>
@@ -32,8 +33,6 @@ export default function FieldButton({
 
 const createStyles = ({ colors, spacing, radii }) => ({
   button: {
-    flexGrow: 1,
-    flexShrink: 1,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

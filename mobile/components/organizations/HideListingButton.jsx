@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useStewardActions } from '../../hooks/useStewardActions';
-import { IconButton } from '../ui';
+import { Button } from '../ui';
 
-/** Hide or Unhide for a steward, and nothing for anyone else. Other props go to the IconButton. */
+/** Hide or Unhide for a steward, and nothing for anyone else. Other props go to the Button. */
 export default function HideListingButton({ listing, ...props }) {
   const { t } = useTranslation();
   const [action] = useStewardActions(listing);
@@ -11,9 +11,13 @@ export default function HideListingButton({ listing, ...props }) {
     return null;
   }
   return (
-    <IconButton
-      icon={action.icon}
-      label={t('organizations.listings.actionOn', { action: action.label, title: listing.title })}
+    <Button
+      isCompact
+      label={action.label}
+      aria-label={t('organizations.listings.actionOn', {
+        action: action.label,
+        title: listing.title,
+      })}
       onPress={action.onPress}
       {...props}
     />

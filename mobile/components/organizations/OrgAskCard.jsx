@@ -19,7 +19,7 @@ export default function OrgAskCard({ orgAsk: fetchedAsk, isOnOrgPage }) {
         <Button
           isCompact
           variant={orgAsk.isGoing ? 'secondary' : 'primary'}
-          icon={orgAsk.isGoing ? 'check' : 'hand-wave-outline'}
+          icon={orgAsk.isGoing ? 'check' : undefined}
           label={orgAsk.isGoing ? t('organizations.asks.joined') : t('organizations.asks.join')}
           accessibilityHint={orgAsk.isGoing ? t('events.withdraw.hint') : orgAsk.title}
           isLoading={isLoading}

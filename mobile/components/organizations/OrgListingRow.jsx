@@ -10,7 +10,7 @@ export default function OrgListingRow({ listing }) {
     <RowCard
       {...cardProps}
       badges={<OrgListingBadge listing={listing} />}
-      trailing={<HideListingButton listing={listing} />}
+      trailing={<HideListingButton listing={listing} variant="secondary" />}
     />
   );
 }

@@ -12,11 +12,27 @@ export default function OrgListingTile({ listing }) {
   return (
     <Column fills>
       <TileCard {...cardProps} badge={<OrgListingBadge listing={listing} />} />
-      <HideListingButton listing={listing} variant="surface" style={styles.hideButton} />
+      <Column style={styles.photoOverlay}>
+        <HideListingButton listing={listing} variant="surface" style={styles.hideButton} />
+      </Column>
     </Column>
   );
 }
 
-const createStyles = ({ spacing }) => ({
-  hideButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+const createStyles = ({ spacing, shadows }) => ({
+  // Covers the photo of the TileCard, whose own button cannot contain another.
+  photoOverlay: {
+    position: 'absolute',
+    width: '100%',
+    aspectRatio: 1.45,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  hideButton: {
+    marginRight: spacing.sm,
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.md,
+    boxShadow: shadows.card,
+  },
 });

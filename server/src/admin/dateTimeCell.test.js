@@ -47,6 +47,7 @@ describe('parseDateTimeCell', () => {
     '2027-03-14 13:00 PM',
     '2027-03-14 10:00 EST',
     '2027-03-14 10:00-12:00',
+    '2027-03-14 10am-12',
     '1927-03-14 10:00',
   ])('refuses %j', (cell) => {
     expect(parseDateTimeCell(cell).error).toMatch(/^Must be a date/);

@@ -48,8 +48,7 @@ export function selectMemberCandidates(db, viewer, { orgId, area, searchText, us
       AND id NOT IN (SELECT profile_id FROM org_memberships WHERE org_id = ${orgId})
       AND (username = ${username} OR (
         grid_cell = ANY(${listGridCells(area)}::integer[]) AND ${distanceM} <= ${area.radiusM}
-        AND normalize_name(coalesce(display_name, '') || ' ' || username)
-          LIKE (SELECT '%' || normalize_name(${searchText}) || '%')))
+        AND search_name LIKE (SELECT '%' || normalize_name(${searchText}) || '%')))
     ORDER BY username = ${username} DESC, ${distanceM}, username
     LIMIT ${limit}`);
 }
