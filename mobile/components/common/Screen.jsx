@@ -50,7 +50,7 @@ export default function Screen({
               </Text>
             )}
             {subtitle ? (
-              <Text variant="caption" color="onHeader">
+              <Text variant="caption" color="onHeader" numberOfLines={isLargeText ? 1 : 2}>
                 {subtitle}
               </Text>
             ) : null}
