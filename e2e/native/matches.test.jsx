@@ -28,7 +28,7 @@ describe('the match hint', () => {
     await createListing(server, { title: 'Gray sofa' });
     await typeListingTitle('ask', 'Looking for a couch');
 
-    await press('1 neighbor is giving this');
+    await press(/1 neighbor is giving this/);
 
     expect(await screen.findByText('Gray sofa')).toBeOnTheScreen();
   });
@@ -53,7 +53,7 @@ describe('a swap suggestion on Home', () => {
 
     await press('Propose this swap');
 
-    expect(await screen.findByRole('radio', { name: memberGive.title })).toBeChecked();
+    expect(await screen.findByRole('checkbox', { name: memberGive.title })).toBeChecked();
   });
 
   it('can be dismissed', async () => {

@@ -1,4 +1,3 @@
-import { createListing } from '@stoopside/dev/testing/factories/listings';
 import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
 import { createBlock } from '@stoopside/dev/testing/factories/safety';
 import { listSearchTitles, searchAs } from '@stoopside/dev/testing/factories/search';
