@@ -34,7 +34,7 @@ RETURN ' ' || nullif(trim(regexp_replace(
 -- For a steward's search for new members.
 ALTER TABLE profiles ADD COLUMN search_name text
   GENERATED ALWAYS AS (normalize_name(coalesce(display_name, '') || ' ' || username)) STORED;
-CREATE INDEX profiles_search_name_index ON profiles USING gin (grid_cell, search_name gin_trgm_ops);
+CREATE INDEX profiles_search_name_index ON profiles USING gin (search_name gin_trgm_ops);
 
 CREATE TABLE org_asks (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
