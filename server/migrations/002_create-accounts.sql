@@ -1,3 +1,14 @@
+-- One bit for each of the INTERESTS in domain/src/interests.js. A new interest goes at the end.
+CREATE FUNCTION get_interest_mask(interests text[])
+RETURNS bit(32) LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN (
+  SELECT coalesce(bit_or(1 << array_position(ARRAY[
+    'gardening', 'cooking', 'bikes', 'music', 'repair', 'books', 'pets', 'art', 'kids',
+    'languages', 'tech', 'fitness', 'sewing', 'games'
+  ], interest)), 0)::bit(32)
+  FROM unnest(interests) AS interest
+);
+
 -- A deleted account keeps its row, emptied, so that the other party's chats and timeline still open.
 CREATE TABLE profiles (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -13,6 +24,7 @@ CREATE TABLE profiles (
   public_lng float8,
   grid_cell integer GENERATED ALWAYS AS (get_grid_cell(public_lat, public_lng)) STORED,
   interests text[] NOT NULL DEFAULT '{}',
+  interest_mask bit(32) GENERATED ALWAYS AS (get_interest_mask(interests)) STORED,
   status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'active')),
   is_moderator boolean NOT NULL DEFAULT false,
   vouched_by uuid REFERENCES profiles,
@@ -35,7 +47,12 @@ CREATE TABLE profiles (
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX profiles_grid_cell_index ON profiles (grid_cell, public_lat, public_lng);
-CREATE INDEX profiles_introduction_index ON profiles (grid_cell) WHERE introduction IS NOT NULL;
+CREATE INDEX profiles_introduction_index ON profiles (grid_cell, public_lat)
+  WHERE introduction IS NOT NULL;
+CREATE INDEX profiles_discoverable_index ON profiles (grid_cell, public_lat)
+  INCLUDE (public_lng, interest_mask, id)
+  WHERE status = 'active' AND is_discoverable AND username IS NOT NULL
+    AND suspended_at IS NULL AND deleted_at IS NULL;
 
 CREATE TABLE sign_in_codes (
   email text PRIMARY KEY,

@@ -5,13 +5,16 @@ import {
 } from '@stoopside/dev/testing/factories/profiles';
 import { createBlock } from '@stoopside/dev/testing/factories/safety';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
+import { INTERESTS } from '@stoopside/domain/interests';
+import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 
 const server = setUpTestServer();
 
-const INTERESTS = ['music', 'art'];
+const DEFAULT_INTERESTS = ['music', 'art'];
 
-const createMember = (fields) => createActiveProfile(server, { interests: INTERESTS, ...fields });
+const createMember = (fields) =>
+  createActiveProfile(server, { interests: DEFAULT_INTERESTS, ...fields });
 
 async function listNeighborIds(viewer) {
   viewer ??= await createMember();
@@ -53,7 +56,7 @@ describe('GET /neighbors', () => {
   });
 
   it('omits a pending member', async () => {
-    await createPendingProfile(server, { interests: INTERESTS });
+    await createPendingProfile(server, { interests: DEFAULT_INTERESTS });
 
     expect(await listNeighborIds()).toEqual([]);
   });
@@ -85,5 +88,15 @@ describe('GET /neighbors', () => {
     const viewer = await createPendingProfile(server);
 
     expect((await viewer.api.get('/neighbors')).status).toBe(403);
+  });
+});
+
+describe('get_interest_mask', () => {
+  it('has a distinct bit for every interest', async () => {
+    const { bitCount } = await server.db.queryRow(
+      sql`SELECT bit_count(get_interest_mask(${INTERESTS}))::integer AS "bitCount"`,
+    );
+
+    expect(bitCount).toBe(INTERESTS.length);
   });
 });

@@ -3,9 +3,10 @@ import sql from 'sql-template-tag';
 import * as z from 'zod';
 import { decodeCursor } from '../../db/pagination.js';
 import {
-  isProfileInsideArea,
+  isProfileNearArea,
   isProfileVisibleTo,
   selectProfileColumns,
+  selectProfileDistanceM,
 } from '../profiles/fragments.js';
 
 const rankCursorSchema = z.tuple([z.int32().min(0), z.int32(), idSchema]);
@@ -16,22 +17,35 @@ function isRankedAfterCursor(cursor) {
     return sql`true`;
   }
   const [sharedCount, distanceM, id] = decodeCursor(cursor, rankCursorSchema);
-  return sql`(-"sharedCount", "distanceM", id) > (${-sharedCount}, ${distanceM}, ${id})`;
+  return sql`(-shared_count, distance_m, id) > (${-sharedCount}, ${distanceM}, ${id})`;
+}
+
+// Reads only profiles_discoverable_index. OFFSET 0 keeps the caller's conditions out of this
+// subquery, so distances are computed only for as many of the best matches as a page needs.
+function selectCandidatesBySharedCount(viewer, area) {
+  const sharedCount = sql`
+    bit_count(interest_mask & (SELECT get_interest_mask(${viewer.interests})))::integer`;
+  return sql`
+    SELECT id, public_lat, public_lng, ${sharedCount} AS shared_count
+    FROM profiles profile
+    WHERE status = 'active' AND is_discoverable AND username IS NOT NULL
+      AND ${sharedCount} > 0 AND id <> ${viewer.id}
+      AND ${isProfileNearArea(area)} AND ${isProfileVisibleTo('profile', viewer.id)}
+    ORDER BY shared_count DESC
+    OFFSET 0`;
 }
 
 export function selectSimilarProfiles(db, viewer, area, { cursor, limit }) {
   return db.queryRows(sql`
-    SELECT *
+    SELECT ${selectProfileColumns(viewer)}, shared_count AS "sharedCount"
     FROM (
-      SELECT ${selectProfileColumns(viewer)},
-        (SELECT count(*)::integer FROM unnest(profile.interests) AS interest
-          WHERE interest = ANY(${viewer.interests}::text[])) AS "sharedCount"
-      FROM profiles profile
-      WHERE profile.status = 'active' AND profile.is_discoverable AND profile.username IS NOT NULL
-        AND profile.interests && ${viewer.interests}::text[] AND profile.id <> ${viewer.id}
-        AND ${isProfileInsideArea(area)} AND ${isProfileVisibleTo('profile', viewer.id)}
-    ) candidate
-    WHERE ${isRankedAfterCursor(cursor)}
-    ORDER BY "sharedCount" DESC, "distanceM", id
-    LIMIT ${limit + 1}`);
+      SELECT id, shared_count, distance_m
+      FROM (${selectCandidatesBySharedCount(viewer, area)}) profile,
+        LATERAL (SELECT ${selectProfileDistanceM(area)} AS distance_m) distance
+      WHERE distance_m <= ${area.radiusM} AND ${isRankedAfterCursor(cursor)}
+      ORDER BY shared_count DESC, distance_m, id
+      LIMIT ${limit + 1}
+    ) ranked
+    JOIN profiles profile USING (id)
+    ORDER BY shared_count DESC, distance_m, profile.id`);
 }

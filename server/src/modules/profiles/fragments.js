@@ -26,8 +26,8 @@ export function isProfileVisibleTo(tableAlias, viewerId) {
     AND ${profile}.id NOT IN (${selectBlockedProfileIds(viewerId)}))`;
 }
 
-// Measured to the center of the privacy cell, never to the home itself.
-function selectProfileDistanceM({ lat, lng }) {
+/** For the row aliased as `profile`. Measured to the center of its privacy cell, never to the home. */
+export function selectProfileDistanceM({ lat, lng }) {
   return sql`get_distance_m(${lat}, ${lng}, profile.public_lat, profile.public_lng)::integer`;
 }
 
@@ -38,10 +38,9 @@ export function selectProfileColumns(viewer) {
     ${selectProfileDistanceM({ lat: viewer.homeLat, lng: viewer.homeLng })} AS "distanceM"`;
 }
 
-/** The indexable condition that the privacy cell of the row aliased as `profile` is inside `area`. */
-export function isProfileInsideArea(area) {
+/** An indexable superset of the profiles inside `area`. The caller still compares the distance. */
+export function isProfileNearArea(area) {
   const { minLat, maxLat } = getBoundingBox(area, area.radiusM);
   return sql`(profile.grid_cell = ANY(${listGridCells(area)}::integer[])
-    AND profile.public_lat BETWEEN ${minLat} AND ${maxLat}
-    AND ${selectProfileDistanceM(area)} <= ${area.radiusM})`;
+    AND profile.public_lat BETWEEN ${minLat} AND ${maxLat})`;
 }

@@ -1,9 +1,10 @@
 import sql from 'sql-template-tag';
 import { isOlderThanCursor } from '../../db/pagination.js';
 import {
-  isProfileInsideArea,
+  isProfileNearArea,
   isProfileVisibleTo,
   selectProfileColumns,
+  selectProfileDistanceM,
 } from '../profiles/fragments.js';
 
 /** Resolves to 0 for an active profile. An edit keeps the introduction's position in the list. */
@@ -24,7 +25,8 @@ export function selectIntroductions(db, viewer, area, { cursor, limit }) {
     SELECT ${selectProfileColumns(viewer)}, profile.introduction,
       profile.introduced_at AS "introducedAt", profile.vouch_token AS "vouchToken"
     FROM profiles profile
-    WHERE profile.introduction IS NOT NULL AND ${isProfileInsideArea(area)}
+    WHERE profile.introduction IS NOT NULL AND ${isProfileNearArea(area)}
+      AND ${selectProfileDistanceM(area)} <= ${area.radiusM}
       AND ${isProfileVisibleTo('profile', viewer.id)}
       AND ${isOlderThanCursor('profile.introduced_at', 'profile.id', cursor)}
     ORDER BY profile.introduced_at DESC, profile.id DESC
