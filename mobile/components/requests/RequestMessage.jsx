@@ -34,7 +34,8 @@ export default function RequestMessage({ message, isLatest, otherProfile }) {
           </Text>
         </Row>
       )}
-      {isLatest && <RequestCard requestId={message.requestId} />}
+      {/* The key resets the card's state when the list recycles this row. */}
+      {isLatest && <RequestCard key={message.id} requestId={message.requestId} />}
     </Column>
   );
 }

@@ -4,7 +4,6 @@ import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
 import {
   createExchangeRequest,
   postRequestAction,
-  proposePickup,
 } from '@stoopside/dev/testing/factories/requests';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { addDuration, DAY_MS } from '@stoopside/domain/durations';
