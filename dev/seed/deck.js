@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@stoopside/domain/durations';
+import { MINUTE_MS } from '@stoopside/domain/durations';
 import { closeListing, createLike, createSave } from '../testing/factories/listings.js';
 import { seedListing } from './listings.js';
 import { setClockToPast } from './time.js';

@@ -79,5 +79,6 @@ const createStyles = ({ colors, radii, shadows }) => ({
     boxShadow: shadows.raised,
     transformOrigin: 'bottom',
   },
-  inactive: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  // A card taller than the top one is cropped at its photo, so no text shows in its visible edge.
+  inactive: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'none' },
 });
