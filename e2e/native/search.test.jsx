@@ -45,6 +45,7 @@ describe('Search', () => {
     // A trailing space changes the field but starts no search, whose results would render the row.
     await typeQuery('ladder ');
 
+    expect(rowRenderCount).toBeGreaterThan(0);
     expect(useAge).toHaveBeenCalledTimes(rowRenderCount);
   });
 
