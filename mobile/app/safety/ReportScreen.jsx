@@ -1,4 +1,5 @@
 import { createReportSchema } from '@stoopside/domain/schemas/safety';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenScroll } from '../../components/common';
 import { ReportForm } from '../../components/safety';
@@ -20,6 +21,7 @@ export default function ReportScreen({ navigation, route }) {
     { targetType, targetId, reason: null, note: '' },
     `report:${targetId}`,
   );
+  const reason = useWatch({ control: form.control, name: 'reason' });
 
   const handleSubmit = form.handleSubmit(async (report) => {
     const { error } = await runMutation(createReport(report));
@@ -34,7 +36,12 @@ export default function ReportScreen({ navigation, route }) {
       title={t(`safety.report.titles.${targetType}`)}
       footer={
         !isSuccess && (
-          <Button label={t('safety.report.submit')} isLoading={isLoading} onPress={handleSubmit} />
+          <Button
+            label={t('safety.report.submit')}
+            isDisabled={!reason}
+            isLoading={isLoading}
+            onPress={handleSubmit}
+          />
         )
       }
     >

@@ -50,7 +50,7 @@ export default function DecisionSheet({ isOpen, report, onClose }) {
         control={form.control}
         name="note"
         label={t('moderation.noteLabel')}
-        placeholder={t('moderation.notePlaceholder')}
+        hint={t('moderation.noteHint')}
         characterLimit={MAX_NOTE_LENGTH}
         autoCapitalize="sentences"
         autoComplete="off"

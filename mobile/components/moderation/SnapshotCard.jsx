@@ -17,10 +17,11 @@ export default function SnapshotCard({ report }) {
         <ReportBadges report={report} />
       </Row>
       {photoUrls.length > 0 && (
-        <Row wraps>
+        <Row>
           {photoUrls.map((url, index) => (
             <Touchable
               key={index}
+              style={styles.photoButton}
               aria-label={t('moderation.openPhoto', { number: index + 1 })}
               onPress={() => navigation.navigate('PhotoViewer', { photoUrls, initialIndex: index })}
             >
@@ -41,5 +42,6 @@ export default function SnapshotCard({ report }) {
 }
 
 const createStyles = ({ radii }) => ({
-  photo: { width: 100, height: 100, borderRadius: radii.input },
+  photoButton: { flex: 1 },
+  photo: { height: 150, borderRadius: radii.input },
 });

@@ -1,7 +1,7 @@
 import { REPORT_REASONS } from '@stoopside/domain/schemas/safety';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CardList, Column, FieldError, FieldLabel, Icon, MenuRow } from '../ui';
+import { CardList, Column, FieldLabel, Icon, MenuRow } from '../ui';
 
 const ICON_BY_REASON = {
   harassment: 'account-alert-outline',
@@ -14,13 +14,12 @@ const ICON_BY_REASON = {
 
 export default function ReasonField({ control }) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'reason' });
+  const { field } = useController({ control, name: 'reason' });
   const { value, onChange } = field;
 
   return (
     <Column gap="sm" role="radiogroup" aria-label={t('safety.report.reasonLabel')}>
       <FieldLabel label={t('safety.report.reasonLabel')} />
-      <FieldError message={fieldState.invalid ? t('safety.report.reasonRequired') : null} />
       <CardList>
         {REPORT_REASONS.map((reason) => (
           <MenuRow

@@ -19,17 +19,18 @@ import { requireSuccess } from '@stoopside/dev/testing/factories/responses';
 import { suspendProfile } from '@stoopside/dev/testing/factories/safety';
 import { connectSocket, waitForEvent } from '@stoopside/dev/testing/sockets';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { deleteAccount } from './deletionService.js';
 
 const server = setUpTestServer();
 
-const deleteAccount = (member) => requireSuccess(member.api.delete('/me'));
+const requestDeletion = (member) => requireSuccess(member.api.delete('/me'));
 
 describe('DELETE /me', () => {
   it("revokes a pending member's token", async () => {
     const member = await createPendingProfile(server);
 
-    await deleteAccount(member);
+    await requestDeletion(member);
 
     expect((await member.api.get('/me')).status).toBe(401);
   });
@@ -38,7 +39,7 @@ describe('DELETE /me', () => {
     const member = await createActiveProfile(server);
     const disconnection = waitForEvent(await connectSocket(server, member), 'disconnect');
 
-    await deleteAccount(member);
+    await requestDeletion(member);
 
     expect(await disconnection).toBe('io server disconnect');
   });
@@ -46,7 +47,7 @@ describe('DELETE /me', () => {
   it('lets the same email join again as a new account', async () => {
     const member = await createActiveProfile(server);
 
-    await deleteAccount(member);
+    await requestDeletion(member);
 
     expect((await signIn(server, member.email)).isNew).toBe(true);
   });
@@ -57,17 +58,40 @@ describe('DELETE /me', () => {
   ])('deletes the %s file of an upload', async (_, getFileUrl) => {
     const { poster, photoUrls } = await createFind(server);
 
-    await deleteAccount(poster);
+    await requestDeletion(poster);
 
     await server.runQueuedJobs();
     const { status } = await server.visitorApi.get(new URL(getFileUrl(photoUrls[0])).pathname);
     expect(status).toBe(404);
   });
 
+  it('is finished by a job after a database error interrupts the erasure', async () => {
+    const member = await createActiveProfile(server);
+    vi.spyOn(server.db, 'execute').mockRejectedValueOnce(new Error('Connection terminated'));
+    await expect(deleteAccount(server.context, member.id)).rejects.toThrow('Connection terminated');
+
+    await server.runQueuedJobs();
+
+    expect((await signIn(server, member.email)).isNew).toBe(true);
+  });
+
+  it("does not deadlock with another member's simultaneous writes", async () => {
+    const { chatId, listingId, owner, requester } = await createAcceptedRequest(server);
+
+    const responses = await Promise.all([
+      owner.api.delete('/me'),
+      requester.api.post('/likes', { listingId }),
+      requester.api.post(`/chats/${chatId}/messages`, { body: 'Hello' }),
+      requester.api.post('/blocks', { profileId: owner.id }),
+    ]);
+
+    expect(responses.map(({ status }) => status)).not.toContain(500);
+  });
+
   it('releases a listing that was promised to the member', async () => {
     const { listing, owner, requester } = await createAcceptedRequest(server);
 
-    await deleteAccount(requester);
+    await requestDeletion(requester);
 
     expect((await owner.api.get(`/listings/${listing.id}`)).body.status).toBe('available');
   });
@@ -75,7 +99,7 @@ describe('DELETE /me', () => {
   it("cancels an accepted request on the member's listing", async () => {
     const { id, owner, requester } = await createAcceptedRequest(server);
 
-    await deleteAccount(owner);
+    await requestDeletion(owner);
 
     expect((await requester.api.get(`/requests/${id}`)).body.status).toBe('cancelled');
   });
@@ -83,7 +107,7 @@ describe('DELETE /me', () => {
   it("keeps the other party's chat, read-only and without a name", async () => {
     const { sender, recipient } = await createUnreadChat(server);
 
-    await deleteAccount(sender);
+    await requestDeletion(sender);
 
     expect((await recipient.api.get('/chats')).body.items).toMatchObject([
       { isReadOnly: true, otherProfile: { displayName: null } },
@@ -93,7 +117,7 @@ describe('DELETE /me', () => {
   it("keeps the other party's timeline entry, without a name", async () => {
     const { owner, requester } = await createCompletedRequest(server);
 
-    await deleteAccount(owner);
+    await requestDeletion(owner);
 
     expect((await requester.api.get('/me/timeline')).body.items).toMatchObject([
       { received: { title: 'Step ladder' }, otherProfile: null },
@@ -105,7 +129,7 @@ describe('DELETE /me', () => {
     const firstMember = await createOrgMember(server, organization);
     await createOrgMember(server, organization);
 
-    await deleteAccount(organization.steward);
+    await requestDeletion(organization.steward);
 
     expect((await firstMember.api.get(`/organizations/${organization.id}`)).body.role).toBe(
       'steward',
@@ -116,7 +140,7 @@ describe('DELETE /me', () => {
     const event = await createEvent(server);
     const orgMember = await createOrgMember(server, event.organization);
 
-    await deleteAccount(event.steward);
+    await requestDeletion(event.steward);
 
     expect((await orgMember.api.get(`/events/${event.id}`)).status).toBe(200);
   });
@@ -126,7 +150,7 @@ describe('DELETE /me', () => {
     const orgMember = await createOrgMember(server, event.organization);
     await suspendProfile(server, event.steward);
 
-    await deleteAccount(event.steward);
+    await requestDeletion(event.steward);
 
     expect((await orgMember.api.get(`/events/${event.id}`)).status).toBe(404);
   });

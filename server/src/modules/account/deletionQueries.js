@@ -11,6 +11,10 @@ export function selectProfileByEmail(db, email) {
   return db.queryRow(sql`SELECT id FROM profiles WHERE email = ${email}`);
 }
 
+export function markProfileDeleted(db, profileId, now) {
+  return db.execute(sql`UPDATE profiles SET deleted_at = ${now} WHERE id = ${profileId}`);
+}
+
 export function deleteOwnedRows(db, profileId) {
   return executeInOrder(db, [
     sql`DELETE FROM listings WHERE owner_id = ${profileId}`,
@@ -55,13 +59,13 @@ export function eraseSharedRows(db, profileId, now) {
   ]);
 }
 
-export function eraseProfile(db, profileId, now) {
+export function eraseProfile(db, profileId) {
   return db.execute(sql`
     UPDATE profiles SET
       email = NULL, username = NULL, display_name = NULL, avatar_url = NULL,
       home_lat = NULL, home_lng = NULL, home_label = '', public_lat = NULL, public_lng = NULL,
       interests = '{}', introduction = NULL, introduced_at = NULL, vouch_token = NULL,
       is_moderator = false, is_discoverable = false, stoop_alerts = false, email_fallback = false,
-      suspended_at = NULL, deleted_at = ${now}
+      suspended_at = NULL
     WHERE id = ${profileId}`);
 }

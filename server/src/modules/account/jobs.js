@@ -4,11 +4,13 @@ import {
   deleteUnattachedUploads,
 } from '../media/deletionService.js';
 import { deleteExpiredRows, deleteOldNotifications } from './cleanupService.js';
+import { ERASE_ACCOUNT_JOB, eraseAccount } from './deletionService.js';
 
 // For the jobs that scan whole tables or delete thousands of files.
 const LONG_JOB_OPTIONS = { expireInSeconds: 3600 };
 
 export const accountJobs = [
+  { name: ERASE_ACCOUNT_JOB, handle: eraseAccount },
   { name: 'delete-expired-rows', cron: '20 * * * *', handle: deleteExpiredRows },
   {
     name: 'delete-old-notifications',

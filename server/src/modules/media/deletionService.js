@@ -29,8 +29,11 @@ export async function deleteMediaFiles({ mediaStore }, { urls }) {
   }
 }
 
-export async function deleteOwnerUploads(transaction, ownerId) {
-  await enqueueFileDeletion(transaction, await queries.deleteOwnerUploads(transaction.db, ownerId));
+export function deleteOwnerUploads(context, ownerId) {
+  return runInTransaction(context, async (transaction) => {
+    const uploads = await queries.deleteOwnerUploads(transaction.db, ownerId);
+    await enqueueFileDeletion(transaction, uploads);
+  });
 }
 
 export function deleteUnattachedUploads(context) {

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { isOlderThanCursor } from '../../db/pagination.js';
 import { selectProfileSummary } from '../profiles/fragments.js';
 
@@ -30,14 +30,14 @@ const SELECT_ACTIONS = sql`
 
 export function selectReports(db, moderatorId, { status, cursor, limit }) {
   const isOpen = status === 'open';
-  const sortColumn = isOpen ? sql`report.created_at` : sql`report.resolved_at`;
+  const sortColumn = isOpen ? 'report.created_at' : 'report.resolved_at';
   return db.queryRows(sql`
     SELECT ${REPORT_COLUMNS}
     FROM reports report
     WHERE report.resolved_at ${isOpen ? sql`IS NULL` : sql`IS NOT NULL`}
       AND ${isReportVisibleTo(moderatorId)}
-      AND ${isOlderThanCursor(sortColumn.text, 'report.id', cursor)}
-    ORDER BY ${sortColumn} DESC, report.id DESC
+      AND ${isOlderThanCursor(sortColumn, 'report.id', cursor)}
+    ORDER BY ${raw(sortColumn)} DESC, report.id DESC
     LIMIT ${limit + 1}`);
 }
 
