@@ -5,7 +5,7 @@ export const ALWAYS_FREE_PLACE_TYPES = ['fridge', 'free_store', 'shelf'];
 export const STOCKED_PLACE_TYPES = ['fridge', 'shelf'];
 
 export const STOCK_STATUSES = ['stocked', 'low', 'empty'];
-export const STOCK_STATUS_LIFETIME_MS = DAY_MS;
+const STOCK_STATUS_LIFETIME_MS = DAY_MS;
 
 /** Returns the reported status, or null once it has lapsed. `now` is a Date or milliseconds. */
 export function getStockStatus({ stockStatus, stockReportedAt }, now) {

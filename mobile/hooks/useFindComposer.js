@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { createCornerPath } from '@stoopside/domain/locationLink';
 import { findFormSchema } from '@stoopside/domain/schemas/finds';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -10,27 +10,7 @@ import { useToast } from '../context/ToastContext';
 import { submitItem } from '../store/offlineQueueThunks';
 import { playSuccessHaptic } from '../utils/haptics';
 import { useDraftForm } from './useDraftForm';
-
-/** Sets `spottedAt` whenever a photo is added. Returns whether that has happened since mounting. */
-function useCaptureTime(form) {
-  const [hasNewPhoto, setHasNewPhoto] = useState(false);
-
-  useEffect(() => {
-    let photoCount = form.getValues('photos').length;
-    return form.subscribe({
-      formState: { values: true },
-      callback({ values }) {
-        const isPhotoAdded = values.photos.length > photoCount;
-        photoCount = values.photos.length;
-        if (isPhotoAdded) {
-          form.setValue('spottedAt', new Date(Date.now()).toISOString());
-          setHasNewPhoto(true);
-        }
-      },
-    });
-  }, [form]);
-  return hasNewPhoto;
-}
+import { useFindCapture } from './useFindCapture';
 
 /** The form of a new find. With `linkedCoordinates` it starts at that corner, in a draft of its own. */
 export function useFindComposer({ linkedCoordinates, draftKey }) {
@@ -52,7 +32,9 @@ export function useFindComposer({ linkedCoordinates, draftKey }) {
     defaultValues,
     key,
   );
-  const hasNewPhoto = useCaptureTime(form);
+  const draftValues = restoredDraft?.values;
+  const hasNewPhoto = useFindCapture(form, linkedCoordinates ? null : draftValues?.corner);
+  const hasDraftContent = Boolean(draftValues?.title || draftValues?.photos.length);
 
   async function submitFind({ title, corner, spottedAt }) {
     Keyboard.dismiss();
@@ -88,7 +70,7 @@ export function useFindComposer({ linkedCoordinates, draftKey }) {
     findId,
     resourceKey,
     hasNewPhoto,
-    restoredDraft,
+    restoredDraft: hasDraftContent ? restoredDraft : undefined,
     discardDraft,
     submitForm: form.handleSubmit(submitFind),
   };

@@ -6,6 +6,7 @@ import { usePointerDrag } from './usePointerDrag';
 
 const LAYER_STYLE = { position: 'absolute', inset: 0, userSelect: 'none', touchAction: 'none' };
 const ZOOM_PER_WHEEL_PIXEL = 1.002;
+const SIZE_BEFORE_LAYOUT = { width: 390, height: 680 };
 
 const addOffset = (pixel, offset) => ({ x: pixel.x + offset.x, y: pixel.y + offset.y });
 
@@ -64,7 +65,7 @@ export default function BrowserMap({
   onPress,
   onRegionChange,
 }) {
-  const [size, setSize] = useState({ width: 1, height: 1 });
+  const [size, setSize] = useState(SIZE_BEFORE_LAYOUT);
   const [region, setRegion] = useState(initialRegion);
   const restingViewport = createViewport(region, size, padding);
 

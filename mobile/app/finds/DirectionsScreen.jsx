@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Screen } from '../../components/common';
 import { GoneFindNotice } from '../../components/finds';
-import { DirectionsMap, DirectionsSummary } from '../../components/map';
+import { CompassCard, DirectionsMap, DirectionsSummary } from '../../components/map';
 import { Button } from '../../components/ui';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useToast } from '../../context/ToastContext';
@@ -33,8 +33,10 @@ export default function DirectionsScreen({ route }) {
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {destination.type === 'find' && <GoneFindNotice findId={destination.id} />}
-        {isMapAvailable && (
+        {isMapAvailable ? (
           <DirectionsMap destination={destination} directions={directions} style={styles.map} />
+        ) : (
+          <CompassCard bearingDegrees={directions.bearingDegrees} />
         )}
         <DirectionsSummary destination={destination} directions={directions} />
       </ScrollView>

@@ -7,7 +7,7 @@ export default function ClusterPin({ count }) {
 
   return (
     <PinFrame style={styles.pin}>
-      <Text variant="rowTitle" color="onHeader">
+      <Text variant="label" color="onHeader">
         {count}
       </Text>
     </PinFrame>

@@ -47,6 +47,7 @@ export default function CornerPicker({
       {gpsStatus === 'unavailable' && (
         <Notice icon="crosshairs-question" message={t('map.locationUnavailable')} />
       )}
+      <FieldError message={error} />
       <Card isFlush>
         {isMapAvailable && <CornerMap corner={value} pinIcon={pinIcon} onMove={moveCorner} />}
         <Column gap="sm" style={styles.details}>
@@ -78,7 +79,6 @@ export default function CornerPicker({
           ) : null}
         </Column>
       </Card>
-      <FieldError message={error} />
     </Column>
   );
 }

@@ -1,4 +1,5 @@
 export { default as ClusterPin } from './ClusterPin';
+export { default as CompassCard } from './CompassCard';
 export { default as CornerPicker } from './CornerPicker';
 export { default as DetailSkeleton } from './DetailSkeleton';
 export { default as DirectionsButton } from './DirectionsButton';

@@ -15,8 +15,10 @@ function toNativeRegion(region) {
   return { ...toLatLng(region), latitudeDelta: region.latDelta, longitudeDelta: region.lngDelta };
 }
 
-function fromNativeRegion(region) {
-  return { ...fromLatLng(region), latDelta: region.latitudeDelta, lngDelta: region.longitudeDelta };
+function fromNativeRegion({ latitudeDelta, longitudeDelta, ...center }) {
+  // The width is east minus west, which is negative across the antimeridian.
+  const lngDelta = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
+  return { ...fromLatLng(center), latDelta: latitudeDelta, lngDelta };
 }
 
 /** Google Maps crashes an Android app that has no API key. Expo Go has a key of its own. */
@@ -48,6 +50,8 @@ function NativeMarker({ marker }) {
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
       draggable={Boolean(onDragEnd)}
+      // Apple Maps drags only a selected marker.
+      isPreselected={Boolean(onDragEnd)}
       stopPropagation
       onPress={() => onPress?.()}
       onDragEnd={({ nativeEvent }) => onDragEnd(fromLatLng(nativeEvent.coordinate))}
