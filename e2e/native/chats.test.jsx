@@ -118,7 +118,7 @@ describe('a thread', () => {
 
     await press('Propose this swap');
 
-    expect(await screen.findByRole('radio', { name: /Step ladder/ })).toBeChecked();
+    expect(await screen.findByRole('checkbox', { name: /Step ladder/ })).toBeChecked();
   });
 
   it('gets its composer back when a request is sent from the read-only state', async () => {

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
 import { Button, IconButton } from '../ui';
 import MessageActionSheet from './MessageActionSheet';
@@ -9,9 +8,9 @@ import ThreadIntro from './ThreadIntro';
 import ThreadRow from './ThreadRow';
 
 const NEWEST_MESSAGE_MAX_OFFSET = 120;
+const ROWS_PER_SCREEN = 15;
 
 const getRowKey = ({ message }) => message.id;
-const getRowType = ({ message }) => message.kind;
 
 /** The list is inverted: offset 0 is the newest message, so it stays above the keyboard. */
 export default function MessageList({ rows, query, otherProfile, onRequest }) {
@@ -36,13 +35,13 @@ export default function MessageList({ rows, query, otherProfile, onRequest }) {
 
   return (
     <View style={styles.frame}>
-      <FlashList
+      <FlatList
         ref={listRef}
         inverted
         aria-label={t('chats.messages')}
         data={rows}
         keyExtractor={getRowKey}
-        getItemType={getRowType}
+        initialNumToRender={ROWS_PER_SCREEN}
         renderItem={({ item }) => (
           <ThreadRow
             {...item}
@@ -65,11 +64,15 @@ export default function MessageList({ rows, query, otherProfile, onRequest }) {
           )
         }
         onEndReached={handleEndReached}
+        onEndReachedThreshold={0.5}
         onScroll={({ nativeEvent }) =>
           setIsAtNewest(nativeEvent.contentOffset.y <= NEWEST_MESSAGE_MAX_OFFSET)
         }
         // A new message moves the list only while the newest one is in view.
-        maintainVisibleContentPosition={{ disabled: isAtNewest }}
+        maintainVisibleContentPosition={{
+          minIndexForVisible: 0,
+          autoscrollToTopThreshold: NEWEST_MESSAGE_MAX_OFFSET,
+        }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
