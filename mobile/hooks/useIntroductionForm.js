@@ -10,6 +10,8 @@ import { useDraftForm } from './useDraftForm';
 import { useMe } from './useMe';
 import { useMutationRunner } from './useMutationRunner';
 
+export const INTRODUCTION_DRAFT_KEY = 'introduction';
+
 /** Both actions close the screen when they succeed. */
 export function useIntroductionForm() {
   const { t } = useTranslation();
@@ -20,7 +22,7 @@ export function useIntroductionForm() {
   const { form, discardDraft } = useDraftForm(
     saveIntroductionSchema,
     { introduction: me.introduction ?? '' },
-    'introduction',
+    INTRODUCTION_DRAFT_KEY,
   );
   const [saveIntroduction, { isLoading: isSaving }] = useSaveIntroductionMutation();
   const [deleteIntroduction] = useDeleteIntroductionMutation();

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useConfirm } from '../context/ConfirmContext';
 import { markHintSeen } from '../store/accountSlice';
+import { deleteDraft } from '../store/draftsSlice';
 import { formatWelcomeMessage } from '../utils/formatWelcomeMessage';
 import { playSuccessHaptic } from '../utils/haptics';
+import { INTRODUCTION_DRAFT_KEY } from './useIntroductionForm';
 import { useMe } from './useMe';
 
 export const ONBOARDING_HINT = 'onboarding';
@@ -34,6 +36,7 @@ export function useVouchPrompts() {
   }, [dispatch, navigation, isPending, hasJustOnboarded]);
 
   const handleActivation = useEffectEvent(() => {
+    dispatch(deleteDraft(INTRODUCTION_DRAFT_KEY));
     playSuccessHaptic();
     // VouchWait shows its own celebration.
     if (navigation.getState().routes.at(-1).name !== 'VouchWait') {

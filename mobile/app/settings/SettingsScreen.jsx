@@ -32,7 +32,6 @@ export default function SettingsScreen({ navigation }) {
           <MenuRow
             icon="logout"
             label={t('settings.signOut.label')}
-            isDestructive
             trailing={null}
             onPress={signOut}
           />
@@ -40,7 +39,6 @@ export default function SettingsScreen({ navigation }) {
             icon="cellphone-remove"
             label={t('settings.signOutEverywhere.label')}
             detail={t('settings.signOutEverywhere.detail')}
-            isDestructive
             trailing={null}
             onPress={signOutEverywhere}
           />

@@ -10,11 +10,11 @@ export default function ProfileTotals({ profile, isOnHeader }) {
   const styles = useStyles(createStyles);
   const isLargeText = useIsLargeText();
   const { givenCount, receivedCount, neighborCount } = profile ?? {};
-  const totals = [
-    { label: t('profiles.totals.given'), count: givenCount },
-    { label: t('profiles.totals.received'), count: receivedCount },
-    { label: t('profiles.totals.neighbors', { count: neighborCount ?? 0 }), count: neighborCount },
-  ];
+  const totals = { given: givenCount, received: receivedCount, neighbors: neighborCount };
+  const tiles = Object.entries(totals).map(([key, count]) => ({
+    label: t(`profiles.totals.${key}`, { count: count ?? 0 }),
+    count: count ?? '–',
+  }));
   const tileStyle = [
     styles.tile,
     isLargeText ? styles.wide : styles.narrow,
@@ -23,7 +23,7 @@ export default function ProfileTotals({ profile, isOnHeader }) {
 
   return (
     <Row stacksOnLargeText>
-      {totals.map(({ label, count = '–' }) => (
+      {tiles.map(({ label, count }) => (
         <View key={label} accessible aria-label={`${count} ${label}`} style={tileStyle}>
           <Text role="none" variant="section" color={isOnHeader ? 'onHeader' : 'text'}>
             {count}

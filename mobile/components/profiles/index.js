@@ -1,7 +1,6 @@
 export { default as AvatarField } from './AvatarField';
 export { default as InfoRow } from './InfoRow';
 export { default as OwnProfileHero } from './OwnProfileHero';
-export { default as ProfileCard } from './ProfileCard';
 export { default as ProfileFields } from './ProfileFields';
 export { default as ProfileMenuButton } from './ProfileMenuButton';
 export { default as ProfileOverview } from './ProfileOverview';
@@ -10,7 +9,6 @@ export { default as ProfileSubmitButton } from './ProfileSubmitButton';
 export { default as ProfileSummary } from './ProfileSummary';
 export { default as ProfileTotals } from './ProfileTotals';
 export { default as RulesField } from './RulesField';
-export { default as SharedInterestBadge } from './SharedInterestBadge';
 export { default as SimilarProfileRow } from './SimilarProfileRow';
 export { default as TimelineEntry } from './TimelineEntry';
 export { default as TimelineSection } from './TimelineSection';

@@ -20,7 +20,7 @@ export default function NeighborhoodSettings() {
       <SectionHeader title={t('settings.sections.neighborhood')} />
       <CardList>
         <MenuRow
-          icon="map-marker-radius-outline"
+          icon="map-search-outline"
           label={t('settings.radius.label')}
           detail={t('settings.radius.detail', { distance: formatDistance(me.browseRadiusM) })}
           onPress={() => setIsRadiusSheetOpen(true)}
