@@ -132,14 +132,25 @@ ALTER TABLE events
     array_to_tsvector(list_spelling_keys(normalize_text(title)))) STORED;
 
 -- A place's type counts as part of its name, so that "fridge" finds "The Friendly Pantry".
--- Its name skips the synonyms, which would slow down a large import.
+CREATE FUNCTION get_place_type_words(place_type text)
+RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN place_type || ' ' || CASE place_type
+  WHEN 'garden' THEN 'huerto'
+  WHEN 'fridge' THEN 'nevera'
+  WHEN 'free_library' THEN 'biblioteca'
+  WHEN 'free_store' THEN 'tienda'
+  WHEN 'shelf' THEN 'estante'
+  ELSE ''
+END;
+
+-- A place's name skips the synonyms, which would slow down a large import.
 ALTER TABLE places
   ADD title_vector tsvector GENERATED ALWAYS AS (
-    to_text_vector(normalize_text(name || ' ' || type))) STORED,
+    to_text_vector(normalize_text(name || ' ' || get_place_type_words(type)))) STORED,
   ADD text_vector tsvector GENERATED ALWAYS AS (
-    to_text_vector(normalize_text(name || ' ' || type || ' ' || notes))) STORED,
+    to_text_vector(normalize_text(name || ' ' || get_place_type_words(type) || ' ' || notes))) STORED,
   ADD spelling_vector tsvector GENERATED ALWAYS AS (
-    array_to_tsvector(list_spelling_keys(normalize_text(name || ' ' || type)))) STORED;
+    array_to_tsvector(list_spelling_keys(normalize_text(name || ' ' || get_place_type_words(type))))) STORED;
 
 ALTER TABLE organizations
   ADD title_vector tsvector GENERATED ALWAYS AS (to_title_vector(normalize_text(name))) STORED,

@@ -21,7 +21,7 @@ function isWithinFilters({ area, kind, after }) {
     ${after ? sql`AND (listing.last_activity_at, listing.id) < (${new Date(after.sortValue)}, ${after.id})` : empty}`;
 }
 
-// As subqueries, the bounds stay out of the row estimate, with which PostgreSQL would sort the box.
+// Subqueries hide the bounds from the planner. Given their values, it chooses a far slower plan.
 function isBetween(column, min, max) {
   return sql`${raw(column)} BETWEEN (SELECT ${min}::float8) AND (SELECT ${max}::float8)`;
 }

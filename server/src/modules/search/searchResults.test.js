@@ -60,11 +60,11 @@ describe('search filters', () => {
     expect(await listSearchTitles(member, 'garden', { kind: 'ask' })).toEqual(['Garden gloves']);
   });
 
-  it('finds a place by its type', async () => {
+  it.each(['fridge', 'neveras'])('finds a place by the type word "%s"', async (query) => {
     await createPlace(server, { type: 'fridge', name: 'The Friendly Pantry' });
     const member = await createActiveProfile(server);
 
-    expect(await listSearchTitles(member, 'fridge')).toEqual(['The Friendly Pantry']);
+    expect(await listSearchTitles(member, query)).toEqual(['The Friendly Pantry']);
   });
 });
 
