@@ -16,6 +16,7 @@ export default function MemberCandidateRow({ orgId, profile }) {
   return (
     <PersonRow
       profile={profile}
+      stacksOnLargeText
       trailing={
         isSuccess ? (
           <Row>

@@ -53,6 +53,7 @@ export default function OrganizationForm({
             : t('organizations.form.cornerOptionalHint')
         }
         pinIcon="account-group"
+        hasName={false}
         value={corner.value}
         onChange={corner.onChange}
       />

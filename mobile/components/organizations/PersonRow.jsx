@@ -5,8 +5,17 @@ import { useMe } from '../../hooks/useMe';
 import { useStyles } from '../../hooks/useStyles';
 import { Avatar, Card, Column, Row, Text, Touchable } from '../ui';
 
-/** Opens the neighbor's profile. `badge` follows the username, and `trailing` is a control of its own. */
-export default function PersonRow({ profile, name = profile.displayName, badge, trailing }) {
+/**
+ * Opens the neighbor's profile. `badge` follows the username. `trailing` is a control of its own,
+ * which moves under the name with `stacksOnLargeText`.
+ */
+export default function PersonRow({
+  profile,
+  name = profile.displayName,
+  badge,
+  trailing,
+  stacksOnLargeText,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
@@ -15,7 +24,7 @@ export default function PersonRow({ profile, name = profile.displayName, badge, 
 
   return (
     <Card style={styles.card}>
-      <Row stacksOnLargeText>
+      <Row stacksOnLargeText={stacksOnLargeText}>
         <Touchable
           disabled={isMe || !profile.username}
           pressedScale={0.98}
