@@ -11,6 +11,13 @@ async function openPage({ page, server }, path) {
   await page.goto(server.url + path);
 }
 
+/** Opens the link page of the first item that rosa gets from `listPath`. */
+async function openFirstItem(tools, listPath) {
+  const { token, homeLat: lat, homeLng: lng } = tools.seed.members.rosa;
+  const { body } = await tools.server.createApiClient(token).get(listPath, { query: { lat, lng } });
+  await openPage(tools, `/l${listPath}/${body.items[0].id}`);
+}
+
 async function openCodeForm(tools) {
   await openPage(tools, '/delete-account');
   await tools.typeText('Email', tools.seed.members.rosa.email);
@@ -26,6 +33,14 @@ export const SCENES = {
     );
     await openPage(tools, `/l/listings/${tools.seed.listings.long.id}`);
   },
+
+  find: (tools) => openFirstItem(tools, '/finds'),
+
+  event: (tools) => openFirstItem(tools, '/events'),
+
+  organization: (tools) => openFirstItem(tools, '/organizations'),
+
+  rules: (tools) => openPage(tools, '/rules'),
 
   vouch: (tools) => openPage(tools, `/l/vouch/${tools.seed.members.theo.vouchToken}`),
 

@@ -86,7 +86,8 @@ footer a {
   color: var(--text-muted);
 }
 h1 {
-  font-size: 1.75rem;
+  /* Grows less than body text, so that words still fit at large text sizes. */
+  font-size: calc(16px + 0.75rem);
   line-height: 1.2;
   letter-spacing: -0.02em;
 }
