@@ -62,6 +62,22 @@ describe('the organization page', () => {
     expect(await screen.findByText("1 member · You're a steward")).toBeOnTheScreen();
   });
 
+  it('is located where its creator put the pin', async () => {
+    const coordinates = { lat: 40.69, lng: -73.96 };
+    phone.services.location.requestPosition.mockResolvedValue({ coordinates });
+    const member = await createActiveProfile(server);
+    await phone.launchApp({ member, path: 'organizations' });
+    await press('Start an organization');
+    await typeText('Name', 'Carlton Ave Choir');
+    await press('Use my location');
+    await screen.findByText(/Everyone can see this spot/);
+
+    await press('Create organization');
+
+    await screen.findByText("1 member · You're a steward");
+    expect((await member.api.get('/me/organizations')).body.items).toMatchObject([coordinates]);
+  });
+
   it("shows a steward's edit", async () => {
     await openPage(await createOrganization(server));
     await press('Edit');

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { OrganizationForm } from '../../components/organizations';
 import { useCreateOrganizationMutation } from '../../services/api/organizations';
 
-// The corner starts empty: it is public, so it must never default to the member's home.
-const EMPTY_VALUES = { name: '', description: '', photos: [], corner: null };
+// It has no `lat` or `lng`: they are public, so they must never default to the member's home.
+const EMPTY_VALUES = { name: '', description: '', photos: [] };
 
 export default function ComposeOrganizationScreen({ navigation }) {
   const { t } = useTranslation();

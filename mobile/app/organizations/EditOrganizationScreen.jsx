@@ -7,7 +7,7 @@ import {
 
 function getFormValues({ id, name, description, timeZone, logoUrl, lat, lng }) {
   const photos = logoUrl ? [{ url: logoUrl }] : [];
-  return { id, name, description, timeZone, photos, corner: { lat, lng, label: '' } };
+  return { id, name, description, timeZone, photos, lat, lng };
 }
 
 export default function EditOrganizationScreen({ navigation, route }) {

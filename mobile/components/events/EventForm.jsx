@@ -1,14 +1,15 @@
+import { MAX_LOCATION_LABEL_LENGTH } from '@stoopside/domain/limits';
 import { EVENT_KINDS } from '@stoopside/domain/schemas/events';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDirectComposer } from '../../hooks/useDirectComposer';
 import { eventFormSchema } from '../../utils/eventForm';
-import { PhotoField } from '../common';
+import { FormTextField, PhotoField } from '../common';
 import ComposerScreen from '../organizations/ComposerScreen';
+import CoordinatesField from '../organizations/CoordinatesField';
 import DescriptionField from '../organizations/DescriptionField';
 import TitleField from '../organizations/TitleField';
-import { ChoiceChips } from '../ui';
-import EventPlaceField from './EventPlaceField';
+import { ChoiceChips, Column } from '../ui';
 import EventTimeFields from './EventTimeFields';
 
 /** The screen that creates or edits an event. `composerOptions` are those of useDirectComposer. */
@@ -42,7 +43,25 @@ export default function EventForm({ title, subtitle, submitLabel, notice, ...com
         placeholder={t('events.form.titlePlaceholder')}
       />
       <EventTimeFields control={control} />
-      <EventPlaceField control={control} />
+      <Column gap="sm">
+        <FormTextField
+          control={control}
+          name="placeText"
+          label={t('events.form.place')}
+          placeholder={t('events.form.placePlaceholder')}
+          characterLimit={MAX_LOCATION_LABEL_LENGTH}
+          icon="map-marker-outline"
+          keyboardType="default"
+          autoComplete="off"
+          autoCapitalize="sentences"
+          returnKeyType="done"
+        />
+        <CoordinatesField
+          control={control}
+          hint={t('events.form.placeHint')}
+          pinIcon="calendar-heart"
+        />
+      </Column>
       <PhotoField control={control} label={t('events.form.flyer')} maxCount={1} />
       <DescriptionField control={control} placeholder={t('events.form.descriptionPlaceholder')} />
     </ComposerScreen>

@@ -1,11 +1,10 @@
 import { organizationFieldsSchema } from '@stoopside/domain/schemas/organizations';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDirectComposer } from '../../hooks/useDirectComposer';
 import { PhotoField } from '../common';
 import TimeZoneField from '../events/TimeZoneField';
-import { CornerPicker } from '../map';
 import ComposerScreen from './ComposerScreen';
+import CoordinatesField from './CoordinatesField';
 import DescriptionField from './DescriptionField';
 import TitleField from './TitleField';
 
@@ -24,12 +23,10 @@ export default function OrganizationForm({
   const { t } = useTranslation();
   const composer = useDirectComposer({
     schema: organizationFormSchema,
-    saveValues: ({ corner, ...values }, logoUrl) =>
-      saveOrganization({ ...values, logoUrl, lat: corner?.lat, lng: corner?.lng }),
+    saveValues: (values, logoUrl) => saveOrganization({ ...values, logoUrl }),
     ...composerOptions,
   });
   const { control } = composer.form;
-  const { field: corner } = useController({ control, name: 'corner' });
 
   return (
     <ComposerScreen composer={composer} title={title} submitLabel={submitLabel}>
@@ -45,17 +42,12 @@ export default function OrganizationForm({
         control={control}
         placeholder={t('organizations.form.descriptionPlaceholder')}
       />
-      <CornerPicker
+      <CoordinatesField
+        control={control}
         label={t('organizations.form.corner')}
-        hint={
-          corner.value
-            ? t('organizations.form.cornerHint')
-            : t('organizations.form.cornerOptionalHint')
-        }
+        hint={t('organizations.form.cornerHint')}
+        emptyHint={t('organizations.form.cornerOptionalHint')}
         pinIcon="account-group"
-        hasName={false}
-        value={corner.value}
-        onChange={corner.onChange}
       />
       <TimeZoneField control={control} />
     </ComposerScreen>
