@@ -1,7 +1,8 @@
+import { withDangerousMod } from 'expo/config-plugins.js';
 import permissions from './localization/languages/en/permissions.json' with { type: 'json' };
 
 const {
-  PUBLIC_URL,
+  PUBLIC_URL = 'http://localhost:3000',
   APP_ID = 'org.stoopside.app',
   GOOGLE_MAPS_API_KEY,
   GOOGLE_SERVICES_FILE,
@@ -9,15 +10,23 @@ const {
 
 if (!URL.canParse(PUBLIC_URL)) {
   throw new Error(
-    `PUBLIC_URL must be the server's address, such as https://stoopside.example.org, received "${PUBLIC_URL ?? ''}"`,
+    `PUBLIC_URL must be the server's address, such as https://stoopside.example.org, received "${PUBLIC_URL}"`,
   );
 }
 
 const BRAND_COLOR = '#087A55';
-const { origin, hostname } = new URL(PUBLIC_URL);
+const { origin, hostname, protocol } = new URL(PUBLIC_URL);
 const explanations = permissions.ios;
 
-export default {
+// Runs when `expo prebuild` generates the Android project. A development build may go without maps.
+function requireMapsKeyForRelease(config) {
+  if (protocol === 'https:' && !GOOGLE_MAPS_API_KEY) {
+    throw new Error(`GOOGLE_MAPS_API_KEY must be set to build for Android against ${origin}`);
+  }
+  return config;
+}
+
+const config = {
   name: 'Stoopside',
   slug: 'stoopside',
   scheme: 'stoopside',
@@ -111,3 +120,5 @@ export default {
   experiments: { reactCompiler: true },
   extra: { apiUrl: origin, hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
 };
+
+export default withDangerousMod(config, ['android', requireMapsKeyForRelease]);
