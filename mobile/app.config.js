@@ -1,4 +1,4 @@
-import { withDangerousMod } from 'expo/config-plugins.js';
+import { withDangerousMod } from 'expo/config-plugins';
 import permissions from './localization/languages/en/permissions.json' with { type: 'json' };
 
 const {
