@@ -39,6 +39,7 @@ export function createFakeDeviceServices(apiUrl) {
       writeClipboard: createAsyncMock(),
       openUrl: createAsyncMock(),
       openSettings: createAsyncMock(),
+      setColorScheme: jest.fn(),
     },
     tokenStore: createFakeTokenStore(),
   };
