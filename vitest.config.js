@@ -1,9 +1,11 @@
 import { defineConfig } from 'vitest/config';
+import { TEST_WORKER_COUNT } from './dev/testing/workerCount.js';
 
 const S3_TESTS = 'server/src/adapters/s3MediaStore.test.js';
 
 export default defineConfig({
   test: {
+    maxWorkers: TEST_WORKER_COUNT,
     restoreMocks: true,
     testTimeout: 30_000,
     hookTimeout: 60_000,
@@ -14,6 +16,8 @@ export default defineConfig({
           name: 'server',
           include: ['{domain,server,dev,bench,e2e/processes}/**/*.test.js'],
           exclude: ['**/node_modules/**', S3_TESTS],
+          // Loading the server's modules takes longer than most test files do.
+          isolate: false,
           globalSetup: 'dev/testing/vitestGlobalSetup.js',
         },
       },

@@ -7,7 +7,8 @@ export const DEV_DATABASE_URL =
 
 const UNKNOWN_DATABASE_CODE = '3D000';
 
-const getQuotedName = (databaseUrl) => escapeIdentifier(new URL(databaseUrl).pathname.slice(1));
+const getName = (databaseUrl) => new URL(databaseUrl).pathname.slice(1);
+const getQuotedName = (databaseUrl) => escapeIdentifier(getName(databaseUrl));
 
 export function replaceDatabaseName(databaseUrl, databaseName) {
   const url = new URL(databaseUrl);
@@ -22,7 +23,7 @@ async function runMaintenanceStatement(databaseUrl, statement) {
   });
   try {
     await pool.query('SET statement_timeout = 0');
-    await pool.query(statement);
+    return await pool.query(statement);
   } finally {
     await pool.end();
   }
@@ -42,7 +43,8 @@ export async function ensureDatabase(databaseUrl) {
 
 /** Creates a database on the server of DATABASE_URL, empty or as a copy, and resolves to its URL. */
 export async function createTemporaryDatabase(templateUrl) {
-  const name = `stoopside_temp_${randomBytes(6).toString('hex')}`;
+  const prefix = templateUrl ? getName(templateUrl) : 'stoopside_temp';
+  const name = `${prefix}_${randomBytes(6).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(DEV_DATABASE_URL, name);
   const template = templateUrl ? getQuotedName(templateUrl) : 'template0';
   await runMaintenanceStatement(
@@ -57,6 +59,17 @@ export async function dropDatabase(databaseUrl) {
     databaseUrl,
     `DROP DATABASE IF EXISTS ${getQuotedName(databaseUrl)} WITH (FORCE)`,
   );
+}
+
+/** Drops a template and the copies of it that createTemporaryDatabase made. */
+export async function dropTemplateAndCopies(templateUrl) {
+  const { rows } = await runMaintenanceStatement(templateUrl, {
+    text: 'SELECT datname FROM pg_database WHERE starts_with(datname, $1)',
+    values: [getName(templateUrl)],
+  });
+  for (const { datname } of rows) {
+    await dropDatabase(replaceDatabaseName(templateUrl, datname));
+  }
 }
 
 export async function deleteAllRows(pool) {

@@ -1,8 +1,17 @@
-import { dropDatabase } from '../server/databases.js';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { dropTemplateAndCopies } from '../server/databases.js';
 import { createTemplateDatabase } from './createTemplateDatabase.js';
 
-export default async function setUpTemplateDatabase(project) {
+/** A worker's server ends with its process, so the teardown here removes its database and files. */
+export default async function setUpServerStorage(project) {
   const templateUrl = await createTemplateDatabase();
-  project.provide('templateUrl', templateUrl);
-  return () => dropDatabase(templateUrl);
+  const parentDirectory = await mkdtemp(join(tmpdir(), 'stoopside-tests-'));
+  project.provide('serverStorage', { templateUrl, parentDirectory });
+
+  return async () => {
+    await dropTemplateAndCopies(templateUrl);
+    await rm(parentDirectory, { recursive: true });
+  };
 }
