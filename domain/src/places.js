@@ -7,7 +7,7 @@ export const STOCKED_PLACE_TYPES = ['fridge', 'shelf'];
 export const STOCK_STATUSES = ['stocked', 'low', 'empty'];
 const STOCK_STATUS_LIFETIME_MS = DAY_MS;
 
-/** Returns the reported status, or null once it has lapsed. `now` is a Date or milliseconds. */
+/** Returns the reported status, or null once it has expired. `now` is a Date or milliseconds. */
 export function getStockStatus({ stockStatus, stockReportedAt }, now) {
   return now - new Date(stockReportedAt) < STOCK_STATUS_LIFETIME_MS ? stockStatus : null;
 }

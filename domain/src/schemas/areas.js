@@ -1,6 +1,10 @@
 import * as z from 'zod';
-import { withMessage } from '../validationMessages.js';
-import { coordinatesQuerySchema, createQueryNumberSchema, pageQuerySchema } from './common.js';
+import {
+  coordinatePairCheck,
+  coordinatesQuerySchema,
+  createQueryNumberSchema,
+  pageQuerySchema,
+} from './common.js';
 
 export const MAX_AREA_RADIUS_M = 16_000;
 
@@ -10,10 +14,7 @@ export const areaQuerySchema = pageQuerySchema
     ...coordinatesQuerySchema.partial().shape,
     radiusM: createQueryNumberSchema(z.int().min(1).max(MAX_AREA_RADIUS_M)).optional(),
   })
-  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
-    ...withMessage('coordinates'),
-    path: ['lat'],
-  });
+  .check(coordinatePairCheck);
 
 export const areaSchema = coordinatesQuerySchema.extend({
   radiusM: z.int().min(1).max(MAX_AREA_RADIUS_M),

@@ -40,6 +40,12 @@ export const photoUrlsSchema = z.array(photoUrlSchema).max(MAX_PHOTO_COUNT);
 export const latSchema = z.number().min(-90).max(90);
 export const lngSchema = z.number().min(-180).max(180);
 
+/** Refuses an object that has only one of `lat` and `lng`. */
+export const coordinatePairCheck = z.refine(
+  ({ lat, lng }) => (lat === undefined) === (lng === undefined),
+  { ...withMessage('coordinates'), path: ['lat'] },
+);
+
 /** Parses a query string value with `numberSchema`. Unlike z.coerce, it does not read "" as 0. */
 export function createQueryNumberSchema(numberSchema) {
   const parseNumber = (value) =>

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { MAX_LOCATION_LABEL_LENGTH } from '../limits.js';
 import {
+  coordinatePairCheck,
   createTextSchema,
   descriptionSchema,
   idSchema,
@@ -9,7 +10,6 @@ import {
   photoUrlSchema,
   titleSchema,
 } from './common.js';
-import { coordinatePairCheck } from './organizations.js';
 import { dateTimeSchema, timeZoneSchema } from './time.js';
 
 export const EVENT_KINDS = ['event', 'workshop', 'skill_share'];

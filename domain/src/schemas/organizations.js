@@ -1,7 +1,6 @@
 import * as z from 'zod';
-import { MAX_TITLE_LENGTH } from '../limits.js';
-import { withMessage } from '../validationMessages.js';
 import {
+  coordinatePairCheck,
   createTextSchema,
   descriptionSchema,
   idSchema,
@@ -11,15 +10,10 @@ import {
   photoUrlSchema,
   titleSchema,
 } from './common.js';
+import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from './search.js';
 import { dateSchema, timeZoneSchema } from './time.js';
 
 export const ORG_ROLES = ['member', 'steward'];
-
-/** Refuses an object that has only one of `lat` and `lng`. */
-export const coordinatePairCheck = z.refine(
-  ({ lat, lng }) => (lat === undefined) === (lng === undefined),
-  { ...withMessage('coordinates'), path: ['lat'] },
-);
 
 export const organizationFieldsSchema = z.object({
   name: titleSchema,
@@ -42,8 +36,12 @@ export const orgMemberParamsSchema = z.object({ id: idSchema, profileId: idSchem
 export const addOrgMemberSchema = z.object({ profileId: idSchema });
 export const updateOrgMemberSchema = z.object({ role: z.enum(ORG_ROLES) });
 
-export const nameSearchQuerySchema = z.object({
-  q: createTextSchema({ min: 1, max: MAX_TITLE_LENGTH }),
+export const memberSearchQuerySchema = z.object({
+  q: createTextSchema({ min: MIN_QUERY_LENGTH, max: MAX_QUERY_LENGTH }),
+});
+
+export const timeZoneSearchQuerySchema = z.object({
+  q: createTextSchema({ min: 1, max: MAX_QUERY_LENGTH }),
 });
 
 /** A page of one organization's resources, or without `orgId` of those nearby. */

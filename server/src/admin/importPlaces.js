@@ -1,5 +1,5 @@
 import { OperatorError } from '../errors.js';
-import { importPlaces } from '../modules/places/service.js';
+import { importPlaces } from '../modules/places/importService.js';
 import { readImportFile } from './importRows.js';
 import { parsePlaceFile } from './placeFile.js';
 

@@ -56,7 +56,7 @@ const placeRowSchema = z.object({
 });
 
 /** Returns null for an OpenStreetMap feature of another kind, such as a bench. */
-function toPlaceValues({ id, amenity, gardenType, openingHours, ...values }) {
+function resolvePlaceValues({ id, amenity, gardenType, openingHours, ...values }) {
   const openStreetMapId = OPENSTREETMAP_ID.test(id) ? id : undefined;
   const taggedType =
     TYPE_BY_AMENITY.get(amenity) ?? (gardenType === 'community' ? 'garden' : undefined);
@@ -79,7 +79,7 @@ export function parsePlaceFile(text) {
     ? parseGeoJsonRows(text, PROPERTY_COLUMNS)
     : parseCsvTable(text, [...PROPERTY_COLUMNS, ...COORDINATE_COLUMNS]);
   const placeRows = rows
-    .map((row) => ({ ...row, values: toPlaceValues(row.values) }))
+    .map((row) => ({ ...row, values: resolvePlaceValues(row.values) }))
     .filter(({ values }) => values);
   return {
     places: validateRows(placeRows, placeRowSchema),

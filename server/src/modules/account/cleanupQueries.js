@@ -8,7 +8,3 @@ export function deleteExpiredSignInCodes(db, now) {
 export function deleteExpiredRateLimits(db, now) {
   return db.execute(sql`DELETE FROM rate_limits WHERE expire <= ${now.getTime()}`);
 }
-
-export function deleteNotifications(db, createdBefore) {
-  return db.execute(sql`DELETE FROM notifications WHERE created_at < ${createdBefore}`);
-}

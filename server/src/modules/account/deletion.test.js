@@ -65,6 +65,16 @@ describe('DELETE /me', () => {
     expect(status).toBe(404);
   });
 
+  it("deletes the alerts that quote the member's find", async () => {
+    const neighbor = await createActiveProfile(server, { stoopAlerts: true });
+    const { poster } = await createFind(server);
+    await server.runQueuedJobs();
+
+    await requestDeletion(poster);
+
+    expect((await neighbor.api.get('/notifications')).body.items).toEqual([]);
+  });
+
   it('is finished by a job after a database error interrupts the erasure', async () => {
     const member = await createActiveProfile(server);
     vi.spyOn(server.db, 'execute').mockRejectedValueOnce(new Error('Connection terminated'));

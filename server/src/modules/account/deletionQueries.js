@@ -7,10 +7,6 @@ async function executeInOrder(db, statements) {
   }
 }
 
-export function selectProfileByEmail(db, email) {
-  return db.queryRow(sql`SELECT id FROM profiles WHERE email = ${email}`);
-}
-
 export function markProfileDeleted(db, profileId, now) {
   return db.execute(sql`UPDATE profiles SET deleted_at = ${now} WHERE id = ${profileId}`);
 }
@@ -18,6 +14,9 @@ export function markProfileDeleted(db, profileId, now) {
 export function deleteOwnedRows(db, profileId) {
   return executeInOrder(db, [
     sql`DELETE FROM listings WHERE owner_id = ${profileId}`,
+    // A find's notifications quote its title, and have no actor_id.
+    sql`DELETE FROM notifications
+      WHERE path IN (SELECT 'finds/' || id FROM finds WHERE poster_id = ${profileId})`,
     sql`DELETE FROM finds WHERE poster_id = ${profileId}`,
     sql`DELETE FROM likes WHERE liker_id = ${profileId}`,
     sql`DELETE FROM passes WHERE profile_id = ${profileId}`,

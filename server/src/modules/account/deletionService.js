@@ -2,8 +2,8 @@ import { runInTransaction } from '../../db/transaction.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { revokeAllTokens, verifyEmailCode } from '../auth/service.js';
 import { deleteOwnerUploads } from '../media/deletionService.js';
-import { leaveAllOrganizations } from '../organizations/service.js';
-import { publishProfileUpdate } from '../profiles/service.js';
+import { leaveAllOrganizations } from '../organizations/roleService.js';
+import { findProfileByEmail, publishProfileUpdate } from '../profiles/service.js';
 import { cancelOpenRequests } from '../requests/closureService.js';
 import * as queries from './deletionQueries.js';
 
@@ -53,7 +53,7 @@ export async function deleteAccount(context, profileId) {
 /** Throws unless `code` is valid. Resolves to false if `email` has no account. */
 export async function deleteAccountByEmailCode(context, { email, code }) {
   await verifyEmailCode(context, { email, code });
-  const profile = await queries.selectProfileByEmail(context.db, email);
+  const profile = await findProfileByEmail(context, email);
   if (profile) {
     await deleteAccount(context, profile.id);
   }

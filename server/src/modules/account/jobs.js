@@ -3,7 +3,7 @@ import {
   deleteMediaFiles,
   deleteUnattachedUploads,
 } from '../media/deletionService.js';
-import { deleteExpiredRows, deleteOldNotifications } from './cleanupService.js';
+import { deleteExpiredRows } from './cleanupService.js';
 import { ERASE_ACCOUNT_JOB, eraseAccount } from './deletionService.js';
 
 // For the jobs that scan whole tables or delete thousands of files.
@@ -12,12 +12,6 @@ const LONG_JOB_OPTIONS = { expireInSeconds: 3600 };
 export const accountJobs = [
   { name: ERASE_ACCOUNT_JOB, handle: eraseAccount },
   { name: 'delete-expired-rows', cron: '20 * * * *', handle: deleteExpiredRows },
-  {
-    name: 'delete-old-notifications',
-    cron: '30 8 * * *',
-    handle: deleteOldNotifications,
-    queueOptions: LONG_JOB_OPTIONS,
-  },
   {
     name: 'delete-unattached-uploads',
     cron: '40 8 * * *',

@@ -11,10 +11,9 @@ export function blockProfile(context, viewer, profileId) {
   }
   return runInTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
-    await queries.insertBlock(db, { blockerId: viewer.id, blockedId: profileId, now: clock.now() });
-    const block = requireFound(await queries.selectBlock(db, viewer.id, profileId));
     await cancelOpenRequests(transaction, { profileId: viewer.id, otherProfileId: profileId });
-    return block;
+    await queries.insertBlock(db, { blockerId: viewer.id, blockedId: profileId, now: clock.now() });
+    return requireFound(await queries.selectBlock(db, viewer.id, profileId));
   });
 }
 

@@ -4,7 +4,7 @@ import { listFeedListings } from '../listings/service.js';
 import { listBoardNeighbors } from '../neighbors/service.js';
 import { listBoardOrgAsks } from '../orgAsks/service.js';
 import { listBoardOrganizations } from '../organizations/service.js';
-import { listBoardIntroductions } from '../vouches/service.js';
+import { listBoardIntroductions } from '../vouches/introductionService.js';
 
 const SECTION_SIZES = {
   finds: 6,

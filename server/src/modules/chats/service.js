@@ -30,11 +30,6 @@ export async function lockChatWith(transaction, viewer, otherProfileId) {
   return newChat ?? queries.lockChatByMembers(db, memberIds);
 }
 
-/** Does not check membership: the caller has already authorized the viewer. */
-export async function lockChat({ db }, chatId) {
-  return requireFound(await queries.lockChatById(db, chatId));
-}
-
 export async function setChatClosesAt({ db }, chatId, closesAt) {
   await queries.updateClosesAt(db, chatId, closesAt);
 }

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { isOlderThanCursor } from '../../db/pagination.js';
 import { isProfileVisibleTo } from '../profiles/fragments.js';
 
-/** Orders a new attendee against an edit or cancellation, so that no attendee misses its notice. */
+/** Orders a new attendee against an edit or cancellation, so that every attendee is notified. */
 export function lockEventAgainstChanges(db, eventId) {
   return db.execute(sql`SELECT FROM events WHERE id = ${eventId} FOR SHARE`);
 }

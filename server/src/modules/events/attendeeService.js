@@ -1,7 +1,7 @@
 import { createPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { createNotifications } from '../notifications/service.js';
-import { assertSteward } from '../organizations/stewardService.js';
+import { assertSteward } from '../organizations/access.js';
 import * as queries from './attendeeQueries.js';
 import { assertEventOpen } from './rules.js';
 import { getEvent } from './service.js';

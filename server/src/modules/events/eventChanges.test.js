@@ -35,6 +35,12 @@ describe('POST /events', () => {
     expect(event.startsAt).toBe('2027-03-14T15:00:00.000Z');
   });
 
+  it('records the steward as hostId', async () => {
+    const { hostId, steward } = await createEvent(server);
+
+    expect(hostId).toBe(steward.id);
+  });
+
   it('accepts an ISO instant', async () => {
     const event = await createEvent(server, {
       ...MARCH_TIMES,

@@ -23,5 +23,5 @@ export function upsertImportedEvents(db, events, now) {
     -- xmax is 0 on a row that this statement inserted.
     RETURNING id, title, xmax = 0 AS "isNew", cancelled_at IS NOT NULL AS "isCancelled",
       ends_at > ${now} AND EXISTS (SELECT FROM event_attendees WHERE event_id = event.id)
-        AS "needsNotice"`);
+        AS "needsNotification"`);
 }

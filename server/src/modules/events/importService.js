@@ -9,7 +9,9 @@ export function importEvents(context, events) {
     await disableStatementTimeout(transaction);
     const rows = await upsertImportedEvents(transaction.db, events, context.clock.now());
 
-    for (const { id, title, isCancelled } of rows.filter(({ needsNotice }) => needsNotice)) {
+    for (const { id, title, isCancelled } of rows.filter(
+      ({ needsNotification }) => needsNotification,
+    )) {
       const type = isCancelled ? 'event_cancelled' : 'event_changed';
       await enqueueJob(transaction, NOTIFY_ATTENDEES_JOB, { type, event: { id, title } });
     }

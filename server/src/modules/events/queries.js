@@ -9,6 +9,8 @@ function selectEventColumns(viewer, now) {
     time_zone AS "timeZone", place_text AS "placeText", lat, lng, flyer_url AS "flyerUrl",
     org_id AS "orgId", ends_at <= ${now} AS "isPast", cancelled_at IS NOT NULL AS "isCancelled",
     ${selectDistanceM('event', { lat: viewer.homeLat, lng: viewer.homeLng })} AS "distanceM",
+    (SELECT id FROM profiles host
+      WHERE id = event.host_id AND ${isProfileVisibleTo('host', viewer.id)}) AS "hostId",
     coalesce((SELECT name FROM organizations WHERE id = event.org_id), host_name) AS "hostName",
     (SELECT logo_url FROM organizations WHERE id = event.org_id) AS "orgLogoUrl",
     coalesce(${selectOrgRole('event.org_id', viewer.id)} = 'steward', false) AS "canManage",

@@ -4,6 +4,7 @@ import { timestampSchema } from '../../http/serialization.js';
 
 /**
  * `startsAtLocal` and `endsAtLocal` are wall-clock text in `timeZone`, which the app shows as is.
+ * `hostId` is the steward who created the event, unless the viewer may not see their profile.
  * `hostName` is the organization's name, or the host that an import gave.
  */
 export const eventSchema = z.object({
@@ -23,6 +24,7 @@ export const eventSchema = z.object({
   flyerUrl: z.string().nullable(),
   orgId: z.string().nullable(),
   orgLogoUrl: z.string().nullable(),
+  hostId: z.string().nullable(),
   hostName: z.string().nullable(),
   isPast: z.boolean(),
   isCancelled: z.boolean(),

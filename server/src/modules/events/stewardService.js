@@ -4,7 +4,7 @@ import { consumeRateLimit } from '../../db/rateLimits.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors.js';
 import { assertOwnUploads } from '../media/service.js';
-import { assertSteward, lockOrganizationAsSteward } from '../organizations/stewardService.js';
+import { assertSteward, lockOrganizationAsSteward } from '../organizations/access.js';
 import { notifyAttendees } from './attendeeService.js';
 import * as queries from './queries.js';
 import { assertEndsInFuture, assertEventOpen, resolveEventTimes } from './rules.js';

@@ -5,7 +5,7 @@ import { ApiError } from '../../errors.js';
 import { parseInput } from '../../http/validation.js';
 import { enqueueListingMatching } from '../matches/enqueueMatching.js';
 import { assertOwnUploads } from '../media/service.js';
-import { assertOrgMember } from '../organizations/service.js';
+import { assertOrgMember } from '../organizations/access.js';
 import * as queries from './ownerQueries.js';
 import { getListing } from './service.js';
 

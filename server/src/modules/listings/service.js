@@ -6,14 +6,17 @@ import { runInTransaction } from '../../db/transaction.js';
 import { ApiError, requireFound } from '../../errors.js';
 import { enqueueListingMatching } from '../matches/enqueueMatching.js';
 import { assertOwnUploads } from '../media/service.js';
-import { assertOrgMember } from '../organizations/service.js';
+import { assertOrgMember } from '../organizations/access.js';
 import { assertHasHome, getBrowseArea } from '../profiles/browseArea.js';
 import * as queries from './queries.js';
 
 const PREVIEW_SIZE = 10;
 const LISTING_LIMIT = { code: 'listing_limit', max: 100, windowMs: DAY_MS };
 
-const getSortKey = (listing) => [listing.lastActivityAt, listing.id];
+/** `rows` are listings ordered by recent activity. */
+export function createListingPage(rows, limit) {
+  return createPage(rows, limit, (listing) => [listing.lastActivityAt, listing.id]);
+}
 
 /** A replay of the same `input.id` returns the stored listing and has no other effect. */
 export function createListing(context, viewer, input) {
@@ -49,7 +52,7 @@ export async function getListing({ db }, viewer, listingId) {
 
 export async function listFeedListings({ db }, viewer, query) {
   const rows = await queries.selectNearbyListings(db, viewer, getBrowseArea(viewer), query);
-  return createPage(rows, query.limit, getSortKey);
+  return createListingPage(rows, query.limit);
 }
 
 export function listDeckCards(context, viewer, query) {
@@ -57,12 +60,12 @@ export function listDeckCards(context, viewer, query) {
 }
 
 export async function listOwnListings({ db }, viewer, query) {
-  return createPage(await queries.selectOwnListings(db, viewer, query), query.limit, getSortKey);
+  return createListingPage(await queries.selectOwnListings(db, viewer, query), query.limit);
 }
 
 export async function listProfileListings({ db }, viewer, profileId, query) {
   const rows = await queries.selectProfileListings(db, viewer, profileId, query);
-  return createPage(rows, query.limit, getSortKey);
+  return createListingPage(rows, query.limit);
 }
 
 export async function listPreviewListings({ db }) {

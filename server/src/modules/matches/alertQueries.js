@@ -68,7 +68,7 @@ export function lockRecipients(db, post, profileIds) {
     FOR NO KEY UPDATE`);
 }
 
-/** Skips a member who was told of `post` before, or who has `maxCount` alerts of `type` after `since`. */
+/** Skips a member who has an alert for `post`, or `maxCount` alerts of `type` after `since`. */
 export function insertAlerts(db, post, { profileIds, type, maxCount, since, now }) {
   return db.queryRows(sql`
     INSERT INTO match_alerts (profile_id, type, listing_id, find_id, created_at)

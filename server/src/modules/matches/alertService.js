@@ -5,7 +5,7 @@ import * as queries from './alertQueries.js';
 
 const DAILY_LIMIT_BY_TYPE = { listing_match: 5, saved_search_match: 20 };
 
-/** Resolves to the ids of the members who are to be told of `post` now. */
+/** Resolves to the ids of the members to notify of `post`. */
 async function recordAlerts({ db, clock }, post, type, profileIds) {
   const recipients = await queries.lockRecipients(db, post, profileIds);
   const alerts = await queries.insertAlerts(db, post, {
@@ -22,7 +22,10 @@ function groupByQuery(profileIds, queryByProfileId) {
   const profileIdsByQuery = new Map();
   for (const profileId of profileIds) {
     const query = queryByProfileId.get(profileId);
-    profileIdsByQuery.set(query, [...(profileIdsByQuery.get(query) ?? []), profileId]);
+    if (!profileIdsByQuery.has(query)) {
+      profileIdsByQuery.set(query, []);
+    }
+    profileIdsByQuery.get(query).push(profileId);
   }
   return profileIdsByQuery;
 }
@@ -34,7 +37,7 @@ function getNotificationTarget({ listingId, findId, authorId }) {
     : { path: `finds/${findId}` };
 }
 
-/** Each of `matches` is `{ profileId, query }`, where `query` is what that member asked for. */
+/** Each of `matches` is `{ profileId, query }`, where `query` is an Ask's title or a saved search. */
 async function notifyMatches(context, post, type, matches) {
   if (matches.length === 0) {
     return;
@@ -54,7 +57,7 @@ async function notifyMatches(context, post, type, matches) {
   });
 }
 
-// Asks come first, so a member who also saved a search for the post hears that it answers their Ask.
+// Asks come first, so a member whose Ask and saved search both match receives a listing_match.
 async function sendAlerts(context, post) {
   if (post.kind !== 'ask') {
     const askers = await queries.selectMatchingAskers(context.db, post);

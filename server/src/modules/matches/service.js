@@ -1,4 +1,4 @@
-import { createPage } from '../../db/pagination.js';
+import { createListingPage } from '../listings/service.js';
 import { getBrowseArea } from '../profiles/browseArea.js';
 import * as queries from './queries.js';
 
@@ -13,7 +13,7 @@ export async function listTitleMatches({ db }, viewer, { kind, title, cursor, li
     cursor,
     limit,
   });
-  return createPage(rows, limit, (listing) => [listing.lastActivityAt, listing.id]);
+  return createListingPage(rows, limit);
 }
 
 export async function listSwapSuggestions({ db }, viewer) {

@@ -2,11 +2,18 @@
 import { runInTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors.js';
 import { disconnectRoom, getProfileRoom } from '../../realtime/events.js';
-import { createNotifications } from '../notifications/service.js';
+import { createNotifications, deleteNotificationsByPath } from '../notifications/service.js';
 import { publishProfileUpdate } from '../profiles/service.js';
 import { cancelOpenRequests } from '../requests/closureService.js';
 import * as queries from './actionQueries.js';
 import { getReport } from './queueService.js';
+
+// Notifications quote these targets' titles. Reads already skip those of a removed listing or message.
+const PATH_PREFIX_BY_TARGET_TYPE = {
+  find: 'finds',
+  event: 'events',
+  organization: 'organizations',
+};
 
 async function setRemovedAt({ db }, report, removedAt) {
   if (report.targetType === 'profile') {
@@ -29,6 +36,10 @@ async function removeContent(transaction, report) {
     await cancelOpenRequests(transaction, { listingId: report.targetId });
   }
   const isChanged = await setRemovedAt(transaction, report, transaction.clock.now());
+  const pathPrefix = PATH_PREFIX_BY_TARGET_TYPE[report.targetType];
+  if (isChanged && pathPrefix) {
+    await deleteNotificationsByPath(transaction, `${pathPrefix}/${report.targetId}`);
+  }
   if (isChanged && report.author) {
     await createNotifications(transaction, {
       type: 'content_removed',

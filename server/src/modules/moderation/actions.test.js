@@ -76,6 +76,16 @@ describe('removal', () => {
     expect((await requester.api.get(`/requests/${id}`)).body.status).toBe('cancelled');
   });
 
+  it("deletes the alerts that quote a find's title", async () => {
+    const neighbor = await createActiveProfile(server, { stoopAlerts: true });
+    const find = await createFind(server);
+    await server.runQueuedJobs();
+
+    await moderateTarget(server, 'remove', 'find', find);
+
+    expect(await listStoredNotifications(server, neighbor)).toEqual([]);
+  });
+
   it('returns 409 for a profile', async () => {
     const member = await createActiveProfile(server);
 

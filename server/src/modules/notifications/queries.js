@@ -87,6 +87,10 @@ export function markPathRead(db, { profileId, path, now }) {
     WHERE profile_id = ${profileId} AND path = ${path} AND read_at IS NULL`);
 }
 
+export function deleteNotificationsByPath(db, path) {
+  return db.execute(sql`DELETE FROM notifications WHERE path = ${path}`);
+}
+
 export function deleteNotificationsBefore(db, time) {
   return db.execute(sql`DELETE FROM notifications WHERE created_at < ${time}`);
 }

@@ -54,6 +54,11 @@ export async function markNotificationsReadByPath({ db, clock }, profileId, path
   await queries.markPathRead(db, { profileId, path, now: clock.now() });
 }
 
+/** Deletes them for every member. It scans the whole table, so it is only for rare actions. */
+export async function deleteNotificationsByPath({ db }, path) {
+  await queries.deleteNotificationsByPath(db, path);
+}
+
 export function deleteExpiredNotifications(context) {
   return runInTransaction(context, async (transaction) => {
     await disableStatementTimeout(transaction);

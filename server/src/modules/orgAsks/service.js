@@ -3,7 +3,7 @@ import { DEFAULT_PAGE_SIZE } from '@stoopside/domain/limits';
 import { createPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { ApiError, requireFound } from '../../errors.js';
-import { assertSteward, lockOrganizationAsSteward } from '../organizations/stewardService.js';
+import { assertSteward, lockOrganizationAsSteward } from '../organizations/access.js';
 import { getBrowseArea } from '../profiles/browseArea.js';
 import * as queries from './queries.js';
 import { getWeekAt, getWeekOfDate } from './weeks.js';

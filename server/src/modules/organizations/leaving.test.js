@@ -10,7 +10,7 @@ import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { runInTransaction } from '../../db/transaction.js';
-import { leaveAllOrganizations } from './service.js';
+import { leaveAllOrganizations } from './roleService.js';
 
 const server = setUpTestServer();
 

@@ -1,21 +1,30 @@
-import { createPage } from '../../db/pagination.js';
 import { runInTransaction } from '../../db/transaction.js';
-import { getListing } from '../listings/service.js';
+import { ApiError } from '../../errors.js';
+import { createListingPage, getListing } from '../listings/service.js';
 import { createNotifications } from '../notifications/service.js';
 import * as queries from './listingQueries.js';
-import { assertSteward, lockOrganizationAsSteward } from './stewardService.js';
 
-async function getListingAsSteward(transaction, viewer, listingId) {
-  const listing = await getListing(transaction, viewer, listingId);
-  // A listing without an organization has no stewards.
-  assertSteward(listing.orgId !== null);
-  await lockOrganizationAsSteward(transaction, viewer, listing.orgId);
-  return listing;
+function redactBlockedOwner(listing) {
+  if (listing.isOwnerVisible) {
+    return listing;
+  }
+  const owner = { id: listing.ownerId, username: null, displayName: null, avatarUrl: null };
+  return { ...listing, owner, distanceM: null };
+}
+
+/** Throws 404 if the viewer may not see the listing, and 403 if they are not its steward. */
+async function getListingAsSteward(context, viewer, listingId) {
+  const listing = await queries.selectManagedListing(context.db, viewer, listingId);
+  if (!listing) {
+    await getListing(context, viewer, listingId);
+    throw new ApiError(403, 'not_org_steward');
+  }
+  return redactBlockedOwner(listing);
 }
 
 export async function listOrgListings({ db }, viewer, orgId, query) {
   const rows = await queries.selectOrgListings(db, viewer, orgId, query);
-  return createPage(rows, query.limit, (listing) => [listing.lastActivityAt, listing.id]);
+  return createListingPage(rows.map(redactBlockedOwner), query.limit);
 }
 
 export function hideListing(context, viewer, listingId) {
@@ -23,7 +32,7 @@ export function hideListing(context, viewer, listingId) {
     const listing = await getListingAsSteward(transaction, viewer, listingId);
     const hiddenCount = await queries.hideListing(transaction.db, listing, context.clock.now());
     if (hiddenCount > 0 && listing.ownerId !== viewer.id) {
-      // The notice names no steward, and leads to the organization because the listing is now 404.
+      // It has no actor, and its path is the organization's because the listing now returns 404.
       await createNotifications(transaction, {
         type: 'listing_hidden',
         recipientIds: [listing.ownerId],
@@ -31,7 +40,7 @@ export function hideListing(context, viewer, listingId) {
         params: { title: listing.title },
       });
     }
-    return getListing(transaction, viewer, listingId);
+    return getListingAsSteward(transaction, viewer, listingId);
   });
 }
 
@@ -39,6 +48,6 @@ export function unhideListing(context, viewer, listingId) {
   return runInTransaction(context, async (transaction) => {
     await getListingAsSteward(transaction, viewer, listingId);
     await queries.unhideListing(transaction.db, listingId);
-    return getListing(transaction, viewer, listingId);
+    return getListingAsSteward(transaction, viewer, listingId);
   });
 }

@@ -21,8 +21,8 @@ export function selectProfileMemberships(db, profileId) {
     SELECT org_id AS "orgId" FROM org_memberships WHERE profile_id = ${profileId} ORDER BY org_id`);
 }
 
-/** Stewards first, then by seniority. `includesHidden` keeps blocked and suspended members, unnamed. */
-export function selectMembers(db, viewer, { orgId, includesHidden, cursor, limit }) {
+/** Stewards first, then by join order. `includesUnavailable` adds blocked and suspended members, unnamed. */
+export function selectMembers(db, viewer, { orgId, includesUnavailable, cursor, limit }) {
   const [isPastStewards, joinOrder] = cursor
     ? decodeCursor(cursor, memberCursorSchema)
     : [false, 0];
@@ -32,7 +32,7 @@ export function selectMembers(db, viewer, { orgId, includesHidden, cursor, limit
     FROM org_memberships
     LEFT JOIN profiles profile
       ON profile.id = profile_id AND ${isProfileVisibleTo('profile', viewer.id)}
-    WHERE org_id = ${orgId} AND (${includesHidden} OR profile.id IS NOT NULL)
+    WHERE org_id = ${orgId} AND (${includesUnavailable} OR profile.id IS NOT NULL)
       AND (role = 'member', join_order) > (${isPastStewards}, ${joinOrder})
     ORDER BY role = 'member', join_order
     LIMIT ${limit + 1}`);

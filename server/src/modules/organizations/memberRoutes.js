@@ -1,19 +1,14 @@
 import { idParamsSchema, pageQuerySchema } from '@stoopside/domain/schemas/common';
 import {
   addOrgMemberSchema,
-  nameSearchQuerySchema,
+  memberSearchQuerySchema,
   orgMemberParamsSchema,
   updateOrgMemberSchema,
 } from '@stoopside/domain/schemas/organizations';
 import { createPageSchema, NO_CONTENT_RESPONSE } from '../../http/serialization.js';
 import { profileSummarySchema } from '../profiles/schemas.js';
-import {
-  addOrgMember,
-  listOrgMembers,
-  removeOrgMember,
-  searchMemberCandidates,
-  setOrgMemberRole,
-} from './memberService.js';
+import { addOrgMember, listOrgMembers, searchMemberCandidates } from './memberService.js';
+import { removeOrgMember, setOrgMemberRole } from './roleService.js';
 import { orgMemberSchema } from './schemas.js';
 
 export function registerOrgMemberRoutes(app, context) {
@@ -31,7 +26,7 @@ export function registerOrgMemberRoutes(app, context) {
     schema: {
       summary: 'Search by name for neighbors to add, as a steward',
       params: idParamsSchema,
-      querystring: nameSearchQuerySchema,
+      querystring: memberSearchQuerySchema,
       response: { 200: createPageSchema(profileSummarySchema) },
     },
     handler: ({ viewer, params, query }) =>

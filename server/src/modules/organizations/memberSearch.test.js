@@ -30,7 +30,7 @@ describe('GET /organizations/:id/member-candidates', () => {
     },
   );
 
-  it.each(['%', '_', '\\', 'ose'])('finds nobody by %j', async (text) => {
+  it.each(['%%', '__', '\\\\', 'ose'])('finds nobody by %j', async (text) => {
     await createActiveProfile(server, JOSE);
 
     expect(await searchUsernames(await createOrganization(server), text)).toEqual([]);
@@ -45,6 +45,12 @@ describe('GET /organizations/:id/member-candidates', () => {
     expect(await searchUsernames(await createOrganization(server), text)).toEqual(
       expectedUsernames,
     );
+  });
+
+  it('returns 400 for a query of one character', async () => {
+    const { id, steward } = await createOrganization(server);
+
+    expect((await steward.api.get(`/organizations/${id}/member-candidates?q=a`)).status).toBe(400);
   });
 
   it('leaves out members', async () => {
@@ -64,7 +70,7 @@ describe('GET /organizations/:id/member-candidates', () => {
     const organization = await createOrganization(server);
     const { api } = await createOrgMember(server, organization);
 
-    const { status } = await api.get(`/organizations/${organization.id}/member-candidates?q=a`);
+    const { status } = await api.get(`/organizations/${organization.id}/member-candidates?q=ana`);
 
     expect(status).toBe(403);
   });

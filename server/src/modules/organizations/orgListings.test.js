@@ -9,6 +9,7 @@ import {
 } from '@stoopside/dev/testing/factories/profiles';
 import { createAcceptedRequest } from '@stoopside/dev/testing/factories/requests';
 import { requireSuccess } from '@stoopside/dev/testing/factories/responses';
+import { createBlock } from '@stoopside/dev/testing/factories/safety';
 import { listStoredNotifications } from '@stoopside/dev/testing/notifications';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { describe, expect, it } from 'vitest';
@@ -117,5 +118,35 @@ describe('POST /listings/:id/unhide', () => {
     await hideListing(listing);
 
     expect((await listing.owner.api.post(`/listings/${listing.id}/unhide`)).status).toBe(404);
+  });
+});
+
+describe('a listing whose author blocked the steward', () => {
+  async function createBlockedListing() {
+    const listing = await createOrgListing();
+    await createBlock(listing.owner, listing.steward);
+    return listing;
+  }
+
+  it("stays in the steward's list for the organization, without the author's name", async () => {
+    const { id, orgId, steward } = await createBlockedListing();
+
+    const { body } = await steward.api.get(`/organizations/${orgId}/listings`);
+
+    expect(body.items).toMatchObject([
+      { id, distanceM: null, owner: { username: null, displayName: null } },
+    ]);
+  });
+
+  it('can be hidden by the steward', async () => {
+    const listing = await createBlockedListing();
+
+    expect((await hideListing(listing)).status).toBe('hidden');
+  });
+
+  it("stays out of the steward's feed", async () => {
+    const { steward } = await createBlockedListing();
+
+    expect((await steward.api.get('/listings')).body.items).toEqual([]);
   });
 });

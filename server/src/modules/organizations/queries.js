@@ -1,25 +1,13 @@
-import { idSchema } from '@stoopside/domain/schemas/common';
 import sql from 'sql-template-tag';
-import * as z from 'zod';
+import { isFartherThanCursor } from '../../db/distancePagination.js';
 import { isInsideArea, selectDistanceM } from '../../db/geo.js';
-import { decodeCursor } from '../../db/pagination.js';
 import { IS_ORGANIZATION_ACTIVE, isOrganizationOf, selectOrgRole } from './fragments.js';
-
-const distanceCursorSchema = z.tuple([z.int32(), idSchema]);
 
 function selectOrganizationColumns(viewer) {
   return sql`id, name, description, logo_url AS "logoUrl", lat, lng, time_zone AS "timeZone",
     created_at AS "createdAt", ${selectOrgRole('organization.id', viewer.id)} AS role,
     ${selectDistanceM('organization', { lat: viewer.homeLat, lng: viewer.homeLng })} AS "distanceM",
     (SELECT count(*)::integer FROM org_memberships WHERE org_id = organization.id) AS "memberCount"`;
-}
-
-function isFartherThanCursor(area, cursor) {
-  if (!cursor) {
-    return sql`true`;
-  }
-  const [distanceM, id] = decodeCursor(cursor, distanceCursorSchema);
-  return sql`(${selectDistanceM('organization', area)}, id) > (${distanceM}, ${id})`;
 }
 
 /** Resolves to 0 if the id exists. */
@@ -64,7 +52,7 @@ export function selectNearbyOrganizations(db, viewer, area, { cursor, limit }) {
     SELECT ${selectOrganizationColumns(viewer)}
     FROM organizations organization
     WHERE ${isInsideArea('organization', area)} AND ${IS_ORGANIZATION_ACTIVE}
-      AND ${isFartherThanCursor(area, cursor)}
+      AND ${isFartherThanCursor('organization', area, cursor)}
     ORDER BY "distanceM", id
     LIMIT ${limit + 1}`);
 }

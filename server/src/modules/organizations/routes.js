@@ -1,7 +1,7 @@
 import { idParamsSchema, pageQuerySchema } from '@stoopside/domain/schemas/common';
 import {
   createOrganizationSchema,
-  nameSearchQuerySchema,
+  timeZoneSearchQuerySchema,
   updateOrganizationSchema,
 } from '@stoopside/domain/schemas/organizations';
 import { createPageSchema } from '../../http/serialization.js';
@@ -72,7 +72,7 @@ export function registerOrganizationRoutes(app, context) {
   app.get('/time-zones', {
     schema: {
       summary: 'Search IANA time zones by name',
-      querystring: nameSearchQuerySchema,
+      querystring: timeZoneSearchQuerySchema,
       response: { 200: createPageSchema(timeZoneOptionSchema) },
     },
     handler: ({ query }) => searchTimeZones(query.q),

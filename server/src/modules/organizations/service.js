@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@stoopside/domain/durations';
 import { getPrivacyCellCenter } from '@stoopside/domain/geo';
-import { createPage } from '../../db/pagination.js';
+import { createDistancePage } from '../../db/distancePagination.js';
 import { consumeRateLimit } from '../../db/rateLimits.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { ApiError, requireFound } from '../../errors.js';
@@ -9,11 +9,9 @@ import { assertOwnUploads } from '../media/service.js';
 import { moveOrgAsksToTimeZone } from '../orgAsks/scheduleService.js';
 import { getWeekAt } from '../orgAsks/weeks.js';
 import { getBrowseArea } from '../profiles/browseArea.js';
+import { lockOrganizationAsSteward } from './access.js';
 import { insertMembership, selectMembership } from './memberQueries.js';
 import * as queries from './queries.js';
-import { lockOrganizationAsSteward } from './stewardService.js';
-
-export { assertOrgMember, leaveAllOrganizations } from './memberService.js';
 
 const ORGANIZATION_LIMIT = { code: 'organization_limit', max: 20, windowMs: DAY_MS };
 
@@ -60,7 +58,7 @@ export async function getOrganization({ db, clock }, viewer, orgId) {
 
 export async function listNearbyOrganizations({ db }, viewer, query) {
   const rows = await queries.selectNearbyOrganizations(db, viewer, getBrowseArea(viewer), query);
-  return createPage(rows, query.limit, ({ distanceM, id }) => [distanceM, id]);
+  return createDistancePage(rows, query.limit);
 }
 
 export async function listBoardOrganizations(context, viewer, limit) {

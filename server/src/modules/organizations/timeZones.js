@@ -7,7 +7,7 @@ const TIME_WITH_OFFSET = /T.*[Z+-]/;
 
 const getOffsetMs = (timeZone, instant) => tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
 
-const keepLetters = (text) => text.normalize('NFD').toLowerCase().replace(/\P{L}/gu, '');
+const extractLetters = (text) => text.normalize('NFD').toLowerCase().replace(/\P{L}/gu, '');
 
 /** Returns what a clock in `timeZone` shows at `instant`, as 'YYYY-MM-DDTHH:mm'. */
 export function convertToWallClock(instant, timeZone) {
@@ -32,9 +32,9 @@ export function convertToInstant(isoText, timeZone) {
 }
 
 export function searchTimeZones(searchText) {
-  const letters = keepLetters(searchText);
+  const letters = extractLetters(searchText);
   const items = Intl.supportedValuesOf('timeZone')
-    .filter((timeZone) => letters !== '' && keepLetters(timeZone).includes(letters))
+    .filter((timeZone) => letters !== '' && extractLetters(timeZone).includes(letters))
     .slice(0, MAX_RESULT_COUNT)
     .map((id) => ({ id }));
   return { items, nextCursor: null };

@@ -1,4 +1,4 @@
-import { sendPickupReminders } from './service.js';
+import { sendPickupReminders } from './reminderService.js';
 
 export const pickupJobs = [
   { name: 'send-pickup-reminders', cron: '* * * * *', handle: sendPickupReminders },

@@ -1,13 +1,9 @@
-import {
-  getOtherPartyId,
-  getReminderTime,
-  PICKUP_REMINDER_LEAD_MS,
-} from '@stoopside/domain/exchangeRequests';
+import { getReminderTime, PICKUP_REMINDER_LEAD_MS } from '@stoopside/domain/exchangeRequests';
 import { isEqual } from 'date-fns/isEqual';
 import { runInTransaction } from '../../db/transaction.js';
 import { ApiError, requireFound } from '../../errors.js';
-import { notifyAboutRequest, publishRequestEvent } from '../requests/events.js';
-import { assertRequestStatus, parseUpcomingTime } from '../requests/guards.js';
+import { publishRequestEvent } from '../requests/events.js';
+import { assertRequestStatus, consumeRequestLimit, parseUpcomingTime } from '../requests/guards.js';
 import { lockExchangeRequest } from '../requests/locks.js';
 import { getExchangeRequest } from '../requests/service.js';
 import * as queries from './queries.js';
@@ -25,6 +21,7 @@ export function proposePickup(context, viewer, requestId, { times, spot }) {
       spot,
     });
     if (changedCount > 0) {
+      await consumeRequestLimit(transaction, viewer, exchangeRequest);
       await publishRequestEvent(transaction, exchangeRequest, {
         kind: 'pickup_proposed',
         actorId: viewer.id,
@@ -65,22 +62,5 @@ export function confirmPickup(context, viewer, requestId, input) {
       });
     }
     return getExchangeRequest(transaction, viewer, requestId);
-  });
-}
-
-/** A reminder whose pickup time passed while no worker ran is dropped. */
-export function sendPickupReminders(context) {
-  return runInTransaction(context, async (transaction) => {
-    const now = context.clock.now();
-    const dueRequests = await queries.claimDuePickupReminders(transaction.db, now);
-    for (const exchangeRequest of dueRequests.filter(({ pickupTime }) => pickupTime > now)) {
-      for (const recipientId of [exchangeRequest.ownerId, exchangeRequest.requesterId]) {
-        await notifyAboutRequest(transaction, exchangeRequest, {
-          type: 'pickup_reminder',
-          recipientIds: [recipientId],
-          actorId: getOtherPartyId(exchangeRequest, recipientId),
-        });
-      }
-    }
   });
 }

@@ -8,6 +8,7 @@ import { createRandomToken } from '../auth/secrets.js';
 import { evictViewer } from '../auth/viewerCache.js';
 import { moveOwnerListings } from '../listings/service.js';
 import { assertOwnUploads } from '../media/service.js';
+import { lockProfile } from './locks.js';
 import * as queries from './queries.js';
 
 // Short enough for a QR code that scans easily, and still unguessable.
@@ -29,6 +30,11 @@ export async function createModerator(context, email) {
   const profile = await ensureProfile(context, { email });
   await queries.updateToModerator(context.db, profile.id);
   return profile;
+}
+
+/** Resolves to `{ id }`, or to undefined if `email` has no profile. */
+export function findProfileByEmail({ db }, email) {
+  return queries.selectProfileByEmail(db, email);
 }
 
 export function getOwnProfile({ db }, viewer) {
@@ -63,12 +69,15 @@ export function updateOwnProfile(context, viewer, changes) {
     if (avatarUrl) {
       await assertOwnUploads(transaction, viewer, [avatarUrl]);
     }
+    // Listings move first. A change of username blocks foreign key checks on the profile, so it would
+    // deadlock with a write that holds one of the listings.
+    if (publicCoordinates) {
+      await lockProfile(transaction, viewer.id);
+      await moveOwnerListings(transaction, viewer.id, publicCoordinates);
+    }
     await queries
       .updateProfile(transaction.db, viewer.id, { ...changes, publicCoordinates, rulesAcceptedAt })
       .catch(rethrowUsernameConflict);
-    if (publicCoordinates) {
-      await moveOwnerListings(transaction, viewer.id, publicCoordinates);
-    }
     publishProfileUpdate(transaction, viewer.id);
     return getOwnProfile(transaction, viewer);
   });

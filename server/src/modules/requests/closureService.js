@@ -1,9 +1,9 @@
 import { runInTransaction } from '../../db/transaction.js';
 import { ApiError, requireFound } from '../../errors.js';
+import { lockProfile } from '../profiles/locks.js';
 import { publishCancellation } from './events.js';
 import { requireVisibleListing } from './guards.js';
 import { selectListingAccess } from './listingQueries.js';
-import { lockProfile } from './lockQueries.js';
 import { getListingIds, lockListingsAndChats } from './locks.js';
 import * as queries from './queries.js';
 import { cancelAndReleaseListings, changeListingStatus } from './statusChanges.js';
@@ -43,7 +43,7 @@ export async function cancelOpenRequests(transaction, scope) {
   const actorId =
     scope.profileId ?? (await selectListingAccess(db, scope.listingId, null))?.ownerId;
   // createExchangeRequest waits for this lock, so no request can enter the scope from here on.
-  await lockProfile(db, actorId);
+  await lockProfile(transaction, actorId);
   const unlockedRequests = await selectOpenRequests(db, scope);
   await lockListingsAndChats(
     transaction,

@@ -3,14 +3,6 @@
 import sql from 'sql-template-tag';
 import { IS_REQUEST_OPEN } from './fragments.js';
 
-export function lockProfile(db, profileId) {
-  return db.execute(sql`SELECT FROM profiles WHERE id = ${profileId} FOR NO KEY UPDATE`);
-}
-
-export function lockProfilesShared(db, profileIds) {
-  return db.execute(sql`SELECT FROM profiles WHERE id = ANY(${profileIds}) ORDER BY id FOR SHARE`);
-}
-
 export function lockListings(db, listingIds) {
   return db.queryRows(sql`
     SELECT id, owner_id AS "ownerId", kind, category, title, status, is_loan AS "isLoan",

@@ -1,5 +1,5 @@
 // Every write takes its row locks in one order, so that no two writes can deadlock:
-// profiles, then listings, then chats, each by ascending id. A chat's lock guards its requests.
+// profiles, organizations, listings, chats, each by ascending id. A chat's lock guards its requests.
 import { requireFound } from '../../errors.js';
 import * as lockQueries from './lockQueries.js';
 import * as queries from './queries.js';

@@ -6,18 +6,15 @@ import {
   updateTermsSchema,
 } from '@stoopside/domain/schemas/requests';
 import { createPageSchema } from '../../http/serialization.js';
+import { createExchangeRequest } from './creationService.js';
 import { exchangeRequestSchema } from './schemas.js';
-import {
-  createExchangeRequest,
-  getExchangeRequest,
-  listListingRequests,
-  updateRequestTerms,
-} from './service.js';
+import { getExchangeRequest, listListingRequests } from './service.js';
 import {
   acceptExchangeRequest,
   cancelExchangeRequest,
   completeExchangeRequest,
   declineExchangeRequest,
+  updateRequestTerms,
 } from './transitionService.js';
 
 export function registerRequestRoutes(app, context) {

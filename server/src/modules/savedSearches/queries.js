@@ -2,10 +2,6 @@ import sql from 'sql-template-tag';
 
 const SAVED_SEARCH_COLUMNS = sql`id, query, created_at AS "createdAt"`;
 
-export function lockProfile(db, profileId) {
-  return db.execute(sql`SELECT FROM profiles WHERE id = ${profileId} FOR NO KEY UPDATE`);
-}
-
 export function selectSavedSearches(db, profileId) {
   return db.queryRows(sql`
     SELECT ${SAVED_SEARCH_COLUMNS} FROM saved_searches

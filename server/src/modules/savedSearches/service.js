@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_SAVED_SEARCH_COUNT } from '@stoopside/domain/schemas/search';
 import { runInTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors.js';
+import { lockProfile } from '../profiles/locks.js';
 import * as queries from './queries.js';
 
 export async function listSavedSearches({ db }, viewer) {
@@ -12,9 +13,10 @@ export async function listSavedSearches({ db }, viewer) {
 export function createSavedSearch(context, viewer, input) {
   const newSearch = { id: input.id ?? randomUUID(), profileId: viewer.id, query: input.query };
 
-  return runInTransaction(context, async ({ db, clock }) => {
+  return runInTransaction(context, async (transaction) => {
+    const { db, clock } = transaction;
     // Lock the profile so that concurrent requests cannot exceed MAX_SAVED_SEARCH_COUNT.
-    await queries.lockProfile(db, viewer.id);
+    await lockProfile(transaction, viewer.id);
     const duplicate = await queries.selectDuplicate(db, newSearch);
     if (duplicate) {
       return duplicate;

@@ -2,7 +2,7 @@ import { createTextSchema } from '@stoopside/domain/schemas/common';
 import * as z from 'zod';
 import { html } from '../linkPages/html.js';
 import { getPageTranslator, sendPage } from '../linkPages/layout.js';
-import { isUnsubscribeTokenValid, unsubscribeByToken } from './service.js';
+import { isUnsubscribeTokenValid, unsubscribeByToken } from './unsubscribeService.js';
 
 const tokenParamsSchema = z.object({ token: createTextSchema({ max: 100 }) });
 

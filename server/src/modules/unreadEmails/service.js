@@ -3,7 +3,6 @@ import { runInTransaction } from '../../db/transaction.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { getTranslator } from '../../localization/translator.js';
 import { createRandomToken } from '../auth/secrets.js';
-import { publishProfileUpdate } from '../profiles/service.js';
 import * as queries from './queries.js';
 
 export const SEND_UNREAD_EMAIL_JOB = 'send-unread-email';
@@ -50,18 +49,4 @@ export async function sendUnreadEmail({ db, config, mailer }, { chatId, profileI
       'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
     },
   });
-}
-
-export async function isUnsubscribeTokenValid({ db }, token) {
-  return Boolean(await queries.selectTokenOwner(db, token));
-}
-
-/** Resolves to whether `token` is valid. */
-export async function unsubscribeByToken(context, token) {
-  const owner = await queries.selectTokenOwner(context.db, token);
-  if (owner) {
-    await queries.disableEmailFallback(context.db, owner.id);
-    publishProfileUpdate(context, owner.id);
-  }
-  return Boolean(owner);
 }

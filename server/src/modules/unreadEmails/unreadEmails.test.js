@@ -2,8 +2,8 @@ import { createMessage, createUnreadChat } from '@stoopside/dev/testing/factorie
 import { createExchangeRequest } from '@stoopside/dev/testing/factories/requests';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { MINUTE_MS } from '@stoopside/domain/durations';
-import { describe, expect, it } from 'vitest';
-import { enqueueUnreadEmails } from './service.js';
+import { describe, expect, it, vi } from 'vitest';
+import { enqueueUnreadEmails, SEND_UNREAD_EMAIL_JOB } from './service.js';
 
 const server = setUpTestServer();
 
@@ -71,6 +71,20 @@ describe('the unread email', () => {
     server.clock.advance(31 * MINUTE_MS);
 
     await Promise.all([enqueueUnreadEmails(server.context), enqueueUnreadEmails(server.context)]);
+    await server.runQueuedJobs();
+
+    expect(listUnreadEmails()).toHaveLength(1);
+  });
+
+  it('is sent by a retry of its job after an SMTP failure', async () => {
+    const { jobQueue } = server.context;
+    await createUnreadChat(server);
+    vi.spyOn(server.mailer, 'send').mockRejectedValueOnce(new Error('Connection refused'));
+    await expect(runEmailJobAfter(31)).rejects.toThrow('Connection refused');
+    // A worker marks a job whose handler throws as failed.
+    const [job] = await jobQueue.findJobs(SEND_UNREAD_EMAIL_JOB);
+    await jobQueue.fail(SEND_UNREAD_EMAIL_JOB, job.id);
+
     await server.runQueuedJobs();
 
     expect(listUnreadEmails()).toHaveLength(1);

@@ -4,10 +4,6 @@ import { isProfileVisibleTo, selectProfileColumns } from '../profiles/fragments.
 const VOUCH_COLUMNS = sql`
   id, voucher_id AS "voucherId", new_member_id AS "newMemberId", created_at AS "createdAt"`;
 
-export function lockProfile(db, profileId) {
-  return db.execute(sql`SELECT FROM profiles WHERE id = ${profileId} FOR NO KEY UPDATE`);
-}
-
 export function selectProfileByVouchToken(db, viewer, token) {
   return db.queryRow(sql`
     SELECT ${selectProfileColumns(viewer)}, profile.status, profile.introduction,

@@ -4,10 +4,9 @@ import { MAX_VOUCHES_PER_WINDOW, VOUCH_WINDOW_DAYS } from '@stoopside/domain/sch
 import { runInTransaction } from '../../db/transaction.js';
 import { ApiError, requireFound } from '../../errors.js';
 import { createNotifications } from '../notifications/service.js';
+import { lockProfile } from '../profiles/locks.js';
 import { publishProfileUpdate } from '../profiles/service.js';
 import * as queries from './queries.js';
-
-export { listBoardIntroductions } from './introductionService.js';
 
 const VOUCH_WINDOW_MS = VOUCH_WINDOW_DAYS * DAY_MS;
 
@@ -67,7 +66,7 @@ export function createVouch(context, viewer, { id = randomUUID(), token }) {
   return runInTransaction(context, async (transaction) => {
     const { db } = transaction;
     // Lock the voucher row so that concurrent requests cannot exceed MAX_VOUCHES_PER_WINDOW.
-    await queries.lockProfile(db, viewer.id);
+    await lockProfile(transaction, viewer.id);
     const newMember = requireFound(await queries.selectProfileByVouchToken(db, viewer, token));
     const newVouch = { id, voucherId: viewer.id, newMemberId: newMember.id };
     return (await queries.selectVouch(db, newVouch)) ?? applyVouch(transaction, newVouch);

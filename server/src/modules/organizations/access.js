@@ -2,6 +2,15 @@ import { ApiError } from '../../errors.js';
 import { selectMembership } from './memberQueries.js';
 import { lockOrganization } from './queries.js';
 
+/** Throws 403 unless the viewer belongs to the active organization. Resolves to `{ role }`. */
+export async function assertOrgMember({ db }, viewer, orgId) {
+  const membership = await selectMembership(db, orgId, viewer.id);
+  if (!membership) {
+    throw new ApiError(403, 'not_org_member');
+  }
+  return membership;
+}
+
 export function assertSteward(isSteward) {
   if (!isSteward) {
     throw new ApiError(403, 'not_org_steward');
@@ -9,8 +18,8 @@ export function assertSteward(isSteward) {
 }
 
 /**
- * Every steward's write starts here. The role is read after the organization's row is locked, so two
- * stewards cannot remove each other. Resolves to the organization.
+ * Resolves to the organization. The role is read after the organization's row is locked, so two
+ * stewards cannot remove each other.
  */
 export async function lockOrganizationAsSteward({ db }, viewer, orgId) {
   const organization = await lockOrganization(db, orgId);
