@@ -110,11 +110,19 @@ ALTER TABLE listings
     THEN to_text_vector(normalize_text(title || ' ' || description)) END) STORED,
   ADD spelling_vector tsvector GENERATED ALWAYS AS (CASE WHEN status = 'available'
     THEN array_to_tsvector(list_spelling_keys(normalize_text(title))) END) STORED;
--- As an array, several cells take one index scan; `grid_cell = ANY` would take one for each cell.
+
+-- Puts the grid cell in front of each lexeme, so that a search reads only its own area's entries.
+CREATE FUNCTION to_cell_vector(grid_cell integer, vector tsvector)
+RETURNS tsvector LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN array_to_tsvector(
+  ARRAY(SELECT grid_cell::text || '_' || lexeme FROM unnest(tsvector_to_array(vector)) AS lexeme));
+
 -- With fastupdate, every search would also scan the index's list of pending entries.
-CREATE INDEX listings_search_index ON listings
-  USING gin ((ARRAY[grid_cell]), title_vector, text_vector, spelling_vector)
-  WITH (fastupdate = off) WHERE status = 'available';
+CREATE INDEX listings_search_index ON listings USING gin (
+  to_cell_vector(grid_cell, title_vector),
+  to_cell_vector(grid_cell, text_vector),
+  to_cell_vector(grid_cell, spelling_vector)
+) WITH (fastupdate = off) WHERE status = 'available';
 
 -- An area holds few enough of the other types to filter the rows that their grid_cell index finds.
 ALTER TABLE finds

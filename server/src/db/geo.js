@@ -30,3 +30,15 @@ export function isInsideArea(tableAlias, area) {
   return sql`(${raw(tableAlias)}.grid_cell = ANY(${listGridCells(area)}::integer[])
     AND ${selectDistanceM(tableAlias, area)} <= ${area.radiusM})`;
 }
+
+// Subqueries hide the bounds from the planner, so that it reuses one plan for every area.
+function isBetween(column, min, max) {
+  return sql`${raw(column)} BETWEEN (SELECT ${min}::float8) AND (SELECT ${max}::float8)`;
+}
+
+/** Lets an index on `lat` and `lng` skip distant rows. Longitude has no single range at the antimeridian. */
+export function isInsideBoundingBox(tableAlias, area) {
+  const { minLat, maxLat, minLng, maxLng } = getBoundingBox(area, area.radiusM);
+  const lngRange = minLng < -180 || maxLng > 180 ? [-180, 180] : [minLng, maxLng];
+  return sql`${isBetween(`${tableAlias}.lat`, minLat, maxLat)} AND ${isBetween(`${tableAlias}.lng`, ...lngRange)}`;
+}

@@ -5,6 +5,14 @@ import { OperatorError } from '../errors.js';
 const CONNECTION_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+const SESSION_SETTINGS = [
+  'timezone=UTC',
+  // JIT compilation and starting a parallel worker each take longer than our queries.
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+  // The default assumes a spinning disk, and prefers table scans to our indexes.
+  'random_page_cost=1.1',
+];
 
 // A dropped connection also rejects its pending query, which is where the error is reported.
 function ignoreConnectionError() {}
@@ -20,8 +28,7 @@ export async function connectPool({ databaseUrl, databasePoolSize }) {
     keepAlive: true,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-    // JIT compilation takes longer than any of our queries.
-    options: '-c timezone=UTC -c jit=off',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
   // An 'error' event without a listener would end the process.
   pool.on('error', ignoreConnectionError);

@@ -13,7 +13,8 @@ import {
 /** The columns of chatSchema. */
 function selectChatColumns(viewerId, now) {
   return sql`
-    chat.id, ${selectProfileSummary('other')} AS "otherProfile",
+    chat.id, chat.member_a AS "memberA", chat.member_b AS "memberB",
+    ${selectProfileSummary('other')} AS "otherProfile",
     to_iso_string(chat.last_message_at) AS "lastMessageAt",
     to_iso_string(chat.closes_at) AS "closesAt", to_iso_string(chat.created_at) AS "createdAt",
     ${IS_CHAT_UNREAD} AS "isUnread", ${isChatReadOnly(now)} AS "isReadOnly",
@@ -75,10 +76,6 @@ export function insertChat(db, [memberA, memberB], now) {
 export function lockChatByMembers(db, [memberA, memberB]) {
   return db.queryRow(sql`
     SELECT id FROM chats WHERE member_a = ${memberA} AND member_b = ${memberB} FOR NO KEY UPDATE`);
-}
-
-export function lockChatById(db, chatId) {
-  return db.queryRow(sql`SELECT id FROM chats WHERE id = ${chatId} FOR NO KEY UPDATE`);
 }
 
 export function updateClosesAt(db, chatId, closesAt) {

@@ -36,6 +36,8 @@ export const threadMessageSchema = messageSchema.extend({
 
 export const chatSchema = z.object({
   id: z.string(),
+  memberA: z.string(),
+  memberB: z.string(),
   otherProfile: profileSummarySchema,
   lastMessage: messageSchema.nullable(),
   lastMessageAt: timestampSchema.nullable(),

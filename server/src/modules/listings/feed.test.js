@@ -20,6 +20,32 @@ describe('GET /listings', () => {
     expect(body.items.map(({ title }) => title)).toEqual(['Newer', 'Older']);
   });
 
+  it('pages in order through listings on both sides of a grid cell boundary', async () => {
+    const owners = [
+      await createActiveProfile(server, { home: { lat: 40.695, lng: -73.97 } }),
+      await createActiveProfile(server, { home: { lat: 40.705, lng: -73.97 } }),
+    ];
+    for (let index = 0; index < 8; index += 1) {
+      server.clock.advance(MINUTE_MS);
+      await createListing(server, { owner: owners[index % 2], title: `Lamp ${index}` });
+    }
+
+    const firstPage = (await owners[0].api.get('/listings?limit=2')).body;
+    const secondPage = (await owners[0].api.get(`/listings?limit=2&cursor=${firstPage.nextCursor}`))
+      .body;
+
+    const titles = [...firstPage.items, ...secondPage.items].map(({ title }) => title);
+    expect(titles).toEqual(['Lamp 7', 'Lamp 6', 'Lamp 5', 'Lamp 4']);
+  });
+
+  it('includes a neighbor across the antimeridian', async () => {
+    const owner = await createActiveProfile(server, { home: { lat: -16.8, lng: 179.995 } });
+    await createListing(server, { owner });
+    const viewer = await createActiveProfile(server, { home: { lat: -16.8, lng: -179.995 } });
+
+    expect((await viewer.api.get('/listings')).body.items).toHaveLength(1);
+  });
+
   it('omits a listing outside the browse radius', async () => {
     const owner = await createActiveProfile(server, { home: offsetFromHome({ northM: 4000 }) });
     await createListing(server, { owner });

@@ -38,7 +38,7 @@ export function selectListingColumns(viewer) {
     CASE WHEN listing.hidden_at IS NULL THEN listing.status ELSE 'hidden' END AS status,
     listing.owner_id AS "ownerId", ${selectProfileSummary('owner')} AS owner,
     listing.org_id AS "orgId",
-    (SELECT name FROM organizations WHERE id = listing.org_id) AS "orgName",
+    (SELECT name FROM organizations WHERE id = listing.org_id AND removed_at IS NULL) AS "orgName",
     ${selectDistanceM('listing', { lat: viewer.homeLat, lng: viewer.homeLng })} AS "distanceM",
     listing.id IN (SELECT listing_id FROM saves WHERE profile_id = ${viewer.id}) AS "isSaved"`;
 }

@@ -1,7 +1,7 @@
 import sql, { empty } from 'sql-template-tag';
-import { listGridCells, selectDistanceM } from '../../db/geo.js';
 import { isOlderThanCursor } from '../../db/pagination.js';
 import { isProfileVisibleTo } from '../profiles/fragments.js';
+import { selectNewestInArea } from './areaScan.js';
 import {
   isListingBrowsableBy,
   isListingVisibleTo,
@@ -18,6 +18,7 @@ const isAfterCursor = (cursor) =>
 function selectDetailColumns(viewer) {
   return sql`${selectListingColumns(viewer)},
     EXISTS (SELECT FROM likes WHERE liker_id = ${viewer.id} AND listing_id = listing.id) AS "isLiked",
+    CASE WHEN listing.owner_id = ${viewer.id} THEN listing.last_checkin_at END AS "lastCheckinAt",
     CASE WHEN listing.owner_id = ${viewer.id} THEN (
       SELECT count(*)::integer FROM saves JOIN profiles saver ON saver.id = saves.profile_id
       WHERE saves.listing_id = listing.id AND ${isProfileVisibleTo('saver', viewer.id)}
@@ -33,8 +34,10 @@ function selectCardColumns(viewer) {
 
 function isInDeckOf(viewerId) {
   return sql`listing.owner_id <> ${viewerId}
-    AND NOT EXISTS (SELECT FROM likes WHERE liker_id = ${viewerId} AND listing_id = listing.id)
-    AND NOT EXISTS (SELECT FROM passes WHERE profile_id = ${viewerId} AND listing_id = listing.id)`;
+    AND listing.id NOT IN (
+      SELECT listing_id FROM likes WHERE liker_id = ${viewerId}
+      UNION ALL
+      SELECT listing_id FROM passes WHERE profile_id = ${viewerId})`;
 }
 
 /** Resolves to 0 if the id exists. The lock orders the insert against a concurrent change of home. */
@@ -94,32 +97,14 @@ export function selectProfileListings(db, viewer, profileId, { cursor, limit }) 
     LIMIT ${limit + 1}`);
 }
 
-/**
- * Selects the feed, or with `isDeck` the deck. It reads one page from each grid cell in
- * listings_feed_index order, then merges the pages.
- */
+/** Selects the feed, or with `isDeck` the deck. */
 export function selectNearbyListings(db, viewer, area, { isDeck, kind, category, cursor, limit }) {
-  return db.queryRows(sql`
-    SELECT ${isDeck ? selectCardColumns(viewer) : selectListingColumns(viewer)}
-    FROM (
-      SELECT cell_listing.*
-      FROM unnest(${listGridCells(area)}::integer[]) AS cell,
-      LATERAL (
-        SELECT listing.*
-        FROM ${LISTINGS_WITH_OWNERS}
-        WHERE listing.grid_cell = cell
-          AND ${selectDistanceM('listing', area)} <= ${area.radiusM}
-          AND ${isListingBrowsableBy(viewer.id)}
-          AND ${isAfterCursor(cursor)}
-          ${isDeck ? sql`AND ${isInDeckOf(viewer.id)}` : empty}
-          ${kind ? sql`AND listing.kind = ${kind}` : empty}
-          ${category ? sql`AND listing.category = ${category}` : empty}
-        ORDER BY ${BY_RECENT_ACTIVITY}
-        LIMIT ${limit + 1}
-      ) cell_listing
-      ORDER BY last_activity_at DESC, id DESC
-      LIMIT ${limit + 1}
-    ) listing
-    JOIN profiles owner ON owner.id = listing.owner_id
-    ORDER BY ${BY_RECENT_ACTIVITY}`);
+  const columns = isDeck ? selectCardColumns(viewer) : selectListingColumns(viewer);
+  const condition = sql`${isAfterCursor(cursor)}
+    ${isDeck ? sql`AND ${isInDeckOf(viewer.id)}` : empty}
+    ${kind ? sql`AND listing.kind = ${kind}` : empty}
+    ${category ? sql`AND listing.category = ${category}` : empty}`;
+  return db.queryRows(
+    selectNewestInArea(viewer, area, { columns, condition, rowCount: limit + 1 }),
+  );
 }

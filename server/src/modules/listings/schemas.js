@@ -35,5 +35,6 @@ export const listingSchema = publicListingSchema.extend({
 export const listingDetailSchema = listingSchema.extend({
   isLiked: z.boolean(),
   // Null for everyone but the owner.
+  lastCheckinAt: timestampSchema.nullable(),
   saveCount: z.int().nullable(),
 });
