@@ -6,6 +6,10 @@ const TEST_FILES = ['**/*.test.{js,jsx}'];
 const DEV_IMPORTS = ['@stoopside/dev/*', '**/dev/**', '**/e2e/**', '**/bench/**'];
 const MOBILE_FORBIDDEN_IMPORTS = [...DEV_IMPORTS, '@stoopside/server/*'];
 
+const REACT_RULES = expoConfig
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((name) => name.startsWith('react'));
+
 function forbidImports(files, group) {
   const message = 'Imports run one way; see docs/architecture.md.';
   return {
@@ -46,6 +50,11 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
     // This rule guards Metro's inlining of variables, which does not apply under Node.
     rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
+    // These directories hold no React code, and the React rules are the slowest.
+    files: ['{server,domain,bench}/**', 'dev/{seed,server,testing}/**'],
+    rules: Object.fromEntries(REACT_RULES.map((name) => [name, 'off'])),
   },
   {
     files: ['mobile/**/*.test.{js,jsx}', 'e2e/native/**'],

@@ -11,11 +11,27 @@ export async function typeText(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-/** Goes from Welcome through the email and code screens. */
-export async function signInWithCode(server, email) {
+export async function addLibraryPhoto() {
+  await press('Add a photo');
+  await press('Choose from library');
+}
+
+/** Goes from Welcome through the email screen. */
+export async function requestSignInCode(email) {
   await press('Sign in');
   await typeText('Email', email);
   await press('Send my code');
+}
+
+/** Goes from Welcome through the email and code screens. */
+export async function signInWithCode(server, email) {
+  await requestSignInCode(email);
   await screen.findByText('Check your email');
   await typeText('6-digit code', server.getSignInCode(email));
+}
+
+/** Sets the DateTimeField labeled `label` to 'YYYY-MM-DD' or 'YYYY-MM-DDTHH:mm', as its mode takes. */
+export async function pickDateTime(label, wallClock) {
+  await press(`${label}: date`);
+  await typeText(label, wallClock);
 }

@@ -1,9 +1,10 @@
 import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
 import { createTemporaryServer } from '@stoopside/dev/server/createTemporaryServer';
+import { createTimeoutTracker } from './timeoutTracker.mjs';
 
 /** Runs the real API beside each test file, outside Jest's module sandbox and its React Native mocks. */
 export default class ApiEnvironment extends ReactNativeEnvironment {
-  timers = [];
+  timeouts = createTimeoutTracker();
 
   async setup() {
     await super.setup();
@@ -12,17 +13,15 @@ export default class ApiEnvironment extends ReactNativeEnvironment {
       await this.server.listen();
       return this.server;
     };
-    // On a phone the store's cache expiry timers end with the process. Here teardown ends them.
-    this.global.setTimeout = (...timerArguments) => {
-      const timer = setTimeout(...timerArguments);
-      this.timers.push(timer);
-      return timer;
-    };
+    this.global.setTimeout = this.timeouts.setTimeout;
+    this.global.clearTimeout = this.timeouts.clearTimeout;
+    this.global.expireTimeouts = this.timeouts.expireTimeouts;
   }
 
   async teardown() {
+    // On a phone the store's cache expiry timers end with the process.
+    this.timeouts.clearAll();
     await this.server?.close();
-    this.timers.forEach(clearTimeout);
     await super.teardown();
   }
 }

@@ -1,8 +1,11 @@
+import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
 import { startNetworkProxy } from '@stoopside/dev/testing/networkProxy';
 import App from '@stoopside/mobile/app/App';
 import { act, cleanup, render, waitFor } from '@testing-library/react-native';
+import { useLocales } from 'expo-localization';
 import { AppState, Dimensions } from 'react-native';
 import { createFakeDeviceServices } from './fakes/createFakeDeviceServices';
+import { SCREEN_METRICS } from './screenMetrics';
 import { mockSystemEvents } from './systemEvents';
 
 /** Storage for one run of the app. After `detach`, a write from its leftover timers is dropped. */
@@ -32,6 +35,19 @@ export async function createPhone(server) {
     await cleanup();
   }
 
+  /** Cold-starts the app, signed in as `member` if given, through a link to `path` if given. */
+  async function launchApp({ member, path, languageTag = 'en-US' } = {}) {
+    await killApp();
+    if (member) {
+      await services.tokenStore.writeToken(member.token);
+    }
+    state.initialUrl = path ? `stoopside://${path}` : null;
+    useLocales.mockReturnValue([{ languageTag, regionCode: 'US', measurementSystem: 'us' }]);
+    Dimensions.set({ window: { ...SCREEN_METRICS.frame, scale: 3, fontScale: 1 } });
+    storage = attachStorage(storedValues);
+    await render(<App deviceServices={{ ...services, storage }} />);
+  }
+
   function setAppState(appState) {
     AppState.currentState = appState;
     return emitSystemEvent('change', appState);
@@ -42,17 +58,18 @@ export async function createPhone(server) {
     network,
     storedValues,
     killApp,
+    launchApp,
 
-    /** Cold-starts the app, signed in as `member` if given, through a link to `path` if given. */
-    async launchApp({ member, path, fontScale = 1 } = {}) {
+    /** Launches the app as a new active member with `profileFields`, and resolves to that member. */
+    async launchAsNewMember(path, profileFields) {
+      const member = await createActiveProfile(server, profileFields);
+      await launchApp({ member, path });
+      return member;
+    },
+
+    async reinstallApp() {
       await killApp();
-      if (member) {
-        await services.tokenStore.writeToken(member.token);
-      }
-      state.initialUrl = path ? `stoopside://${path}` : null;
-      Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
-      storage = attachStorage(storedValues);
-      await render(<App deviceServices={{ ...services, storage }} />);
+      storedValues.clear();
     },
 
     async setAirplaneMode(isOn) {
@@ -72,6 +89,10 @@ export async function createPhone(server) {
       const offsetMs = Date.now() + durationMs - new Date().getTime();
       jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + offsetMs);
     },
+
+    /** Waits until the app has set a timeout of `delayMs`, and runs it without the delay. */
+    expireTimeout: (delayMs) =>
+      waitFor(() => expect(globalThis.expireTimeouts(delayMs)).toBeGreaterThan(0)),
 
     /** Waits until the stored JSON of a store slice matches `pattern`. */
     waitUntilStored: (sliceName, pattern) =>

@@ -1,0 +1,37 @@
+// `npm test`. Lint and the bundle export each use one core, so they run beside the other stages.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+// The stages that use PostgreSQL share a sequence, so that their connections do not add up.
+const SCRIPT_SEQUENCES = [
+  ['test:server', 'test:app'],
+  ['lint', 'test:release'],
+];
+
+/** Runs an npm script and prints its output in one piece when it ends. */
+async function runScript(name) {
+  process.stdout.write(`Running ${name}\n`);
+  const startTimeMs = Date.now();
+  const child = spawn(`npm run ${name}`, { shell: true, stdio: ['ignore', 'pipe', 'pipe'] });
+  const outputChunks = [];
+  child.stdout.on('data', (chunk) => outputChunks.push(chunk));
+  child.stderr.on('data', (chunk) => outputChunks.push(chunk));
+  const [exitCode] = await once(child, 'close');
+  process.stdout.write(Buffer.concat(outputChunks));
+  return { name, hasPassed: exitCode === 0, durationMs: Date.now() - startTimeMs };
+}
+
+async function runSequence(scriptNames) {
+  const results = [];
+  for (const name of scriptNames) {
+    results.push(await runScript(name));
+  }
+  return results;
+}
+
+const results = (await Promise.all(SCRIPT_SEQUENCES.map(runSequence))).flat();
+for (const { name, hasPassed, durationMs } of results) {
+  const outcome = hasPassed ? 'passed' : 'FAILED';
+  process.stdout.write(`${name} ${outcome} in ${Math.round(durationMs / 1000)} s\n`);
+}
+process.exitCode = results.every(({ hasPassed }) => hasPassed) ? 0 : 1;

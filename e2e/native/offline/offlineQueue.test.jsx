@@ -1,0 +1,165 @@
+import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
+import { HOUR_MS } from '@stoopside/domain/durations';
+import { screen } from '@testing-library/react-native';
+import { addLibraryPhoto, press, signInWithCode, typeText } from '../support/actions';
+import { composeFind } from '../support/findComposer';
+import { countRows, waitForRowCount } from '../support/serverState';
+import { setUpTestApp } from '../support/testApp';
+
+const { server, phone } = setUpTestApp();
+
+async function composeListing({ photoCount = 0 } = {}) {
+  const member = await phone.launchAsNewMember('compose-listing');
+  await typeText('Title', 'Step ladder');
+  for (let index = 0; index < photoCount; index += 1) {
+    await addLibraryPhoto();
+    await screen.findByText(`${index + 1} of 3`);
+  }
+  return member;
+}
+
+async function postListingOffline() {
+  const member = await composeListing();
+  await phone.setAirplaneMode(true);
+  await press('Post');
+  await phone.waitUntilStored('offlineQueue', /Step ladder/);
+  return member;
+}
+
+async function revokeTokenWithQueuedListing() {
+  const member = await postListingOffline();
+  await member.api.delete('/auth/token');
+  await phone.setAirplaneMode(false);
+  return member;
+}
+
+const waitUntilQueueIsEmpty = () => phone.waitUntilStored('offlineQueue', /"state":\[\]/);
+
+describe('the offline queue', () => {
+  it('stores one listing when the response is lost after the server stored it', async () => {
+    await composeListing();
+    phone.network.loseResponse(/201 Created/);
+    await press('Post');
+    await phone.waitUntilStored('offlineQueue', /"waiting"/);
+
+    phone.network.reconnect();
+    await phone.returnFromBackground();
+
+    await waitUntilQueueIsEmpty();
+    expect(await countRows(server, 'listings')).toBe(1);
+  });
+
+  it('uploads each photo once when the app is killed mid-upload', async () => {
+    const member = await composeListing({ photoCount: 2 });
+    const { createUploadPart } = phone.services.photoFiles;
+    createUploadPart
+      .mockImplementationOnce(createUploadPart.getMockImplementation())
+      .mockImplementationOnce(() => new Promise(() => {}));
+    await press('Post');
+    await phone.waitUntilStored('offlineQueue', /\/media\//);
+
+    await phone.launchApp();
+
+    await waitUntilQueueIsEmpty();
+    const [listing] = (await member.api.get('/me/listings')).body.items;
+    expect([listing.photoUrls.length, await countRows(server, 'uploads')]).toEqual([2, 2]);
+  });
+
+  it('keeps an item waiting after a 429', async () => {
+    const member = await composeListing();
+    await server.context.pool.query('INSERT INTO rate_limits VALUES ($1, 100, $2)', [
+      `listing_limit:${member.id}`,
+      Date.now() + 60_000,
+    ]);
+
+    await press('Post');
+
+    await press(/1 item is waiting to send/);
+    expect(await screen.findByText(/up to 100 listings a day/)).toBeOnTheScreen();
+  });
+
+  it('lets the member discard a waiting item', async () => {
+    await postListingOffline();
+    await press(/1 item will send when you reconnect/);
+
+    await press('Discard');
+    await press('Discard');
+
+    expect(await screen.findByText('Nothing is waiting to send')).toBeOnTheScreen();
+  });
+});
+
+describe('a find pinned offline', () => {
+  async function queueFindOffline() {
+    await composeFind();
+    await screen.findByDisplayValue('Dean St');
+    await phone.setAirplaneMode(true);
+    await press('Pin it');
+    await screen.findByText('Waiting to send');
+  }
+
+  it('has 21 hours left when it is sent 3 hours late', async () => {
+    await queueFindOffline();
+    phone.advanceClocks(3 * HOUR_MS);
+
+    await phone.setAirplaneMode(false);
+
+    expect(await screen.findByText('21 hr left')).toBeOnTheScreen();
+  });
+
+  it('is refused 25 hours late, and its title and photo stay as a draft', async () => {
+    await queueFindOffline();
+    phone.advanceClocks(25 * HOUR_MS);
+
+    await phone.setAirplaneMode(false);
+
+    await press(/1 item couldn't be sent/);
+    await press('Edit draft');
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Pine shelf');
+    expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+    expect(phone.services.photoPicker.takePhoto).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a revoked token', () => {
+  it('returns to sign-in and keeps the draft', async () => {
+    const member = await composeListing();
+    await member.api.delete('/auth/token');
+    await phone.returnFromBackground();
+
+    await signInWithCode(server, member.email);
+
+    await phone.openLink('stoopside://compose-listing');
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Step ladder');
+  });
+
+  it('sends the queue after the same account signs in again', async () => {
+    const member = await revokeTokenWithQueuedListing();
+
+    await signInWithCode(server, member.email);
+
+    await waitForRowCount(server, 'listings', 1);
+  });
+});
+
+describe('a second account on the same phone', () => {
+  it("does not send the first account's queue", async () => {
+    await revokeTokenWithQueuedListing();
+
+    await signInWithCode(server, (await createActiveProfile(server)).email);
+
+    await waitUntilQueueIsEmpty();
+    expect(await countRows(server, 'listings')).toBe(0);
+  });
+
+  it("finds nothing of the first account in the phone's storage", async () => {
+    const firstMember = await revokeTokenWithQueuedListing();
+
+    await signInWithCode(server, (await createActiveProfile(server)).email);
+
+    await waitUntilQueueIsEmpty();
+    expect([...phone.storedValues.values()].join()).not.toMatch(
+      new RegExp(`${firstMember.id}|Step ladder`),
+    );
+  });
+});

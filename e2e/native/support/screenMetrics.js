@@ -1,0 +1,5 @@
+/** A phone with a notch and a home indicator, in points. */
+export const SCREEN_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};

@@ -1,0 +1,25 @@
+import { waitFor } from '@testing-library/react-native';
+
+export async function countRows(server, tableName) {
+  return (await server.context.pool.query(`SELECT FROM ${tableName}`)).rowCount;
+}
+
+export function waitForRowCount(server, tableName, expectedCount) {
+  return waitFor(async () => expect(await countRows(server, tableName)).toBe(expectedCount));
+}
+
+/** Waits until the body of `GET path`, as `member`, has `expectedFields`. */
+export function waitForResponse(member, path, expectedFields) {
+  return waitFor(async () =>
+    expect((await member.api.get(path)).body).toMatchObject(expectedFields),
+  );
+}
+
+/** Resolves to the server's end of the app's socket, once it has connected. */
+export function waitForServerSocket(server) {
+  const { sockets } = server.context.io.of('/');
+  return waitFor(() => {
+    expect(sockets.size).toBe(1);
+    return [...sockets.values()][0];
+  });
+}
