@@ -20,7 +20,7 @@ export default class ApiEnvironment extends ReactNativeEnvironment {
 
   async teardown() {
     // On a phone the store's cache expiry timers end with the process.
-    this.timeouts.clearAll();
+    this.timeouts.stop();
     await this.server?.close();
     await super.teardown();
   }

@@ -4,6 +4,7 @@
  */
 export function createTimeoutTracker() {
   const pendingTimeouts = new Map();
+  let isStopped = false;
 
   function clearTrackedTimeout(timer) {
     pendingTimeouts.delete(timer);
@@ -12,6 +13,9 @@ export function createTimeoutTracker() {
 
   return {
     setTimeout(callback, delayMs, ...callbackArguments) {
+      if (isStopped) {
+        return null;
+      }
       const timer = setTimeout(expire, delayMs);
       function expire() {
         clearTrackedTimeout(timer);
@@ -22,7 +26,12 @@ export function createTimeoutTracker() {
     },
 
     clearTimeout: clearTrackedTimeout,
-    clearAll: () => [...pendingTimeouts.keys()].forEach(clearTrackedTimeout),
+
+    /** Clears the pending timeouts and ignores later ones. */
+    stop() {
+      isStopped = true;
+      [...pendingTimeouts.keys()].forEach(clearTrackedTimeout);
+    },
 
     /** Runs the pending timeouts that were set with exactly `delayMs`, and returns their count. */
     expireTimeouts(delayMs) {
