@@ -19,7 +19,7 @@ describe('getDistanceM', () => {
     expect(getDistanceM({ lat: 40, lng: -74 }, { lat: 41, lng: -74 })).toBeCloseTo(111_195, 0);
   });
 
-  it('takes the short way across the antimeridian', () => {
+  it('returns the shorter arc across the antimeridian', () => {
     expect(getDistanceM({ lat: 0, lng: 179.999 }, { lat: 0, lng: -179.999 })).toBeCloseTo(222, 0);
   });
 });

@@ -6,7 +6,7 @@ import { createModeratorCommand } from './createModerator.js';
 
 const server = setUpTestServer();
 
-// The command line has no sockets or job queue, so its context holds only these three.
+// The command line's context has no sockets.
 function runCommand(email) {
   const { pool, db, clock } = server.context;
   return createModeratorCommand.run({ pool, db, clock }, { values: { email } });

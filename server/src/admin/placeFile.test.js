@@ -19,7 +19,7 @@ function parseFeature(feature) {
 
 describe('a CSV file of places', () => {
   it.each([
-    ['no quirk', `${HEADER}\n${ROW}\n`],
+    ['the default format', `${HEADER}\n${ROW}\n`],
     [
       'semicolons and decimal commas',
       'name;type;lat;lng;notes\nElm Library;free_library;41,8812;-87,6235;By the gate',
@@ -30,7 +30,7 @@ describe('a CSV file of places', () => {
     ['empty rows', `\n${HEADER}\n,,,,\n${ROW}\n\n`],
     ['a title row', `Places; spring list,,,,\n${HEADER}\n${ROW}`],
     ['a type in words', `${HEADER}\n${ROW.replace('free_library', 'Free Library')}`],
-  ])('is read with %s', (description, text) => {
+  ])('is read with %s', (_, text) => {
     expect(parsePlaceFile(text).places).toEqual([PLACE]);
   });
 

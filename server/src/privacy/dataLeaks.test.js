@@ -25,8 +25,8 @@ const QUERY = { ...DEFAULT_HOME, q: 'kite', title: 'kite' };
 /** Resolves to the values to try for a path parameter, by the path segment before it. */
 async function createPathParameters(history) {
   const { homeLat, homeLng, homeLabel } = history.member;
-  const housemate = await createPendingProfile(server, { homeLat, homeLng, homeLabel });
-  await housemate.api.put('/me/introduction', { introduction: 'I just moved in next door.' });
+  const sameHomeProfile = await createPendingProfile(server, { homeLat, homeLng, homeLabel });
+  await sameHomeProfile.api.put('/me/introduction', { introduction: 'I just moved in next door.' });
   const { token } = await server.db.queryRow(sql`SELECT token FROM unsubscribe_tokens`);
   return {
     assets: ['page.css'],
@@ -44,8 +44,8 @@ async function createPathParameters(history) {
     requests: [history.exchangeRequest.id, history.gift.id],
     unsubscribe: [token],
     usernames: [history.member.username],
-    vouch: [housemate.vouchToken],
-    'vouch-links': [housemate.vouchToken],
+    vouch: [sameHomeProfile.vouchToken],
+    'vouch-links': [sameHomeProfile.vouchToken],
   };
 }
 

@@ -93,7 +93,7 @@ async function isListingReturned({ getUrl, prepare }, listingType, role) {
   return JSON.stringify(body).includes(TITLE);
 }
 
-describe.each(Object.entries(READ_PATHS))('listing visibility: %s', (pathName, readPath) => {
+describe.each(Object.entries(READ_PATHS))('listing visibility: %s', (_, readPath) => {
   describe.each(Object.entries(readPath.audiences))('a %s listing', (listingType, audience) => {
     it.each(audience)('is returned to the role %s', async (role) => {
       expect(await isListingReturned(readPath, listingType, role)).toBe(true);

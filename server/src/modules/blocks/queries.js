@@ -4,7 +4,12 @@ import { selectProfileSummary } from '../profiles/fragments.js';
 
 const SELECT_BLOCKS = sql`
   SELECT block.blocked_id AS "profileId", ${selectProfileSummary('blocked')} AS profile,
-    block.created_at AS "createdAt"
+    block.created_at AS "createdAt",
+    EXISTS (
+      SELECT FROM profile_blocks earlier
+      WHERE earlier.blocker_id = block.blocked_id AND earlier.blocked_id = block.blocker_id
+        AND earlier.created_at < block.created_at
+    ) AS "hasEarlierReverseBlock"
   FROM profile_blocks block JOIN profiles blocked ON blocked.id = block.blocked_id`;
 
 /** Inserts nothing if the block exists, or if `blockedId` is unknown or deleted. */

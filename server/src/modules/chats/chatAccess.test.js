@@ -9,6 +9,7 @@ import {
   createActiveProfile,
   createPendingProfile,
 } from '@stoopside/dev/testing/factories/profiles';
+import { createBlock } from '@stoopside/dev/testing/factories/safety';
 import { connectSocket } from '@stoopside/dev/testing/sockets';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { addDuration } from '@stoopside/domain/durations';
@@ -36,9 +37,9 @@ describe('a member outside the chat', () => {
     ['post', '/read'],
   ])('gets 404 for %s /chats/:id%s', async (method, subpath) => {
     const chat = await createUnreadChat(server);
-    const stranger = await createActiveProfile(server);
+    const otherMember = await createActiveProfile(server);
 
-    expect((await stranger.api[method](`/chats/${chat.id}${subpath}`)).status).toBe(404);
+    expect((await otherMember.api[method](`/chats/${chat.id}${subpath}`)).status).toBe(404);
   });
 
   it('cannot send to it', async () => {
@@ -57,16 +58,10 @@ describe('a member outside the chat', () => {
 });
 
 describe.each([
-  [
-    'blocked the viewer',
-    ({ sender, recipient }) => sender.api.post('/blocks', { profileId: recipient.id }),
-  ],
-  [
-    'is blocked',
-    ({ sender, recipient }) => recipient.api.post('/blocks', { profileId: sender.id }),
-  ],
+  ['blocked the viewer', ({ sender, recipient }) => createBlock(sender, recipient)],
+  ['is blocked', ({ sender, recipient }) => createBlock(recipient, sender)],
   ['is suspended', ({ sender }) => suspendProfile(sender)],
-])('a chat whose other member %s', (description, endContact) => {
+])('a chat whose other member %s', (_, endContact) => {
   async function createHiddenChat() {
     const chat = await createUnreadChat(server);
     await endContact(chat);

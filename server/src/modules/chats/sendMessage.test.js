@@ -43,7 +43,7 @@ describe('message:send', () => {
   it.each([
     ['a blank body', '  '],
     ['2,001 code points', '🪑'.repeat(2001)],
-  ])('refuses %s', async (description, body) => {
+  ])('refuses %s', async (_, body) => {
     const chat = await createChat(server);
     const socket = await connectSocket(server, chat.sender);
 

@@ -105,7 +105,7 @@ describe('PATCH /events/:id', () => {
     });
   });
 
-  it('tells an attendee once when the same change is sent twice', async () => {
+  it('notifies an attendee once when the same change is sent twice', async () => {
     const { id, steward, attendee } = await createAttendedEvent();
     const moveEvent = () =>
       requireSuccess(steward.api.patch(`/events/${id}`, { placeText: 'School gym' }));
@@ -117,7 +117,7 @@ describe('PATCH /events/:id', () => {
     ]);
   });
 
-  it('does not tell the steward who made the change', async () => {
+  it('does not notify the steward who made the change', async () => {
     const event = await createEvent(server);
     await addEventAttendee(event, event.steward);
 
@@ -143,7 +143,7 @@ describe('PATCH /events/:id', () => {
 });
 
 describe('POST /events/:id/cancel', () => {
-  it('tells an attendee once after a double tap', async () => {
+  it('notifies an attendee once after a double tap', async () => {
     const { id, steward, attendee } = await createAttendedEvent();
     const cancelEvent = () => requireSuccess(steward.api.post(`/events/${id}/cancel`));
 

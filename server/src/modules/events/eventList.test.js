@@ -87,7 +87,7 @@ describe('GET /events', () => {
     ['it is removed', sql`UPDATE events SET removed_at = created_at`],
     ['its organization is removed', sql`UPDATE organizations SET removed_at = created_at`],
     ['its host is suspended', sql`UPDATE profiles SET suspended_at = created_at`],
-  ])('leaves out an event once %s', async (reason, statement) => {
+  ])('leaves out an event once %s', async (_, statement) => {
     await createEvent(server);
     await server.db.execute(statement);
     const { api } = await createActiveProfile(server);

@@ -65,8 +65,8 @@ describe('POST /listings/:id/bump', () => {
 
   it('returns 403 to a member who is not the owner', async () => {
     const { id } = await createListing(server);
-    const stranger = await createActiveProfile(server);
+    const otherMember = await createActiveProfile(server);
 
-    expect((await stranger.api.post(`/listings/${id}/bump`)).status).toBe(403);
+    expect((await otherMember.api.post(`/listings/${id}/bump`)).status).toBe(403);
   });
 });

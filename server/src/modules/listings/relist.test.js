@@ -61,8 +61,8 @@ describe('POST /listings/:id/relist', () => {
 
   it('returns 403 to a member who is not the owner', async () => {
     const { id } = await createClosedListing(server);
-    const stranger = await createActiveProfile(server);
+    const otherMember = await createActiveProfile(server);
 
-    expect((await stranger.api.post(`/listings/${id}/relist`)).status).toBe(403);
+    expect((await otherMember.api.post(`/listings/${id}/relist`)).status).toBe(403);
   });
 });

@@ -22,9 +22,9 @@ describe('PATCH /listings/:id', () => {
 
   it('returns 403 to a member who is not the owner', async () => {
     const { id } = await createListing(server);
-    const stranger = await createActiveProfile(server);
+    const otherMember = await createActiveProfile(server);
 
-    const { status } = await stranger.api.patch(`/listings/${id}`, { title: 'Mine now' });
+    const { status } = await otherMember.api.patch(`/listings/${id}`, { title: 'Mine now' });
 
     expect(status).toBe(403);
   });

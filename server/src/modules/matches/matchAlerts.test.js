@@ -146,7 +146,7 @@ describe.each([
 });
 
 describe('match notifications', () => {
-  it('tell a searcher about a new Ask', async () => {
+  it('notify a searcher about a new Ask', async () => {
     const searcher = await createSearcher();
 
     await createAsker();
@@ -154,7 +154,7 @@ describe('match notifications', () => {
     expect(await listAlerts(searcher)).toHaveLength(1);
   });
 
-  it('do not tell an asker about another Ask', async () => {
+  it('do not notify an asker about another Ask', async () => {
     const asker = await createAsker();
 
     await createAsker();
@@ -162,7 +162,7 @@ describe('match notifications', () => {
     expect(await listAlerts(asker)).toEqual([]);
   });
 
-  it('tell a member once when both an Ask and a saved search match', async () => {
+  it('notify a member once when both an Ask and a saved search match', async () => {
     const asker = await createAsker();
     await createSavedSearch(asker, 'ladder');
 

@@ -25,7 +25,7 @@ describe('title matching', () => {
     ['a container', 'Novels', 'Box of novels'],
     ['a verb before its object', 'Someone to fix my lamp', 'Lamp repair'],
     ['Spanish word order', 'Busco una silla', 'Silla de oficina'],
-  ])('matches across %s: "%s" and "%s"', async (caseName, askTitle, giveTitle) => {
+  ])('matches across %s: "%s" and "%s"', async (_, askTitle, giveTitle) => {
     await createListing(server, { title: giveTitle });
     const viewer = await createActiveProfile(server);
 
@@ -38,7 +38,7 @@ describe('title matching', () => {
     ['the last word of two compounds', 'Sewing machine', 'Washing machine'],
     ['a word outside the item', 'Stroller', 'Cup holder for a stroller'],
     ['filler', 'Free please', 'Free please'],
-  ])('does not match on %s alone: "%s" and "%s"', async (caseName, askTitle, giveTitle) => {
+  ])('does not match on %s alone: "%s" and "%s"', async (_, askTitle, giveTitle) => {
     await createListing(server, { title: giveTitle });
     const viewer = await createActiveProfile(server);
 

@@ -1,4 +1,4 @@
-import { createListing } from '@stoopside/dev/testing/factories/listings';
+import { closeListing, createListing } from '@stoopside/dev/testing/factories/listings';
 import { createOrganization } from '@stoopside/dev/testing/factories/organizations';
 import { createExchangeRequest } from '@stoopside/dev/testing/factories/requests';
 import { requireSuccess } from '@stoopside/dev/testing/factories/responses';
@@ -11,10 +11,6 @@ const server = setUpTestServer();
 
 async function listSuggestions(member) {
   return (await requireSuccess(member.api.get('/swap-suggestions'))).items;
-}
-
-function closeListing({ id, owner }) {
-  return requireSuccess(owner.api.post(`/listings/${id}/close`));
 }
 
 async function repostAsMembersOnly(listing) {

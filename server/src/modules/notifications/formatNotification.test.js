@@ -21,6 +21,14 @@ describe('formatNotification', () => {
     expect(formatMessage('🪑'.repeat(141)).body).toBe(`${'🪑'.repeat(140)}…`);
   });
 
+  it("does not fill a placeholder in a listing's title", () => {
+    const params = { title: '{{text}}', text: 'Thanks' };
+
+    const { body } = formatNotification({ type: 'request_created', params }, 'en');
+
+    expect(body).toBe('{{text}}: “Thanks”');
+  });
+
   it('describes a photo without text', () => {
     expect(formatMessage('').body).toBe('Sent a photo');
   });

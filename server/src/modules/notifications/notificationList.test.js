@@ -5,6 +5,7 @@ import {
 } from '@stoopside/dev/testing/factories/chats';
 import { createListing } from '@stoopside/dev/testing/factories/listings';
 import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
+import { createBlock } from '@stoopside/dev/testing/factories/safety';
 import { listStoredNotifications } from '@stoopside/dev/testing/notifications';
 import { connectSocket, waitForEvent } from '@stoopside/dev/testing/sockets';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
@@ -43,7 +44,7 @@ describe('createNotifications', () => {
 
   it('skips a recipient who blocked the actor', async () => {
     const { sender, recipient } = await createChat(server);
-    await recipient.api.post('/blocks', { profileId: sender.id });
+    await createBlock(recipient, sender);
 
     await notifyMember(recipient, { actorId: sender.id });
 

@@ -1,4 +1,5 @@
 import { createChat, createMessage } from '@stoopside/dev/testing/factories/chats';
+import { createBlock } from '@stoopside/dev/testing/factories/safety';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { runInTransaction } from '../../db/transaction.js';
@@ -52,11 +53,8 @@ describe('a push', () => {
       'mutes messages',
       ({ recipient }) => recipient.api.patch('/me', { mutedCategories: ['messages'] }),
     ],
-    [
-      'blocks the sender',
-      ({ sender, recipient }) => recipient.api.post('/blocks', { profileId: sender.id }),
-    ],
-  ])('is dropped if the recipient %s before delivery', async (description, performAction) => {
+    ['blocks the sender', ({ sender, recipient }) => createBlock(recipient, sender)],
+  ])('is dropped if the recipient %s before delivery', async (_, performAction) => {
     const chat = await createChatWithDevice();
     await createMessage(chat);
 

@@ -56,22 +56,22 @@ describe('removing a member', () => {
 describe('steward succession', () => {
   it('promotes the longest-standing member when the last steward leaves', async () => {
     const organization = await createOrganization(server);
-    const senior = await createOrgMember(server, organization);
+    const earlierMember = await createOrgMember(server, organization);
     await createOrgMember(server, organization);
 
     await removeMember(organization, organization.steward);
 
-    expect(await getRole(organization, senior)).toBe('steward');
+    expect(await getRole(organization, earlierMember)).toBe('steward');
   });
 
   it('promotes nobody while another steward remains', async () => {
     const organization = await createOrganization(server);
-    const senior = await createOrgMember(server, organization);
+    const earlierMember = await createOrgMember(server, organization);
     await createOrgMember(server, organization, { role: 'steward' });
 
     await removeMember(organization, organization.steward);
 
-    expect(await getRole(organization, senior)).toBe('member');
+    expect(await getRole(organization, earlierMember)).toBe('member');
   });
 
   it('promotes a member when the last two stewards leave at the same time', async () => {
@@ -89,15 +89,15 @@ describe('steward succession', () => {
 
   it('skips a suspended member', async () => {
     const organization = await createOrganization(server);
-    const senior = await createOrgMember(server, organization);
-    const junior = await createOrgMember(server, organization);
+    const earlierMember = await createOrgMember(server, organization);
+    const laterMember = await createOrgMember(server, organization);
     await server.db.execute(
-      sql`UPDATE profiles SET suspended_at = created_at WHERE id = ${senior.id}`,
+      sql`UPDATE profiles SET suspended_at = created_at WHERE id = ${earlierMember.id}`,
     );
 
     await removeMember(organization, organization.steward);
 
-    expect(await getRole(organization, junior)).toBe('steward');
+    expect(await getRole(organization, laterMember)).toBe('steward');
   });
 
   it('runs for every organization in leaveAllOrganizations', async () => {
@@ -123,7 +123,7 @@ describe('the last member leaving', () => {
     expect((await getOrganization(organization, organization.steward)).status).toBe(404);
   });
 
-  it('tells attendees that its upcoming events are cancelled', async () => {
+  it('notifies attendees that its upcoming events are cancelled', async () => {
     const event = await createEvent(server);
     const attendee = await createActiveProfile(server);
     await addEventAttendee(event, attendee);

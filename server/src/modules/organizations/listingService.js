@@ -2,14 +2,14 @@ import { runInTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors.js';
 import { createListingPage, getListing } from '../listings/service.js';
 import { createNotifications } from '../notifications/service.js';
+import { redactProfile } from '../profiles/redactProfile.js';
 import * as queries from './listingQueries.js';
 
 function redactBlockedOwner(listing) {
   if (listing.isOwnerVisible) {
     return listing;
   }
-  const owner = { id: listing.ownerId, username: null, displayName: null, avatarUrl: null };
-  return { ...listing, owner, distanceM: null };
+  return { ...listing, owner: redactProfile(listing.owner), distanceM: null };
 }
 
 /** Throws 404 if the viewer may not see the listing, and 403 if they are not its steward. */

@@ -7,6 +7,7 @@ import {
   createPendingProfile,
 } from '@stoopside/dev/testing/factories/profiles';
 import { requireSuccess } from '@stoopside/dev/testing/factories/responses';
+import { createBlock } from '@stoopside/dev/testing/factories/safety';
 import { listStoredNotifications } from '@stoopside/dev/testing/notifications';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { describe, expect, it } from 'vitest';
@@ -47,7 +48,7 @@ describe('adding a member', () => {
   it('refuses a neighbor who blocked the steward', async () => {
     const steward = await createActiveProfile(server);
     const neighbor = await createActiveProfile(server);
-    await requireSuccess(neighbor.api.post('/blocks', { profileId: steward.id }));
+    await createBlock(neighbor, steward);
 
     await expect(createOrganization(server, { steward, members: [neighbor] })).rejects.toThrow(
       '404',
@@ -56,18 +57,18 @@ describe('adding a member', () => {
 });
 
 describe('listing members', () => {
-  it('pages stewards first, then by seniority', async () => {
+  it('pages stewards first, then by join order', async () => {
     const organization = await createOrganization(server);
-    const senior = await createOrgMember(server, organization);
+    const earlierMember = await createOrgMember(server, organization);
     const promoted = await createOrgMember(server, organization, { role: 'steward' });
-    const junior = await createOrgMember(server, organization);
+    const laterMember = await createOrgMember(server, organization);
     const path = `${getMembersPath(organization)}?limit=2`;
 
-    const { body: first } = await junior.api.get(path);
-    const { body: second } = await junior.api.get(`${path}&cursor=${first.nextCursor}`);
+    const { body: first } = await laterMember.api.get(path);
+    const { body: second } = await laterMember.api.get(`${path}&cursor=${first.nextCursor}`);
 
     expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(
-      [organization.steward, promoted, senior, junior].map(({ id }) => id),
+      [organization.steward, promoted, earlierMember, laterMember].map(({ id }) => id),
     );
   });
 
@@ -90,7 +91,7 @@ describe('listing members', () => {
   it('shows a steward a member who blocked them without a name', async () => {
     const organization = await createOrganization(server);
     const member = await createOrgMember(server, organization);
-    await requireSuccess(member.api.post('/blocks', { profileId: organization.steward.id }));
+    await createBlock(member, organization.steward);
 
     const { body } = await organization.steward.api.get(getMembersPath(organization));
 
@@ -100,7 +101,7 @@ describe('listing members', () => {
   it('leaves out a blocked member for a non-steward', async () => {
     const organization = await createOrganization(server);
     const member = await createOrgMember(server, organization);
-    await requireSuccess(member.api.post('/blocks', { profileId: organization.steward.id }));
+    await createBlock(member, organization.steward);
 
     const { body } = await member.api.get(getMembersPath(organization));
 

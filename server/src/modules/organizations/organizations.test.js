@@ -40,9 +40,9 @@ describe('POST /organizations', () => {
 
   it("refuses the id of someone else's organization", async () => {
     const { id } = await createOrganization(server);
-    const stranger = await createActiveProfile(server);
+    const otherMember = await createActiveProfile(server);
 
-    const { body } = await stranger.api.post('/organizations', { ...FIELDS, id });
+    const { body } = await otherMember.api.post('/organizations', { ...FIELDS, id });
 
     expect(body.code).toBe('id_conflict');
   });

@@ -13,12 +13,20 @@ import { describe, expect, it } from 'vitest';
 const server = setUpTestServer();
 
 describe('PATCH /requests/:id', () => {
-  it('increments termsVersion and turns a gift into a trade', async () => {
+  it('stores the terms under the next termsVersion', async () => {
     const { id, requester } = await createExchangeRequest(server);
 
     const { body } = await requester.api.patch(`/requests/${id}`, { terms: 'Two loaves' });
 
-    expect(body).toMatchObject({ terms: 'Two loaves', termsVersion: 2, isGift: false });
+    expect(body).toMatchObject({ terms: 'Two loaves', termsVersion: 2 });
+  });
+
+  it('turns a gift into a trade', async () => {
+    const { id, requester } = await createExchangeRequest(server);
+
+    const { body } = await requester.api.patch(`/requests/${id}`, { terms: 'Two loaves' });
+
+    expect(body.isGift).toBe(false);
   });
 
   it('keeps termsVersion for unchanged terms', async () => {

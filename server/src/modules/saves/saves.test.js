@@ -8,6 +8,7 @@ import {
   createActiveProfile,
   createPendingProfile,
 } from '@stoopside/dev/testing/factories/profiles';
+import { createBlock } from '@stoopside/dev/testing/factories/safety';
 import { listTitles } from '@stoopside/dev/testing/listTitles';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { MINUTE_MS } from '@stoopside/domain/durations';
@@ -46,7 +47,7 @@ describe('GET /saves', () => {
   it('omits a listing whose owner blocked the member', async () => {
     const { listing, saver } = await createSavedListing();
 
-    await listing.owner.api.post('/blocks', { profileId: saver.id });
+    await createBlock(listing.owner, saver);
 
     expect(await listTitles(saver, '/saves')).toEqual([]);
   });
@@ -114,7 +115,7 @@ describe('who saved a listing', () => {
   it('leaves out a member who blocked the owner', async () => {
     const { listing, saver } = await createSavedListing();
 
-    await saver.api.post('/blocks', { profileId: listing.ownerId });
+    await createBlock(saver, listing.owner);
 
     expect((await listing.owner.api.get(`/listings/${listing.id}/saves`)).body.items).toEqual([]);
   });

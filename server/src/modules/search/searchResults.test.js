@@ -23,7 +23,7 @@ async function createGardenResults() {
   return member;
 }
 
-async function listTitlesOneByOne(viewer, query) {
+async function listTitlesInPagesOfOne(viewer, query) {
   const titles = [];
   let cursor = '';
   while (cursor !== null) {
@@ -100,7 +100,7 @@ describe('search order', () => {
     await createPlace(server, { name: 'Corner fridge', notes: 'Beside the garden gate.' });
     await createListing(server, { title: 'Gardon costume' });
 
-    expect(await listTitlesOneByOne(member, 'garden')).toEqual(
+    expect(await listTitlesInPagesOfOne(member, 'garden')).toEqual(
       await listSearchTitles(member, 'garden'),
     );
   });

@@ -32,7 +32,7 @@ describe('search text', () => {
     ['a stop word as the only word', 'can', 'Watering can'],
     ['another script', 'стул', 'Стул из дуба'],
     ['operators around a word', '!(ladder:*) & |', 'Step ladder'],
-  ])('matches exactly across %s: "%s" finds "%s"', async (caseName, query, title) => {
+  ])('matches exactly across %s: "%s" finds "%s"', async (_, query, title) => {
     const { owner } = await createListing(server, { title });
 
     expect(await searchAs(owner, query)).toMatchObject({
@@ -85,7 +85,7 @@ describe('the close-spelling fallback', () => {
     ['a misspelled plural', 'chiars', 'Oak chair'],
     ['a plural title', 'chiar', 'Oak chairs'],
     ['swapped vowels', 'bycicle', 'Blue bicycle'],
-  ])('matches across %s: "%s" finds "%s"', async (caseName, query, title) => {
+  ])('matches across %s: "%s" finds "%s"', async (_, query, title) => {
     const { owner } = await createListing(server, { title });
 
     expect(await searchAs(owner, query)).toMatchObject({ items: [{ title }], isApproximate: true });

@@ -1,5 +1,6 @@
 import { createMessage, createUnreadChat } from '@stoopside/dev/testing/factories/chats';
 import { createExchangeRequest } from '@stoopside/dev/testing/factories/requests';
+import { createBlock } from '@stoopside/dev/testing/factories/safety';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { MINUTE_MS } from '@stoopside/domain/durations';
 import { describe, expect, it, vi } from 'vitest';
@@ -92,9 +93,9 @@ describe('the unread email', () => {
 
   it.each([
     ['a read', ({ id, recipient }) => recipient.api.post(`/chats/${id}/read`)],
-    ['a block', ({ sender, recipient }) => recipient.api.post('/blocks', { profileId: sender.id })],
+    ['a block', ({ sender, recipient }) => createBlock(recipient, sender)],
     ['opting out', ({ recipient }) => recipient.api.patch('/me', { emailFallback: false })],
-  ])('is not sent after %s', async (description, performAction) => {
+  ])('is not sent after %s', async (_, performAction) => {
     await performAction(await createUnreadChat(server));
 
     await runEmailJobAfter(31);
@@ -141,7 +142,7 @@ describe('the List-Unsubscribe link', () => {
   it.each([
     ['URL-encoded', URLSearchParams],
     ['multipart', FormData],
-  ])('turns the setting off on a %s one-click POST', async (encoding, FormBody) => {
+  ])('turns the setting off on a %s one-click POST', async (_, FormBody) => {
     const { url, isSubscribed } = await receiveUnsubscribeLink();
     const body = new FormBody();
     body.append('List-Unsubscribe', 'One-Click');

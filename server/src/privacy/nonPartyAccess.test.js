@@ -13,8 +13,8 @@ import { describe, expect, it } from 'vitest';
 const server = setUpTestServer();
 
 /** Resolves to the distinct statuses that a third member gets from the routes under `urlPrefix`. */
-async function listStrangerStatuses(urlPrefix, id) {
-  const stranger = await createActiveProfile(server);
+async function listNonPartyStatuses(urlPrefix, id) {
+  const otherMember = await createActiveProfile(server);
   const time = addDuration(server.clock.now(), DAY_MS).toISOString();
   // Valid for each of these routes, so that no 400 masks the access check.
   const body = {
@@ -28,7 +28,7 @@ async function listStrangerStatuses(urlPrefix, id) {
   };
   const routes = listRoutes(server).filter(({ url }) => url.startsWith(urlPrefix));
   const responses = await Promise.all(
-    routes.map((route) => sendRouteRequest(stranger.api, route, { parameter: id, body })),
+    routes.map((route) => sendRouteRequest(otherMember.api, route, { parameter: id, body })),
   );
   return [...new Set(responses.map(({ status }) => status))];
 }
@@ -37,7 +37,7 @@ describe('a third member who knows the id', () => {
   it('gets 404 from every route of a chat', async () => {
     const { chatId } = await createExchangeRequest(server);
 
-    expect(await listStrangerStatuses('/chats/:id', chatId)).toEqual([404]);
+    expect(await listNonPartyStatuses('/chats/:id', chatId)).toEqual([404]);
   });
 
   it.each([
@@ -47,14 +47,14 @@ describe('a third member who knows the id', () => {
   ])('gets 404 from every route of a request that is %s', async (_, createRequest) => {
     const { id } = await createRequest(server);
 
-    expect(await listStrangerStatuses('/requests/:id', id)).toEqual([404]);
+    expect(await listNonPartyStatuses('/requests/:id', id)).toEqual([404]);
   });
 
   it('gets 404 for a review of the request', async () => {
     const { id } = await createCompletedRequest(server);
-    const stranger = await createActiveProfile(server);
+    const otherMember = await createActiveProfile(server);
 
-    const { status } = await stranger.api.post('/reviews', { requestId: id, wouldAgain: false });
+    const { status } = await otherMember.api.post('/reviews', { requestId: id, wouldAgain: false });
 
     expect(status).toBe(404);
   });
