@@ -14,6 +14,15 @@ import { createSeededTemplate } from './browser/seededTemplate.js';
 const SCENES_DIRECTORY = new URL('scenes/', import.meta.url);
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('screenshots', import.meta.url));
 const PICTURES_PER_SHEET = 6;
+// Batches run side by side, and each seeds its own server.
+const MAX_BATCH_COUNT = 4;
+const MIN_BATCH_SIZE = 20;
+
+function splitIntoBatches(items, batchSize) {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
 
 /** Each file in scenes/ exports `SCENES`: functions by name, which bring the app to one state. */
 async function listScenes(patterns) {
@@ -29,13 +38,39 @@ async function listScenes(patterns) {
 }
 
 async function writeContactSheets(files) {
-  for (let index = 0; index * PICTURES_PER_SHEET < files.length; index += 1) {
-    const sheetFiles = files.slice(index * PICTURES_PER_SHEET, (index + 1) * PICTURES_PER_SHEET);
+  for (const [index, sheetFiles] of splitIntoBatches(files, PICTURES_PER_SHEET).entries()) {
     const sheetPath = join(OUTPUT_DIRECTORY, `sheet-${index + 1}.png`);
     await writeContactSheet(sheetFiles, sheetPath);
     const sceneNames = new Set(sheetFiles.map((file) => basename(file).split('.')[0]));
     process.stdout.write(`${sheetPath}: ${[...sceneNames].join(', ')}\n`);
   }
+}
+
+async function captureBatch(scenes, browser, previewUrl) {
+  const template = await createSeededTemplate();
+  const batchFiles = [];
+  try {
+    for (const { id, runScene } of scenes) {
+      const { server, seed } = await template.restore();
+      const filePrefix = join(OUTPUT_DIRECTORY, id.replace('/', '-'));
+      const { files, errors } = await captureScene({
+        browser,
+        server,
+        seed,
+        previewUrl,
+        runScene,
+        filePrefix,
+      });
+      batchFiles.push(...files);
+      if (errors.length > 0) {
+        process.stderr.write(`${id} failed:\n${errors.join('\n')}\n`);
+        process.exitCode = 1;
+      }
+    }
+  } finally {
+    await template.close();
+  }
+  return batchFiles;
 }
 
 async function main() {
@@ -48,35 +83,17 @@ async function main() {
     await buildPreview({ isDevelopment: values.dev });
   }
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  const [template, preview, browser] = await Promise.all([
-    createSeededTemplate(),
-    servePreview(),
-    launchChromium(),
-  ]);
-
-  const allFiles = [];
+  const [preview, browser] = await Promise.all([servePreview(), launchChromium()]);
+  const batchSize = Math.max(MIN_BATCH_SIZE, Math.ceil(scenes.length / MAX_BATCH_COUNT));
   try {
-    for (const { id, runScene } of scenes) {
-      const { server, seed } = await template.restore();
-      const filePrefix = join(OUTPUT_DIRECTORY, id.replace('/', '-'));
-      const { files, errors } = await captureScene({
-        browser,
-        server,
-        seed,
-        previewUrl: preview.url,
-        runScene,
-        filePrefix,
-      });
-      allFiles.push(...files);
-      if (errors.length > 0) {
-        process.stderr.write(`${id} failed:\n${errors.join('\n')}\n`);
-        process.exitCode = 1;
-      }
-    }
+    const batches = splitIntoBatches(scenes, batchSize);
+    const files = await Promise.all(
+      batches.map((batch) => captureBatch(batch, browser, preview.url)),
+    );
+    await writeContactSheets(files.flat());
   } finally {
-    await Promise.all([browser.close(), preview.close(), template.close()]);
+    await Promise.all([browser.close(), preview.close()]);
   }
-  await writeContactSheets(allFiles);
 }
 
 main().catch(exitOnError);
