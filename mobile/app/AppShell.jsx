@@ -3,16 +3,18 @@ import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ErrorBoundary } from '../components/common';
+import { useDeviceServices } from '../context/DeviceServicesContext';
 import { ThemeContext } from '../context/ThemeContext';
-import { useAppLocale } from '../hooks/useAppLocale';
-import { useAppStartup } from '../hooks/useAppStartup';
-import { useIncomingLinks } from '../hooks/useIncomingLinks';
+import { useAppLocale } from '../hooks/session/useAppLocale';
+import { useAppStartup } from '../hooks/session/useAppStartup';
+import { useIncomingLinks } from '../hooks/session/useIncomingLinks';
 import { i18n } from '../localization/i18n';
 import { DARK_THEME, LIGHT_THEME } from '../styles/theme';
 import RootNavigator from './RootNavigator';
 
 /** Applies the theme and the language, and mounts the screens once startup is done. */
 export default function AppShell() {
+  const { system } = useDeviceServices();
   const isReady = useAppStartup();
   const locale = useAppLocale();
   const systemScheme = useColorScheme();
@@ -24,6 +26,10 @@ export default function AppShell() {
   useEffect(() => {
     i18n.changeLanguage(locale);
   }, [locale]);
+
+  useEffect(() => {
+    system.setColorScheme(themePreference);
+  }, [system, themePreference]);
 
   return (
     <ThemeContext value={colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME}>

@@ -1,8 +1,8 @@
-import { useChatSync } from '../hooks/useChatSync';
-import { useLocaleSync } from '../hooks/useLocaleSync';
-import { useNotificationSync } from '../hooks/useNotificationSync';
-import { useQueueReplay } from '../hooks/useQueueReplay';
-import { useSocketConnection } from '../hooks/useSocketConnection';
+import { useChatSync } from '../hooks/chats/useChatSync';
+import { useNotificationSync } from '../hooks/notifications/useNotificationSync';
+import { useLocaleSync } from '../hooks/session/useLocaleSync';
+import { useQueueReplay } from '../hooks/sync/useQueueReplay';
+import { useSocketConnection } from '../hooks/sync/useSocketConnection';
 
 /** The background work that runs while a member is signed in, whichever screen is open. */
 export default function MemberSession() {

@@ -7,11 +7,11 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { OverlayHost } from '../components/modals';
+import { OverlayHost, ToastProvider } from '../components/modals';
 import { ProfileContext } from '../context/ProfileContext';
 import { useTheme } from '../context/ThemeContext';
-import { useConnectionMonitor } from '../hooks/useConnectionMonitor';
-import { useSession } from '../hooks/useSession';
+import { useSession } from '../hooks/session/useSession';
+import { useConnectionMonitor } from '../hooks/sync/useConnectionMonitor';
 import { clearPendingPath } from '../store/linkSlice';
 import { navigateToPath } from './linking';
 import MemberSession from './MemberSession';
@@ -58,8 +58,10 @@ export default function RootNavigator() {
 
   return (
     <ProfileContext value={profile}>
-      {/* The key discards the previous phase's screens, sheets and dialogs. */}
-      <PhaseNavigator key={phase} phase={phase} />
+      <ToastProvider>
+        {/* The key discards the previous phase's screens, sheets and dialogs. A toast stays. */}
+        <PhaseNavigator key={phase} phase={phase} />
+      </ToastProvider>
     </ProfileContext>
   );
 }

@@ -39,6 +39,8 @@ export function createThreadRows({ storedMessages, queueItems, viewerId, otherLa
     newerRequestIds.add(message.requestId);
     hasNewerRequest ||= message.kind === 'request_created';
     return {
+      // A request's card moves to its newest message. With one key it stays mounted, and so do its sheets.
+      key: isLatest && message.requestId ? `request:${message.requestId}` : message.id,
       message,
       isOwn,
       isLatest,

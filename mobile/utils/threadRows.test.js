@@ -39,6 +39,19 @@ describe('createThreadRows', () => {
     expect(rows.map(({ isLatest }) => isLatest)).toEqual([true, true, false]);
   });
 
+  it("keeps the key of a request's card when a newer message carries the card", () => {
+    const created = createMessage('2027-01-06T09:00', {
+      kind: 'request_created',
+      requestId: 'first',
+    });
+    const accepted = createMessage('2027-01-06T10:00', {
+      kind: 'request_accepted',
+      requestId: 'first',
+    });
+
+    expect(createRows([accepted, created])[0].key).toBe(createRows([created])[0].key);
+  });
+
   it('has one row for a message that is both stored and queued', () => {
     const message = createMessage('2027-01-06T09:00');
 

@@ -30,6 +30,9 @@ export function createBrowserServices() {
       writeClipboard: (text) => navigator.clipboard.writeText(text),
       openUrl: async (url) => window.alert(`A phone opens ${url}`),
       openSettings: async () => window.alert('A phone opens its system settings.'),
+      setColorScheme(theme) {
+        document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+      },
     },
     tokenStore,
   };

@@ -4,7 +4,7 @@ import { CODE_LENGTH, CodeInput } from '../../components/auth';
 import { HeroMessage, HeroScreen } from '../../components/common';
 import { Button, FieldError, Text } from '../../components/ui';
 import { useToast } from '../../context/ToastContext';
-import { useCodeCheck } from '../../hooks/useCodeCheck';
+import { useCodeCheck } from '../../hooks/session/useCodeCheck';
 import { useStyles } from '../../hooks/useStyles';
 
 export default function CodeCheckScreen({ navigation, route }) {

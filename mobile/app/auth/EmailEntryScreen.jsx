@@ -1,8 +1,9 @@
 import { sendCodeSchema } from '@stoopside/domain/schemas/auth';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, HeroMessage, HeroScreen } from '../../components/common';
+import { HeroMessage, HeroScreen } from '../../components/common';
+import { FormTextField } from '../../components/forms';
 import { Button } from '../../components/ui';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSchemaForm } from '../../hooks/forms/useSchemaForm';
 import { useSendCodeMutation } from '../../services/api/auth';
 
 export default function EmailEntryScreen({ navigation, route }) {

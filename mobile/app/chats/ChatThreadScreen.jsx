@@ -12,7 +12,7 @@ import {
 } from '../../components/chats';
 import { OfflineBanner, QueryState, Screen, ScreenScroll } from '../../components/common';
 import { RequestSheet } from '../../components/requests';
-import { useChatThread } from '../../hooks/useChatThread';
+import { useChatThread } from '../../hooks/chats/useChatThread';
 import { useStyles } from '../../hooks/useStyles';
 
 export default function ChatThreadScreen({ route }) {

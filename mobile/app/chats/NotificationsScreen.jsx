@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Screen, ScreenList } from '../../components/common';
 import { NotificationRow } from '../../components/notifications';
 import { IconButton, SectionHeader, SkeletonRows, StateCard } from '../../components/ui';
+import { useOpenNotification } from '../../hooks/notifications/useOpenNotification';
+import { useUnreadNotificationCount } from '../../hooks/notifications/useUnreadNotificationCount';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
-import { useOpenNotification } from '../../hooks/useOpenNotification';
-import { useUnreadNotificationCount } from '../../hooks/useUnreadNotificationCount';
 import {
   useListNotificationsInfiniteQuery,
   useMarkNotificationsReadMutation,

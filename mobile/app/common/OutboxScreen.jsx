@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Screen, ScreenScroll } from '../../components/common';
 import { OutboxCard } from '../../components/outbox';
 import { Notice, StateCard } from '../../components/ui';
-import { useOutbox } from '../../hooks/useOutbox';
+import { useOutbox } from '../../hooks/sync/useOutbox';
 import { selectIsOffline } from '../../store/connectionSlice';
 import { deleteDraft } from '../../store/draftsSlice';
 import { removeItem } from '../../store/offlineQueueSlice';

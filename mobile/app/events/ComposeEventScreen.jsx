@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { QueryScreen } from '../../components/common';
 import { EventForm } from '../../components/events';
-import { QueryScreen } from '../../components/organizations';
 import { useNow } from '../../hooks/useNow';
 import { useCreateEventMutation } from '../../services/api/events';
 import { useGetOrganizationQuery } from '../../services/api/organizations';

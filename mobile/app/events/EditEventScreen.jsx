@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { QueryScreen } from '../../components/common';
 import { EventForm } from '../../components/events';
-import { QueryScreen } from '../../components/organizations';
 import { Notice } from '../../components/ui';
 import { useGetEventQuery, useUpdateEventMutation } from '../../services/api/events';
 import { getEventValues } from '../../utils/eventForm';

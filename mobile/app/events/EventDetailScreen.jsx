@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { QueryScreen } from '../../components/common';
 import { EventFlyer } from '../../components/events';
-import { QueryScreen } from '../../components/organizations';
 import { Column, Skeleton, SkeletonRows } from '../../components/ui';
 import { useGetEventQuery } from '../../services/api/events';
 

@@ -1,9 +1,8 @@
+import { COMPOSER_OPTIONS } from '../screenOptions';
 import ComposeEventScreen from './ComposeEventScreen';
 import EditEventScreen from './EditEventScreen';
 import EventAttendeesScreen from './EventAttendeesScreen';
 import EventDetailScreen from './EventDetailScreen';
-
-const COMPOSER_OPTIONS = { animation: 'slide_from_bottom' };
 
 export const EVENT_SCREENS = [
   { name: 'EventDetail', component: EventDetailScreen, path: 'events/:eventId' },

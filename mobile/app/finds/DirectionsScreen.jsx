@@ -5,30 +5,27 @@ import { GoneFindNotice } from '../../components/finds';
 import { CompassCard, DirectionsMap, DirectionsSummary } from '../../components/map';
 import { Button } from '../../components/ui';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
-import { useToast } from '../../context/ToastContext';
-import { useDirections } from '../../hooks/useDirections';
+import { useDirections } from '../../hooks/map/useDirections';
+import { useOpenMapsApp } from '../../hooks/map/useOpenMapsApp';
 import { useStyles } from '../../hooks/useStyles';
-import { getMapsAppUrl } from '../../utils/directions';
 
 export default function DirectionsScreen({ route }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { isMapAvailable, system } = useDeviceServices();
-  const showToast = useToast();
+  const { isMapAvailable } = useDeviceServices();
+  const openMapsApp = useOpenMapsApp();
   const { destination } = route.params;
   const directions = useDirections(destination);
-
-  function openMapsApp() {
-    system
-      .openUrl(getMapsAppUrl(destination))
-      .catch(() => showToast(t('map.directions.noMapsApp'), 'error'));
-  }
 
   return (
     <Screen
       title={t('map.directions.title')}
       footer={
-        <Button icon="directions" label={t('map.directions.openMapsApp')} onPress={openMapsApp} />
+        <Button
+          icon="directions"
+          label={t('map.directions.openMapsApp')}
+          onPress={() => openMapsApp(destination)}
+        />
       }
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>

@@ -1,3 +1,4 @@
+import { COMPOSER_OPTIONS } from '../screenOptions';
 import ComposeFindScreen from './ComposeFindScreen';
 import DirectionsScreen from './DirectionsScreen';
 import FindDetailScreen from './FindDetailScreen';
@@ -8,7 +9,7 @@ export const FIND_SCREENS = [
     name: 'ComposeFind',
     component: ComposeFindScreen,
     path: 'corner',
-    options: { animation: 'slide_from_bottom' },
+    options: COMPOSER_OPTIONS,
   },
   { name: 'Directions', component: DirectionsScreen },
   { name: 'FindDetail', component: FindDetailScreen, path: 'finds/:findId' },

@@ -1,16 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { ListingComposer, ListingFallback } from '../../components/listings';
-import { useListing } from '../../hooks/useListing';
+import { QueryScreen } from '../../components/common';
+import { ListingComposer } from '../../components/listings';
+import { useListing } from '../../hooks/listings/useListing';
+
+function ListingEditor({ params }) {
+  const { t } = useTranslation();
+  const { query } = useListing(params.listingId);
+
+  return (
+    <QueryScreen query={query} leading="close" title={t('listings.compose.editTitle')}>
+      {(listing) => <ListingComposer params={params} listing={listing} />}
+    </QueryScreen>
+  );
+}
 
 export default function ComposeListingScreen({ route }) {
-  const { t } = useTranslation();
   const params = route.params ?? {};
-  const { query, listing } = useListing(params.listingId);
 
-  if (params.listingId && !listing) {
-    return (
-      <ListingFallback leading="close" title={t('listings.compose.editTitle')} query={query} />
-    );
-  }
-  return <ListingComposer params={params} listing={listing} />;
+  return params.listingId ? <ListingEditor params={params} /> : <ListingComposer params={params} />;
 }

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { ListingDetail, ListingFallback } from '../../components/listings';
-import { useListing } from '../../hooks/useListing';
+import { DetailSkeleton, QueryScreen } from '../../components/common';
+import { ListingDetail } from '../../components/listings';
+import { useListing } from '../../hooks/listings/useListing';
 
 export default function ListingDetailScreen({ route }) {
   const { t } = useTranslation();
-  const { query, listing, refreshListing } = useListing(route.params.listingId);
+  const { query, refreshListing } = useListing(route.params.listingId);
 
-  return listing ? (
-    <ListingDetail listing={listing} onRefresh={refreshListing} />
-  ) : (
-    <ListingFallback title={t('listings.title')} query={query} />
+  return (
+    <QueryScreen query={query} title={t('listings.title')} skeleton={<DetailSkeleton />}>
+      {(listing) => <ListingDetail listing={listing} onRefresh={refreshListing} />}
+    </QueryScreen>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen, ScreenList } from '../../components/common';
 import { OwnListingRow } from '../../components/listings';
 import { ChoiceChips, StateCard } from '../../components/ui';
-import { usePostAction } from '../../hooks/usePostAction';
+import { usePostAction } from '../../hooks/listings/usePostAction';
 import { useListMyListingsInfiniteQuery } from '../../services/api/listings';
 
 const renderListing = ({ item }) => <OwnListingRow listing={item} />;

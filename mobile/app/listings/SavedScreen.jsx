@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ListingRow } from '../../components/cards';
 import { Screen, ScreenList } from '../../components/common';
 import { StateCard } from '../../components/ui';
-import { useSavedListings } from '../../hooks/useSavedListings';
+import { useSavedListings } from '../../hooks/listings/useSavedListings';
 
 const renderListing = ({ item }) => <ListingRow listing={item} />;
 
@@ -22,7 +22,7 @@ export default function SavedScreen({ navigation }) {
             title={t('listings.saved.emptyTitle')}
             message={t('listings.saved.emptyMessage')}
             action={{
-              label: t('listings.saved.browse'),
+              label: t('common.browseNearby'),
               onPress: () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
             }}
           />

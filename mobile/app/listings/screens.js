@@ -1,3 +1,4 @@
+import { COMPOSER_OPTIONS } from '../screenOptions';
 import ComposeListingScreen from './ComposeListingScreen';
 import ListingDetailScreen from './ListingDetailScreen';
 import MyListingsScreen from './MyListingsScreen';
@@ -9,7 +10,7 @@ export const LISTING_SCREENS = [
     name: 'ComposeListing',
     component: ComposeListingScreen,
     path: 'compose-listing',
-    options: { animation: 'slide_from_bottom' },
+    options: COMPOSER_OPTIONS,
   },
   { name: 'Saved', component: SavedScreen, path: 'saved' },
   { name: 'MyListings', component: MyListingsScreen, path: 'my-listings' },

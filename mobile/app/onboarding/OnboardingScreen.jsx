@@ -4,9 +4,9 @@ import { Keyboard } from 'react-native';
 import { HeroScreen } from '../../components/common';
 import { ProfileFields, ProfileSubmitButton, RulesField } from '../../components/profiles';
 import { Button, Column, Row, Text } from '../../components/ui';
+import { useOnboardingForm } from '../../hooks/profiles/useOnboardingForm';
+import { useSignOut } from '../../hooks/session/useSignOut';
 import { useMe } from '../../hooks/useMe';
-import { useOnboardingForm } from '../../hooks/useOnboardingForm';
-import { useSignOut } from '../../hooks/useSignOut';
 
 export default function OnboardingScreen({ navigation }) {
   const { t } = useTranslation();
@@ -55,7 +55,7 @@ export default function OnboardingScreen({ navigation }) {
             fills
             variant="text"
             isCompact
-            label={t('onboarding.deleteAccount')}
+            label={t('safety.deletion.title')}
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         </Row>

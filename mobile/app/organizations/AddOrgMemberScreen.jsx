@@ -1,3 +1,5 @@
+import { MIN_QUERY_LENGTH } from '@stoopside/domain/schemas/search';
+import { countCharacters } from '@stoopside/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,7 +16,8 @@ export default function AddOrgMemberScreen({ route }) {
   const { orgId } = route.params;
   const [typedText, setTypedText] = useState('');
   const searchText = useDebouncedValue(typedText.trim());
-  const searchQuery = useSearchMemberCandidatesQuery({ orgId, searchText }, { skip: !searchText });
+  const canSearch = countCharacters(searchText) >= MIN_QUERY_LENGTH;
+  const searchQuery = useSearchMemberCandidatesQuery({ orgId, searchText }, { skip: !canSearch });
 
   const renderCandidates = ({ items }) =>
     items.length > 0 ? (
@@ -47,7 +50,7 @@ export default function AddOrgMemberScreen({ route }) {
       }
     >
       <ScreenScroll>
-        {searchText ? (
+        {canSearch ? (
           <QueryState query={searchQuery} skeleton={<SkeletonRows count={3} hasAvatars />}>
             {renderCandidates}
           </QueryState>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { OrgAskForm, QueryScreen } from '../../components/organizations';
+import { QueryScreen } from '../../components/common';
+import { OrgAskForm } from '../../components/organizations';
 import { useGetOrganizationQuery } from '../../services/api/organizations';
 
 export default function ComposeOrgAskScreen({ route }) {

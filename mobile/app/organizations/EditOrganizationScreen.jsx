@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { OrganizationForm, QueryScreen } from '../../components/organizations';
+import { QueryScreen } from '../../components/common';
+import { OrganizationForm } from '../../components/organizations';
 import {
   useGetOrganizationQuery,
   useUpdateOrganizationMutation,

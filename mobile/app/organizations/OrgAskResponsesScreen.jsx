@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/common';
 import { GoingList } from '../../components/organizations';
 import { Button, StateCard } from '../../components/ui';
-import { useConfirm } from '../../context/ConfirmContext';
-import { useMutationRunner } from '../../hooks/useMutationRunner';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation';
 import {
   useEndOrgAskMutation,
   useGetOrgAskQuery,
@@ -13,24 +12,21 @@ import {
 export default function OrgAskResponsesScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { orgAskId } = route.params;
-  const confirmAction = useConfirm();
-  const runMutation = useMutationRunner();
+  const confirmMutation = useConfirmedMutation();
   const { currentData: orgAsk } = useGetOrgAskQuery(orgAskId);
   const responsesQuery = useListOrgAskResponsesInfiniteQuery(orgAskId);
   const [endOrgAsk, { isLoading }] = useEndOrgAskMutation();
 
   async function handleEnd() {
-    const isConfirmed = await confirmAction({
+    const hasSucceeded = await confirmMutation({
       title: t('organizations.asks.endTitle'),
       message: t('organizations.asks.endMessage'),
       confirmLabel: t('organizations.asks.endConfirm'),
       isDestructive: true,
+      startMutation: () => endOrgAsk(orgAskId),
+      successMessage: t('organizations.asks.endDone'),
     });
-    if (!isConfirmed) {
-      return;
-    }
-    const { error } = await runMutation(endOrgAsk(orgAskId), t('organizations.asks.endDone'));
-    if (!error && navigation.isFocused()) {
+    if (hasSucceeded && navigation.isFocused()) {
       navigation.goBack();
     }
   }

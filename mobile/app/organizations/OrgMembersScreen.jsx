@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Screen, ScreenList } from '../../components/common';
-import { OrgMemberRow, QueryScreen } from '../../components/organizations';
+import { QueryScreen, Screen, ScreenList } from '../../components/common';
+import { OrgMemberRow } from '../../components/organizations';
 import { Button, SkeletonRows } from '../../components/ui';
 import {
   useGetOrganizationQuery,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SkeletonTiles } from '../../components/cards';
-import { OrganizationPage, QueryScreen } from '../../components/organizations';
+import { QueryScreen } from '../../components/common';
+import { OrganizationPage } from '../../components/organizations';
 import { Column, SkeletonRows } from '../../components/ui';
 import { useGetOrganizationQuery } from '../../services/api/organizations';
 

@@ -1,3 +1,4 @@
+import { COMPOSER_OPTIONS } from '../screenOptions';
 import AddOrgMemberScreen from './AddOrgMemberScreen';
 import ComposeOrganizationScreen from './ComposeOrganizationScreen';
 import ComposeOrgAskScreen from './ComposeOrgAskScreen';
@@ -8,8 +9,6 @@ import OrgAskResponsesScreen from './OrgAskResponsesScreen';
 import OrgEventsScreen from './OrgEventsScreen';
 import OrgListingsScreen from './OrgListingsScreen';
 import OrgMembersScreen from './OrgMembersScreen';
-
-const COMPOSER_OPTIONS = { animation: 'slide_from_bottom' };
 
 export const ORGANIZATION_SCREENS = [
   { name: 'Organizations', component: OrganizationsScreen, path: 'organizations' },

@@ -1,9 +1,9 @@
 import { MAX_INTRODUCTION_LENGTH } from '@stoopside/domain/schemas/vouches';
 import { useTranslation } from 'react-i18next';
-import { FormTextField, Screen, ScreenScroll } from '../../components/common';
-import { InfoRow } from '../../components/profiles';
-import { Button, Card } from '../../components/ui';
-import { useIntroductionForm } from '../../hooks/useIntroductionForm';
+import { Screen, ScreenScroll } from '../../components/common';
+import { FormTextField } from '../../components/forms';
+import { Button, CardList, InfoRow } from '../../components/ui';
+import { useIntroductionForm } from '../../hooks/profiles/useIntroductionForm';
 import { useMe } from '../../hooks/useMe';
 
 export default function ComposeIntroductionScreen() {
@@ -36,19 +36,21 @@ export default function ComposeIntroductionScreen() {
           autoCapitalize="sentences"
           returnKeyType="default"
         />
-        <Card>
+        <CardList>
           <InfoRow
+            isCompact
             icon="eye-outline"
             title={t('vouches.introduction.audienceTitle')}
-            detail={t('vouches.introduction.audienceDetail')}
+            text={t('vouches.introduction.audienceDetail')}
           />
           <InfoRow
+            isCompact
             icon="lock-outline"
             tone="accent"
             title={t('vouches.introduction.privacyTitle')}
-            detail={t('vouches.introduction.privacyDetail')}
+            text={t('vouches.introduction.privacyDetail')}
           />
-        </Card>
+        </CardList>
         {isPosted && (
           <Button
             variant="dangerSoft"

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenScroll } from '../../components/common';
+import { UploadProgress } from '../../components/forms';
 import { AvatarField, ProfileFields, ProfileSubmitButton } from '../../components/profiles';
-import { ProgressBar } from '../../components/ui';
-import { useEditProfileForm } from '../../hooks/useEditProfileForm';
+import { useEditProfileForm } from '../../hooks/profiles/useEditProfileForm';
 
 export default function EditProfileScreen() {
   const { t } = useTranslation();
@@ -13,9 +13,7 @@ export default function EditProfileScreen() {
       title={t('profiles.edit.title')}
       footer={
         <>
-          {uploadProgress !== null && (
-            <ProgressBar fraction={uploadProgress} label={t('profiles.edit.uploading')} />
-          )}
+          <UploadProgress fraction={uploadProgress} />
           <ProfileSubmitButton
             control={control}
             label={t('common.saveChanges')}

@@ -55,7 +55,7 @@ export default function SimilarNeighborsScreen({ navigation }) {
               onPress: () => navigation.navigate('EditProfile'),
             }}
             secondaryAction={
-              hasInterests && { label: t('profiles.similar.widenRadius'), onPress: openRadiusSheet }
+              hasInterests && { label: t('common.lookFarther'), onPress: openRadiusSheet }
             }
           />
         }

@@ -10,7 +10,7 @@ export default function TimelineScreen({ navigation }) {
 
   function renderEntry({ item: entry }) {
     const openProfile = () =>
-      navigation.push('NeighborProfile', { profileId: entry.otherProfile.id });
+      navigation.navigate('NeighborProfile', { profileId: entry.otherProfile.id });
     return (
       <Card onPress={entry.otherProfile && openProfile}>
         <TimelineEntry entry={entry} />
@@ -30,7 +30,7 @@ export default function TimelineScreen({ navigation }) {
             title={t('profiles.timeline.empty.title')}
             message={t('profiles.timeline.empty.message')}
             action={{
-              label: t('profiles.timeline.empty.action'),
+              label: t('common.browseNearby'),
               onPress: () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
             }}
           />

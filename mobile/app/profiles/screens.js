@@ -1,3 +1,4 @@
+import { COMPOSER_OPTIONS } from '../screenOptions';
 import ComposeIntroductionScreen from './ComposeIntroductionScreen';
 import EditProfileScreen from './EditProfileScreen';
 import IntroductionsScreen from './IntroductionsScreen';
@@ -13,7 +14,7 @@ export const PROFILE_SCREENS = [
   {
     name: 'ComposeIntroduction',
     component: ComposeIntroductionScreen,
-    options: { animation: 'slide_from_bottom' },
+    options: COMPOSER_OPTIONS,
   },
   { name: 'Introductions', component: IntroductionsScreen, path: 'introductions' },
   { name: 'NeighborProfile', component: NeighborProfileScreen, path: 'profiles/:profileId' },

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { HeroMessage, HeroScreen } from '../../components/common';
-import { InfoRow } from '../../components/help';
 import { ExportDataRow } from '../../components/safety';
-import { Button, CardList } from '../../components/ui';
-import { useAccountDeletion } from '../../hooks/useAccountDeletion';
+import { Button, CardList, InfoRow } from '../../components/ui';
+import { useAccountDeletion } from '../../hooks/safety/useAccountDeletion';
 
 export default function DeleteAccountScreen() {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Screen, ScreenScroll } from '../../components/common';
 import { ReportForm } from '../../components/safety';
 import { Button, StateCard } from '../../components/ui';
-import { useDraftForm } from '../../hooks/useDraftForm';
+import { useDraftForm } from '../../hooks/forms/useDraftForm';
+import { useProfileBlock } from '../../hooks/safety/useProfileBlock';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
-import { useProfileBlock } from '../../hooks/useProfileBlock';
 import { useCreateReportMutation } from '../../services/api/reports';
 
 /** With the param `profile`, the confirmation offers to block that member too. */

@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@stoopside/domain/durations';
 import { useTranslation } from 'react-i18next';
 import { HeroMessage, HeroScreen } from '../../components/common';
-import { ContactCard, InfoRow } from '../../components/help';
+import { ContactCard } from '../../components/help';
 import { AccountDataMenu } from '../../components/safety';
-import { Button, CardList, MenuRow, SectionHeader } from '../../components/ui';
+import { Button, CardList, InfoRow, MenuRow, SectionHeader } from '../../components/ui';
 import { useToast } from '../../context/ToastContext';
-import { useSignOut } from '../../hooks/useSignOut';
+import { useSignOut } from '../../hooks/session/useSignOut';
 import { useGetMeQuery } from '../../services/api/me';
 
 export default function SuspendedScreen({ navigation }) {
@@ -65,7 +65,7 @@ export default function SuspendedScreen({ navigation }) {
         />
         <MenuRow
           icon="logout"
-          label={t('safety.suspended.signOut')}
+          label={t('settings.signOut.label')}
           trailing={null}
           onPress={signOut}
         />

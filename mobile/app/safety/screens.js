@@ -1,3 +1,4 @@
+import { COMPOSER_OPTIONS } from '../screenOptions';
 import BlockedProfilesScreen from './BlockedProfilesScreen';
 import DeleteAccountScreen from './DeleteAccountScreen';
 import ModerationQueueScreen from './ModerationQueueScreen';
@@ -6,7 +7,7 @@ import ReportScreen from './ReportScreen';
 import SuspendedScreen from './SuspendedScreen';
 
 export const SAFETY_SCREENS = [
-  { name: 'Report', component: ReportScreen, options: { animation: 'slide_from_bottom' } },
+  { name: 'Report', component: ReportScreen, options: COMPOSER_OPTIONS },
   { name: 'BlockedProfiles', component: BlockedProfilesScreen, path: 'blocks' },
   { name: 'ModerationQueue', component: ModerationQueueScreen, path: 'moderation' },
   { name: 'ReportDetail', component: ReportDetailScreen, path: 'moderation/reports/:reportId' },

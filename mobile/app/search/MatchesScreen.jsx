@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ListingRow } from '../../components/cards';
 import { Screen, ScreenList } from '../../components/common';
 import { Column, StateCard, Text } from '../../components/ui';
-import { useMatches } from '../../hooks/useMatches';
+import { useMatches } from '../../hooks/search/useMatches';
 
 const renderListing = ({ item }) => <ListingRow listing={item} />;
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { ProfileSummary } from '../../components/cards';
 import { OfflineBanner, Screen, ScreenScroll } from '../../components/common';
 import { NotificationSettings } from '../../components/notifications';
-import { ProfileSummary } from '../../components/profiles';
 import { SafetySettings } from '../../components/safety';
 import { DisplaySettings, NeighborhoodSettings } from '../../components/settings';
 import { Card, CardList, MenuRow, Text } from '../../components/ui';
+import { useSignOut } from '../../hooks/session/useSignOut';
 import { useMe } from '../../hooks/useMe';
-import { useSignOut } from '../../hooks/useSignOut';
 
 export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation();

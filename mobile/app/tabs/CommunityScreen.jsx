@@ -8,7 +8,7 @@ import { FindsTab } from '../../components/finds';
 import { PlacesTab } from '../../components/places';
 import { SearchTab } from '../../components/search';
 import { SearchField } from '../../components/ui';
-import { useSearchText } from '../../hooks/useSearchText';
+import { useSearchText } from '../../hooks/search/useSearchText';
 import { useStyles } from '../../hooks/useStyles';
 
 const TABS = ['board', 'finds', 'places', 'events', 'search'];

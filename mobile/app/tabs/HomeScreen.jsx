@@ -9,8 +9,8 @@ import { SwapSuggestionCard } from '../../components/matches';
 import { NotificationBell } from '../../components/notifications';
 import { BrowseRadiusSheet } from '../../components/settings';
 import { Column, SectionHeader } from '../../components/ui';
-import { useFeed } from '../../hooks/useFeed';
-import { useMutualLikeCelebration } from '../../hooks/useMutualLikeCelebration';
+import { useMutualLikeCelebration } from '../../hooks/deck/useMutualLikeCelebration';
+import { useFeed } from '../../hooks/listings/useFeed';
 
 const renderListing = ({ item }) => <ListingRow listing={item} />;
 

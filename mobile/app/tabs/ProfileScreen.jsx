@@ -1,3 +1,5 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { HeroScreen, OfflineBanner } from '../../components/common';
@@ -15,10 +17,12 @@ const SECTION_TAGS = ['Me', 'Save', 'Request', 'Listing', 'Organization'];
 export default function ProfileScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const scrollRef = useRef(null);
   const me = useMe();
   const guardAction = useVouchGuard();
   const { currentData: profile, refetch } = useGetProfileQuery(me.id);
   const checkInListingId = route.params?.listingId;
+  useScrollToTop(scrollRef);
 
   function handleRefresh() {
     dispatch(api.util.invalidateTags(SECTION_TAGS));
@@ -28,6 +32,7 @@ export default function ProfileScreen({ navigation, route }) {
   return (
     <HeroScreen
       leading={null}
+      scrollRef={scrollRef}
       hero={
         <>
           <OwnProfileHero />
@@ -60,7 +65,7 @@ export default function ProfileScreen({ navigation, route }) {
           icon="eye-outline"
           label={t('profiles.neighbor.preview')}
           detail={t('profiles.neighbor.previewDetail')}
-          onPress={() => navigation.push('NeighborProfile', { profileId: me.id })}
+          onPress={() => navigation.navigate('NeighborProfile', { profileId: me.id })}
         />
       </CardList>
       {checkInListingId ? (

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { FloatingTabBar } from '../../components/navigation';
-import { useUnreadChatCount } from '../../hooks/useUnreadChatCount';
-import { useVouchPrompts } from '../../hooks/useVouchPrompts';
+import { useUnreadChatCount } from '../../hooks/chats/useUnreadChatCount';
+import { useVouchPrompts } from '../../hooks/profiles/useVouchPrompts';
 import ChatsScreen from './ChatsScreen';
 import CommunityScreen from './CommunityScreen';
 import HomeScreen from './HomeScreen';

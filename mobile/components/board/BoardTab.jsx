@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBoard } from '../../hooks/useBoard';
+import { useBoard } from '../../hooks/search/useBoard';
 import { ListingRow, SkeletonTiles } from '../cards';
 import { ScreenList } from '../common';
 import { Column, SectionHeader, Skeleton, SkeletonRows } from '../ui';

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { EventRow } from '../events';
-import { OrganizationRow, OrgAskCard } from '../organizations';
-import { SimilarProfileRow } from '../profiles';
+import EventRow from '../events/EventRow';
+import OrganizationRow from '../organizations/OrganizationRow';
+import OrgAskCard from '../organizations/OrgAskCard';
+import SimilarProfileRow from '../profiles/SimilarProfileRow';
 import { CardList, MenuRow } from '../ui';
-import { IntroductionCard } from '../vouches';
+import IntroductionCard from '../vouches/IntroductionCard';
 import BoardSection from './BoardSection';
 
 export default function CommunitySections({ sections }) {

@@ -1,14 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useVouchGuard } from '../../hooks/useVouchGuard';
-import { BrowseRadiusSheet } from '../settings';
+import { usePostAction } from '../../hooks/listings/usePostAction';
+import BrowseRadiusSheet from '../settings/BrowseRadiusSheet';
 import { StateCard } from '../ui';
 
 export default function EmptyBoard() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const guardAction = useVouchGuard();
+  const postAction = usePostAction();
   const [isRadiusSheetOpen, setIsRadiusSheetOpen] = useState(false);
 
   return (
@@ -16,12 +14,9 @@ export default function EmptyBoard() {
       illustration="houses"
       title={t('board.empty.title')}
       message={t('board.empty.message')}
-      action={{
-        label: t('board.empty.post'),
-        onPress: guardAction(() => navigation.navigate('ComposeListing')),
-      }}
+      action={postAction}
       secondaryAction={{
-        label: t('board.empty.changeRadius'),
+        label: t('common.lookFarther'),
         onPress: () => setIsRadiusSheetOpen(true),
       }}
     >

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useAge } from '../../hooks/useAge';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMe } from '../../hooks/useMe';
+import { usePushScreen } from '../../hooks/usePushScreen';
 import { useStyles } from '../../hooks/useStyles';
 import { getListingPhoto } from '../../utils/listingPhoto';
 import ListingBadges from './ListingBadges';
@@ -11,7 +11,7 @@ import SaveIconButton from './SaveIconButton';
 
 export default function ListingRow({ listing }) {
   const styles = useStyles(createStyles);
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const { formatDistance, formatName } = useFormatters();
   const me = useMe();
   const age = useAge(listing.lastActivityAt);
@@ -31,7 +31,7 @@ export default function ListingRow({ listing }) {
       trailing={
         listing.ownerId !== me.id && <SaveIconButton listing={listing} {...saveButtonProps} />
       }
-      onPress={() => navigation.push('ListingDetail', { listingId: listing.id })}
+      onPress={() => pushScreen('ListingDetail', { listingId: listing.id })}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSaveToggle } from '../../hooks/useSaveToggle';
+import { useSaveToggle } from '../../hooks/listings/useSaveToggle';
 import { IconButton } from '../ui';
 
 /** The bookmark of a listing. Other props go to the IconButton. */

@@ -1,6 +1,9 @@
 export { default as KindBadge } from './KindBadge';
+export { default as ListingBadges } from './ListingBadges';
 export { default as ListingRow } from './ListingRow';
 export { default as ListingTile } from './ListingTile';
+export { default as ProfileSummary } from './ProfileSummary';
 export { default as RowCard } from './RowCard';
+export { default as SaveIconButton } from './SaveIconButton';
 export { default as SkeletonTiles } from './SkeletonTiles';
 export { default as TileCard } from './TileCard';

@@ -16,7 +16,7 @@ export default function AttachedListing({ listing }) {
   return (
     <Touchable
       pressedScale={0.98}
-      onPress={() => navigation.push('ListingDetail', { listingId: listing.id })}
+      onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
       style={styles.row}
     >
       {!isLargeText && <Photo {...getListingPhoto(listing)} style={styles.photo} />}

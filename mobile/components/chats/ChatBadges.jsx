@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useQueuedItems } from '../../hooks/useQueuedItems';
+import { useQueuedItems } from '../../hooks/sync/useQueuedItems';
 import { useStyles } from '../../hooks/useStyles';
 import { Badge, Row } from '../ui';
 

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { useChatTime } from '../../hooks/useChatTime';
+import { useChatTime } from '../../hooks/chats/useChatTime';
+import { useMessagePreview } from '../../hooks/chats/useMessagePreview';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useMessagePreview } from '../../hooks/useMessagePreview';
 import { useStyles } from '../../hooks/useStyles';
-import { UnreadDot } from '../notifications';
-import { Avatar, Column, Row, Text, Touchable } from '../ui';
+import { Avatar, Column, Row, Text, Touchable, UnreadDot } from '../ui';
 import ChatBadges from './ChatBadges';
 
 /** The rows of the list together form one card, so the first and the last have its corners. */

@@ -14,7 +14,7 @@ export default function LikedListingTile({ listing, caption }) {
       <ListingTile
         listing={listing}
         caption={caption}
-        onPress={() => navigation.push('ListingDetail', { listingId: listing.id })}
+        onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
       />
     </View>
   );

@@ -3,9 +3,9 @@ import { getListItems } from '../../services/api/api';
 import { useListProfileListingsInfiniteQuery } from '../../services/api/listings';
 import { getListingPhoto } from '../../utils/listingPhoto';
 import { KindBadge, RowCard } from '../cards';
-import { QueryState } from '../common';
+import { LoadMoreButton, QueryState } from '../common';
 import { BottomSheet } from '../modals';
-import { Button, SkeletonRows, StateCard } from '../ui';
+import { SkeletonRows, StateCard } from '../ui';
 
 /** Lets the member choose which of `profile`'s listings to request. */
 export default function ListingPickerSheet({ profile, onPick, onClose }) {
@@ -35,14 +35,7 @@ export default function ListingPickerSheet({ profile, onPick, onClose }) {
           )}
         </QueryState>
       )}
-      {query.hasNextPage && (
-        <Button
-          label={t('common.loadMore')}
-          variant="secondary"
-          isLoading={query.isFetching}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      {query.hasNextPage && <LoadMoreButton query={query} />}
     </BottomSheet>
   );
 }

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useToast } from '../../context/ToastContext';
+import { useSafetyActions } from '../../hooks/safety/useSafetyActions';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useSafetyActions } from '../../hooks/useSafetyActions';
+import { DATE_TIME_FORMAT } from '../../utils/dateFormats';
 import { ActionSheet } from '../modals';
 
 export default function MessageActionSheet({ message, otherProfile, onClose }) {
@@ -26,12 +27,7 @@ export default function MessageActionSheet({ message, otherProfile, onClose }) {
     <ActionSheet
       isOpen
       title={t('chats.message.options')}
-      message={formatDate(message.createdAt, {
-        month: 'long',
-        day: 'numeric',
-        hour: 'numeric',
-        minute: '2-digit',
-      })}
+      message={formatDate(message.createdAt, DATE_TIME_FORMAT)}
       actions={[{ icon: 'content-copy', label: copyLabel, onPress: handleCopy }, ...safetyActions]}
       onClose={onClose}
     />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useMessageComposer } from '../../hooks/useMessageComposer';
+import { useMessageComposer } from '../../hooks/chats/useMessageComposer';
 import { useStyles } from '../../hooks/useStyles';
 import { MIN_TARGET_SIZE } from '../../styles/theme';
 import { PhotoSourceSheet } from '../modals';

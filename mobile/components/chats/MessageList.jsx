@@ -10,8 +10,6 @@ import ThreadRow from './ThreadRow';
 const NEWEST_MESSAGE_MAX_OFFSET = 120;
 const ROWS_PER_SCREEN = 15;
 
-const getRowKey = ({ message }) => message.id;
-
 /** The list is inverted: offset 0 is the newest message, so it stays above the keyboard. */
 export default function MessageList({ rows, query, otherProfile, onRequest }) {
   const { t } = useTranslation();
@@ -40,11 +38,10 @@ export default function MessageList({ rows, query, otherProfile, onRequest }) {
         inverted
         aria-label={t('chats.messages')}
         data={rows}
-        keyExtractor={getRowKey}
         initialNumToRender={ROWS_PER_SCREEN}
-        renderItem={({ item }) => (
+        renderItem={({ item: { key, ...row } }) => (
           <ThreadRow
-            {...item}
+            {...row}
             otherProfile={otherProfile}
             onRequest={onRequest}
             onSelect={setSelectedMessage}

@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafetyActions } from '../../hooks/useSafetyActions';
-import { ActionSheet } from '../modals';
-import { IconButton } from '../ui';
+import { useSafetyActions } from '../../hooks/safety/useSafetyActions';
+import { MenuButton } from '../modals';
 
 export default function ThreadMenu({ otherProfile, onRequest }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isOpen, setIsOpen] = useState(false);
   const safetyActions = useSafetyActions({
     targetType: 'profile',
     targetId: otherProfile.id,
@@ -16,27 +13,18 @@ export default function ThreadMenu({ otherProfile, onRequest }) {
   });
 
   return (
-    <>
-      <IconButton
-        variant="header"
-        icon="dots-horizontal"
-        label={t('common.more')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        isOpen={isOpen}
-        title={otherProfile.displayName}
-        actions={[
-          {
-            icon: 'account-circle-outline',
-            label: t('chats.viewProfile'),
-            onPress: () => navigation.push('NeighborProfile', { profileId: otherProfile.id }),
-          },
-          { icon: 'swap-horizontal', label: t('chats.request.choose'), onPress: onRequest },
-          ...safetyActions,
-        ]}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <MenuButton
+      variant="header"
+      title={otherProfile.displayName}
+      actions={[
+        {
+          icon: 'account-circle-outline',
+          label: t('chats.viewProfile'),
+          onPress: () => navigation.navigate('NeighborProfile', { profileId: otherProfile.id }),
+        },
+        { icon: 'swap-horizontal', label: t('chats.request.choose'), onPress: onRequest },
+        ...safetyActions,
+      ]}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { useChatTime } from '../../hooks/useChatTime';
+import { useChatTime } from '../../hooks/chats/useChatTime';
 import { useStyles } from '../../hooks/useStyles';
-import { RequestMessage } from '../requests';
+import RequestMessage from '../requests/RequestMessage';
 import { Text } from '../ui';
 import MutualLikeCard from './MutualLikeCard';
 import TextMessage from './TextMessage';

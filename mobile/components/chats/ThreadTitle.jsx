@@ -18,7 +18,7 @@ export default function ThreadTitle({ chat: { otherProfile, distanceM, isOtherPr
       accessibilityHint={t('chats.viewProfile')}
       disabled={isOtherProfileDeleted}
       pressedScale={0.98}
-      onPress={() => navigation.push('NeighborProfile', { profileId: otherProfile.id })}
+      onPress={() => navigation.navigate('NeighborProfile', { profileId: otherProfile.id })}
       style={styles.title}
     >
       {!isLargeText && <Avatar profile={otherProfile} />}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { useOutbox } from '../../hooks/useOutbox';
+import { useOutbox } from '../../hooks/sync/useOutbox';
 import { selectIsOffline } from '../../store/connectionSlice';
 import { Column, Notice } from '../ui';
 

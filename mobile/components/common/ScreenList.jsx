@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useStyles } from '../../hooks/useStyles';
 import { getListItems } from '../../services/api/api';
 import { spacing } from '../../styles/theme';
-import { Button, SkeletonRows } from '../ui';
+import { SkeletonRows } from '../ui';
+import LoadMoreButton from './LoadMoreButton';
 import OfflineBanner from './OfflineBanner';
 import PullToRefresh from './PullToRefresh';
 import QueryState from './QueryState';
@@ -29,7 +29,6 @@ export default function ScreenList({
   onRefresh,
   ...listProps
 }) {
-  const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const bottomInset = useBottomInset();
 
@@ -61,11 +60,7 @@ export default function ScreenList({
             {query.isFetching ? (
               <SkeletonRows count={1} />
             ) : (
-              <Button
-                label={t('common.loadMore')}
-                variant="secondary"
-                onPress={query.fetchNextPage}
-              />
+              <LoadMoreButton query={query} variant="secondary" />
             )}
           </View>
         ) : null

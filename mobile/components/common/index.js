@@ -1,11 +1,12 @@
 export { default as BottomBar } from './BottomBar';
+export { default as DetailSkeleton } from './DetailSkeleton';
 export { default as ErrorBoundary } from './ErrorBoundary';
-export { default as FormTextField } from './FormTextField';
 export { default as HeroMessage } from './HeroMessage';
 export { default as HeroScreen } from './HeroScreen';
+export { default as LoadMoreButton } from './LoadMoreButton';
 export { default as OfflineBanner } from './OfflineBanner';
-export { default as PhotoField } from './PhotoField';
 export { default as PhotoScreen } from './PhotoScreen';
+export { default as QueryScreen } from './QueryScreen';
 export { default as QueryState } from './QueryState';
 export { default as Screen } from './Screen';
 export { default as ScreenList } from './ScreenList';

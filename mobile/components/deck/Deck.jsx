@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useDeck } from '../../hooks/useDeck';
+import { useDeck } from '../../hooks/deck/useDeck';
 import { Column } from '../ui';
 import DeckButtons from './DeckButtons';
 import DeckFallback from './DeckFallback';

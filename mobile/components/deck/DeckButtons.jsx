@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useStyles } from '../../hooks/useStyles';
-import SaveIconButton from '../cards/SaveIconButton';
+import { SaveIconButton } from '../cards';
 import { IconButton, Row } from '../ui';
 
 const MAIN_SIZE = 64;

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
+import { useDeckCardHeight } from '../../hooks/deck/useDeckCardHeight';
+import { useSaveToggle } from '../../hooks/listings/useSaveToggle';
 import { useAge } from '../../hooks/useAge';
-import { useDeckCardHeight } from '../../hooks/useDeckCardHeight';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useSaveToggle } from '../../hooks/useSaveToggle';
 import { useStyles } from '../../hooks/useStyles';
 import { getListingPhoto } from '../../utils/listingPhoto';
-import ListingBadges from '../cards/ListingBadges';
+import { ListingBadges } from '../cards';
 import SharedInterestBadge from '../profiles/SharedInterestBadge';
 import { Avatar, Column, Photo, Row, Text } from '../ui';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useDeckCardHeight } from '../../hooks/useDeckCardHeight';
+import { useDeckCardHeight } from '../../hooks/deck/useDeckCardHeight';
 import { useStyles } from '../../hooks/useStyles';
 import { Card, Column, Row, Skeleton } from '../ui';
 

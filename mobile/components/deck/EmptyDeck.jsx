@@ -1,8 +1,8 @@
 import { MAX_BROWSE_RADIUS_M } from '@stoopside/domain/limits';
 import { useTranslation } from 'react-i18next';
+import { usePostAction } from '../../hooks/listings/usePostAction';
 import { useMe } from '../../hooks/useMe';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
-import { usePostAction } from '../../hooks/usePostAction';
 import { useStyles } from '../../hooks/useStyles';
 import { useClearPassesMutation } from '../../services/api/deck';
 import { Button, IconButton, StateCard } from '../ui';
@@ -15,7 +15,7 @@ export default function EmptyDeck({ onUndo, onChangeRadius }) {
   const runMutation = useMutationRunner();
   const [clearPasses, { isLoading }] = useClearPassesMutation();
   const radiusAction = {
-    label: t('deck.empty.lookFarther'),
+    label: t('common.lookFarther'),
     variant: 'secondary',
     onPress: onChangeRadius,
   };

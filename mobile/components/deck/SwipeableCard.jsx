@@ -6,7 +6,7 @@ import Animated, {
   useReducedMotion,
   withSpring,
 } from 'react-native-reanimated';
-import { useCardSwipe } from '../../hooks/useCardSwipe';
+import { useCardSwipe } from '../../hooks/deck/useCardSwipe';
 import { useMe } from '../../hooks/useMe';
 import { useStyles } from '../../hooks/useStyles';
 import DeckCard from './DeckCard';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { useAddToCalendar } from '../../hooks/useAddToCalendar';
+import { useAddToCalendar } from '../../hooks/events/useAddToCalendar';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useShareLink } from '../../hooks/useShareLink';
 import { Button, IconButton } from '../ui';

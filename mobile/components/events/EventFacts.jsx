@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDeviceServices } from '../../context/DeviceServicesContext';
-import { useEventSchedule } from '../../hooks/useEventSchedule';
+import { useEventSchedule } from '../../hooks/events/useEventSchedule';
+import { useOpenMapsApp } from '../../hooks/map/useOpenMapsApp';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getMapsAppUrl } from '../../utils/directions';
 import OrganizationLogo from '../organizations/OrganizationLogo';
 import { CardList, IconCircle } from '../ui';
 import FactRow from './FactRow';
@@ -12,7 +11,7 @@ import FactRow from './FactRow';
 export default function EventFacts({ event, isOpen }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { system } = useDeviceServices();
+  const openMapsApp = useOpenMapsApp();
   const { formatDistance } = useFormatters();
   const { dayText, timeText, zoneText } = useEventSchedule(event);
   const { id: eventId, orgId, goingCount: count } = event;
@@ -31,14 +30,14 @@ export default function EventFacts({ event, isOpen }) {
         detail={t('common.distance.about', { distance: formatDistance(event.distanceM) })}
         actionIcon="open-in-new"
         hint={t('events.detail.openMap')}
-        onPress={() => system.openUrl(getMapsAppUrl(event))}
+        onPress={() => openMapsApp(event)}
       />
       {event.hostName !== null && (
         <FactRow
           leading={<OrganizationLogo orgId={orgId ?? eventId} url={event.orgLogoUrl} size={36} />}
           title={event.hostName}
           detail={t('events.host')}
-          onPress={orgId ? () => navigation.push('Organization', { orgId }) : undefined}
+          onPress={orgId ? () => navigation.navigate('Organization', { orgId }) : undefined}
         />
       )}
       <FactRow

@@ -1,14 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEventActions } from '../../hooks/useEventActions';
-import { useEventSchedule } from '../../hooks/useEventSchedule';
-import { useGoingToggle } from '../../hooks/useGoingToggle';
+import { useEventActions } from '../../hooks/events/useEventActions';
+import { useEventSchedule } from '../../hooks/events/useEventSchedule';
+import { useGoingToggle } from '../../hooks/events/useGoingToggle';
 import { useNow } from '../../hooks/useNow';
 import { useShareLink } from '../../hooks/useShareLink';
 import { useSetEventGoingMutation } from '../../services/api/events';
 import { getEventKindStyle, isEventOpen } from '../../utils/events';
 import { OfflineBanner, PhotoScreen } from '../common';
-import { ActionSheet } from '../modals';
+import { MenuButton } from '../modals';
 import { Badge, Button, IconButton, Notice, Row, SectionHeader, Text } from '../ui';
 import CalendarButton from './CalendarButton';
 import EventFacts from './EventFacts';
@@ -25,7 +24,6 @@ export default function EventFlyer({ event: fetchedEvent, onRefresh }) {
   const { shareLink } = useShareLink();
   const { dayText: day, timeText: time } = useEventSchedule(event);
   const menuActions = useEventActions(event);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isOpen = isEventOpen(event, useNow());
   const { icon, illustration } = getEventKindStyle(event.kind);
 
@@ -48,14 +46,7 @@ export default function EventFlyer({ event: fetchedEvent, onRefresh }) {
             label={t('common.share')}
             onPress={handleShare}
           />
-          {menuActions.length > 0 && (
-            <IconButton
-              variant="surface"
-              icon="dots-horizontal"
-              label={t('common.more')}
-              onPress={() => setIsMenuOpen(true)}
-            />
-          )}
+          <MenuButton variant="surface" title={event.title} actions={menuActions} />
         </>
       }
       footer={
@@ -100,12 +91,6 @@ export default function EventFlyer({ event: fetchedEvent, onRefresh }) {
           <Text selectable>{event.description}</Text>
         </>
       ) : null}
-      <ActionSheet
-        isOpen={isMenuOpen}
-        title={event.title}
-        actions={menuActions}
-        onClose={() => setIsMenuOpen(false)}
-      />
     </PhotoScreen>
   );
 }

@@ -2,13 +2,10 @@ import { MAX_LOCATION_LABEL_LENGTH } from '@stoopside/domain/limits';
 import { EVENT_KINDS } from '@stoopside/domain/schemas/events';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDirectComposer } from '../../hooks/useDirectComposer';
+import { useDirectComposer } from '../../hooks/forms/useDirectComposer';
 import { eventFormSchema } from '../../utils/eventForm';
-import { FormTextField, PhotoField } from '../common';
-import ComposerScreen from '../organizations/ComposerScreen';
-import CoordinatesField from '../organizations/CoordinatesField';
-import DescriptionField from '../organizations/DescriptionField';
-import TitleField from '../organizations/TitleField';
+import { ComposerScreen, DescriptionField, FormTextField, PhotoField, TitleField } from '../forms';
+import CoordinatesField from '../map/CoordinatesField';
 import { ChoiceChips, Column } from '../ui';
 import EventTimeFields from './EventTimeFields';
 
@@ -37,11 +34,7 @@ export default function EventForm({ title, subtitle, submitLabel, notice, ...com
           />
         )}
       />
-      <TitleField
-        control={control}
-        label={t('events.form.title')}
-        placeholder={t('events.form.titlePlaceholder')}
-      />
+      <TitleField control={control} placeholder={t('events.form.titlePlaceholder')} />
       <EventTimeFields control={control} />
       <Column gap="sm">
         <FormTextField

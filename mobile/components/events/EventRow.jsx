@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useEventSchedule } from '../../hooks/useEventSchedule';
+import { useEventSchedule } from '../../hooks/events/useEventSchedule';
 import { useNow } from '../../hooks/useNow';
 import { useStyles } from '../../hooks/useStyles';
 import { getEventKindStyle, isEventOpen } from '../../utils/events';
@@ -18,7 +18,7 @@ export default function EventRow({ event, isFeatured }) {
   const { icon, illustration } = getEventKindStyle(event.kind);
 
   return (
-    <Card isFlush onPress={() => navigation.push('EventDetail', { eventId: event.id })}>
+    <Card isFlush onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}>
       {isFeatured && (
         <Photo
           url={event.flyerUrl}

@@ -1,8 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getShiftedEnd } from '../../utils/eventForm';
-import DateTimeField from './DateTimeField';
-import TimeZoneField from './TimeZoneField';
+import { DateTimeField, TimeZoneField } from '../forms';
 
 export default function EventTimeFields({ control }) {
   const { t } = useTranslation();

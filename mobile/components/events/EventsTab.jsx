@@ -6,8 +6,7 @@ import { useListEventsInfiniteQuery } from '../../services/api/events';
 import { createEventRows } from '../../utils/events';
 import { removeDuplicateIds } from '../../utils/removeDuplicateIds';
 import { ScreenList } from '../common';
-import EmptySection from '../organizations/EmptySection';
-import { SectionHeader, StateCard } from '../ui';
+import { EmptySection, SectionHeader, StateCard } from '../ui';
 import EventRow from './EventRow';
 import UpcomingEventsHeader from './UpcomingEventsHeader';
 

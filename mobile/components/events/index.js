@@ -1,4 +1,3 @@
 export { default as EventFlyer } from './EventFlyer';
 export { default as EventForm } from './EventForm';
-export { default as EventRow } from './EventRow';
 export { default as EventsTab } from './EventsTab';

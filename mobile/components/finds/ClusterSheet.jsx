@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useOpenMapItem } from '../../hooks/useOpenMapItem';
+import { useOpenMapItem } from '../../hooks/map/useOpenMapItem';
 import { BottomSheet } from '../modals';
 import MapItemRow from './MapItemRow';
 

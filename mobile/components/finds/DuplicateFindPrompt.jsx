@@ -60,7 +60,7 @@ export default function DuplicateFindPrompt({ corner, ownFindId, onConfirm }) {
         photo={getFindPhoto(find)}
         title={find.title}
         caption={t('finds.detail.spotted', { age })}
-        onPress={() => navigation.push('FindDetail', { findId: find.id })}
+        onPress={() => navigation.navigate('FindDetail', { findId: find.id })}
       />
       <Row stacksOnLargeText>
         <Button

@@ -4,9 +4,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useToast } from '../../context/ToastContext';
-import { useStyles } from '../../hooks/useStyles';
-import { CornerPicker } from '../map';
-import { Button, Column, Notice, Row, Text } from '../ui';
+import CornerPicker from '../map/CornerPicker';
+import { Column, FieldLabel, Notice } from '../ui';
 
 function getLinkFailure(text) {
   if (!text.trim()) {
@@ -18,7 +17,6 @@ function getLinkFailure(text) {
 /** The composer's corner, from GPS, the map or a pasted link. */
 export default function FindCornerField({ control, shouldLocate, hasInvalidLink }) {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const { system } = useDeviceServices();
   const showToast = useToast();
   const { field, fieldState } = useController({ control, name: 'corner' });
@@ -43,17 +41,10 @@ export default function FindCornerField({ control, shouldLocate, hasInvalidLink 
 
   return (
     <Column gap="sm">
-      <Row isSpread wraps style={styles.labelRow}>
-        <Text variant="rowTitle">{t('finds.compose.corner')}</Text>
-        <Button
-          icon="content-paste"
-          variant="text"
-          isCompact
-          label={t('finds.link.paste')}
-          onPress={handlePaste}
-          style={styles.pasteButton}
-        />
-      </Row>
+      <FieldLabel
+        label={t('finds.compose.corner')}
+        action={{ icon: 'content-paste', label: t('finds.link.paste'), onPress: handlePaste }}
+      />
       {linkFailure ? (
         <Notice
           icon="link-variant-off"
@@ -72,8 +63,3 @@ export default function FindCornerField({ control, shouldLocate, hasInvalidLink 
     </Column>
   );
 }
-
-const createStyles = ({ spacing }) => ({
-  labelRow: { marginVertical: -spacing.sm },
-  pasteButton: { paddingHorizontal: 0 },
-});

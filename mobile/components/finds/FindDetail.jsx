@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useFindActions } from '../../hooks/finds/useFindActions';
 import { useAge } from '../../hooks/useAge';
-import { useFindActions } from '../../hooks/useFindActions';
 import { OfflineBanner, PhotoScreen } from '../common';
-import { DirectionsButton, DirectionsCard } from '../map';
+import DirectionsButton from '../map/DirectionsButton';
+import DirectionsCard from '../map/DirectionsCard';
 import { Button, Column, Notice, Row, Text } from '../ui';
 import FindToolbar from './FindToolbar';
 import TimeLeftCard from './TimeLeftCard';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useOpenMapItem } from '../../hooks/map/useOpenMapItem';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { useOpenMapItem } from '../../hooks/useOpenMapItem';
 import { useStyles } from '../../hooks/useStyles';
 import { spacing } from '../../styles/theme';
 import { isTypeShown } from '../../utils/pinTypes';
 import { QueryState, ScreenList } from '../common';
-import { PinTypeChips } from '../map';
+import PinTypeChips from '../map/PinTypeChips';
 import { StateCard } from '../ui';
 import MapButtons from './MapButtons';
 import MapItemRow from './MapItemRow';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useWalkLabel } from '../../hooks/map/useWalkLabel';
 import { useStyles } from '../../hooks/useStyles';
-import { useWalkLabel } from '../../hooks/useWalkLabel';
 import { getFindPhoto } from '../../utils/findPhoto';
 import { RowCard } from '../cards';
 import { Badge, Row, Text } from '../ui';

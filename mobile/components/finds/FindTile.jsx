@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWalkLabel } from '../../hooks/useWalkLabel';
+import { useWalkLabel } from '../../hooks/map/useWalkLabel';
 import { getFindPhoto } from '../../utils/findPhoto';
 import { TileCard } from '../cards';
 import TimeLeftBadge from './TimeLeftBadge';

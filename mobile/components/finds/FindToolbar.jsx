@@ -1,16 +1,14 @@
 import { createCornerPath } from '@stoopside/domain/locationLink';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafetyActions } from '../../hooks/useSafetyActions';
+import { useSafetyActions } from '../../hooks/safety/useSafetyActions';
 import { useShareLink } from '../../hooks/useShareLink';
-import { ActionSheet } from '../modals';
+import { MenuButton } from '../modals';
 import { IconButton } from '../ui';
 
 export default function FindToolbar({ find }) {
   const { t } = useTranslation();
   const { shareLink } = useShareLink();
   const safetyActions = useSafetyActions({ targetType: 'find', targetId: find.id });
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const message = [t('finds.detail.shareMessage', { title: find.title }), find.cornerLabel]
     .filter(Boolean)
     .join('\n');
@@ -31,17 +29,10 @@ export default function FindToolbar({ find }) {
           onPress={() => shareLink(`finds/${find.id}`, message)}
         />
       )}
-      <IconButton
+      <MenuButton
         variant="surface"
-        icon="dots-horizontal"
-        label={t('common.more')}
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <ActionSheet
-        isOpen={isSheetOpen}
         title={find.title}
         actions={[shareCornerAction, ...(find.isMine ? [] : safetyActions)]}
-        onClose={() => setIsSheetOpen(false)}
       />
     </>
   );

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
+import { useMapCamera } from '../../hooks/map/useMapCamera';
+import { useMapItems } from '../../hooks/map/useMapItems';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useMapCamera } from '../../hooks/useMapCamera';
-import { useMapItems } from '../../hooks/useMapItems';
 import { isTypeShown } from '../../utils/pinTypes';
 import FindList from './FindList';
 import FindMap from './FindMap';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFind } from '../../hooks/useFind';
+import { useFind } from '../../hooks/finds/useFind';
 import { Notice } from '../ui';
 
 /** Warns a member who is on their way that the find has gone in the meantime. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useOpenMapItem } from '../../hooks/map/useOpenMapItem';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useOpenMapItem } from '../../hooks/useOpenMapItem';
 import { useStyles } from '../../hooks/useStyles';
 import { Button, Card, Column, Icon, Illustration, Row, SkeletonRows, Text } from '../ui';
 import MapItemRow from './MapItemRow';

@@ -1,4 +1,4 @@
-import { PlaceRow } from '../places';
+import PlaceRow from '../places/PlaceRow';
 import FindRow from './FindRow';
 
 export default function MapItemRow({ item, onPress }) {

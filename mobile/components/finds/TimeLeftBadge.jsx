@@ -1,4 +1,4 @@
-import { useTimeLeft } from '../../hooks/useTimeLeft';
+import { useTimeLeft } from '../../hooks/finds/useTimeLeft';
 import { Badge } from '../ui';
 
 export default function TimeLeftBadge({ find }) {

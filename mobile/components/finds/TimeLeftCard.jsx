@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useTimeLeft } from '../../hooks/finds/useTimeLeft';
 import { useAge } from '../../hooks/useAge';
 import { useStyles } from '../../hooks/useStyles';
-import { useTimeLeft } from '../../hooks/useTimeLeft';
 import { Badge, Card, ProgressBar, Row, Text } from '../ui';
 
 export default function TimeLeftCard({ find }) {

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { useStockFormatter } from '../../hooks/useStockFormatter';
+import { useStockFormatter } from '../../hooks/map/useStockFormatter';
 import { clusterItems } from '../../utils/mapClusters';
-import { ClusterPin, PhotoPin, TypePin } from '../map';
+import ClusterPin from '../map/ClusterPin';
+import PhotoPin from '../map/PhotoPin';
+import TypePin from '../map/TypePin';
 
 /** Returns the MapCanvas markers of `items`: a pin for each, or one count where several would overlap. */
 export function useItemMarkers({ items, region, selectedItem, onItemPress, onClusterPress }) {

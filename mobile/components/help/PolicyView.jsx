@@ -1,9 +1,8 @@
 import { POLICIES } from '@stoopside/domain/policies';
 import { useTranslation } from 'react-i18next';
 import { HeroMessage, HeroScreen } from '../common';
-import { CardList } from '../ui';
+import { CardList, InfoRow } from '../ui';
 import ContactCard from './ContactCard';
-import InfoRow from './InfoRow';
 
 /** A whole screen that shows the policy `name`: 'rules' or 'privacy'. */
 export default function PolicyView({ name, illustration }) {

@@ -1,4 +1,3 @@
 export { default as ContactCard } from './ContactCard';
 export { default as FaqItem } from './FaqItem';
-export { default as InfoRow } from './InfoRow';
 export { default as PolicyView } from './PolicyView';

@@ -1,8 +1,8 @@
 import { LISTING_CATEGORIES, LISTING_KINDS } from '@stoopside/domain/schemas/listings';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
-import { Chip } from '../ui';
+import { Chip, ScrollRow } from '../ui';
 
 /** Chips for at most one kind and one category. Pressing a selected chip clears its filter. */
 export default function FeedFilters({ filters, onChange }) {
@@ -18,12 +18,7 @@ export default function FeedFilters({ filters, onChange }) {
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <ScrollRow>
       {LISTING_KINDS.map((kind) => (
         <Chip key={kind} label={t(`listings.feed.kinds.${kind}`)} {...getChipProps('kind', kind)} />
       ))}
@@ -35,12 +30,10 @@ export default function FeedFilters({ filters, onChange }) {
           {...getChipProps('category', category)}
         />
       ))}
-    </ScrollView>
+    </ScrollRow>
   );
 }
 
 const createStyles = ({ colors, spacing }) => ({
-  strip: { marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   divider: { width: 1, marginVertical: spacing.sm, backgroundColor: colors.border },
 });

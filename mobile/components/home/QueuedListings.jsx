@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
-import { useQueuedItems } from '../../hooks/useQueuedItems';
+import { useQueuedItems } from '../../hooks/sync/useQueuedItems';
+import { useQueuedUploadProgress } from '../../hooks/sync/useQueuedUploadProgress';
 import { selectIsOffline } from '../../store/connectionSlice';
 import { sendResourceItems } from '../../store/offlineQueueThunks';
 import { getListingPhoto } from '../../utils/listingPhoto';
 import { KindBadge, RowCard } from '../cards';
-import UploadProgress from '../listings/UploadProgress';
+import { UploadProgress } from '../forms';
 import { Badge, IconButton } from '../ui';
 
 const isListingItem = ({ endpointName }) => endpointName === 'createListing';
@@ -18,6 +19,7 @@ function QueuedListingRow({ item }) {
   const dispatch = useDispatch();
   const { photoFiles } = useDeviceServices();
   const isOffline = useSelector(selectIsOffline);
+  const uploadProgress = useQueuedUploadProgress(item.resourceKey);
   const photoUrls = item.photos.map(({ fileName }) => photoFiles.getUri(fileName));
   const canRetry = item.status === 'waiting' && !isOffline;
 
@@ -44,7 +46,7 @@ function QueuedListingRow({ item }) {
       }
       onPress={() => navigation.navigate('Outbox')}
     >
-      <UploadProgress resourceKey={item.resourceKey} />
+      <UploadProgress fraction={uploadProgress} />
     </RowCard>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useActivityLabel } from '../../hooks/useActivityLabel';
-import { useOwnerActions } from '../../hooks/useOwnerActions';
+import { useActivityLabel } from '../../hooks/listings/useActivityLabel';
+import { useOwnerActions } from '../../hooks/listings/useOwnerActions';
 import { getListingPhoto } from '../../utils/listingPhoto';
 import { KindBadge, RowCard } from '../cards';
 import { CardList, MenuRow } from '../ui';

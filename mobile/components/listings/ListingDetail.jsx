@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/useMe';
 import { getListingPhoto } from '../../utils/listingPhoto';
 import { OfflineBanner, PhotoScreen } from '../common';
-import { ListingMatchesSection } from '../matches';
+import ListingMatchesSection from '../matches/ListingMatchesSection';
 import ProfileCard from '../profiles/ProfileCard';
-import { ListingRequestsSection } from '../requests';
+import ListingRequestsSection from '../requests/ListingRequestsSection';
 import { CardList, Column, MenuRow } from '../ui';
 import ListingSavesSection from './ListingSavesSection';
 import ListingSummary from './ListingSummary';
@@ -37,7 +37,7 @@ export default function ListingDetail({ listing, onRefresh }) {
             icon="account-group-outline"
             label={listing.orgName}
             detail={t('listings.detail.postedFor')}
-            onPress={() => navigation.push('Organization', { orgId: listing.orgId })}
+            onPress={() => navigation.navigate('Organization', { orgId: listing.orgId })}
           />
         </CardList>
       )}

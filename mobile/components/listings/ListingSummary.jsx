@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { useActivityLabel } from '../../hooks/useActivityLabel';
+import { useActivityLabel } from '../../hooks/listings/useActivityLabel';
 import { useStyles } from '../../hooks/useStyles';
 import { selectLatestListingItem } from '../../store/queuedListings';
-import ListingBadges from '../cards/ListingBadges';
+import { ListingBadges } from '../cards';
 import { Notice, Row, Text } from '../ui';
 
 const ICON_BY_STATUS = {

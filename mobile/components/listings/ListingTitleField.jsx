@@ -1,8 +1,7 @@
-import { MAX_TITLE_LENGTH } from '@stoopside/domain/limits';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '../common';
-import { MatchHint } from '../matches';
+import { TitleField } from '../forms';
+import MatchHint from '../matches/MatchHint';
 import { Column } from '../ui';
 
 export default function ListingTitleField({ form }) {
@@ -11,15 +10,9 @@ export default function ListingTitleField({ form }) {
 
   return (
     <Column gap="sm">
-      <FormTextField
+      <TitleField
         control={form.control}
-        name="title"
-        label={t('listings.compose.titleLabel')}
         placeholder={t(`listings.compose.titlePlaceholders.${kind}`)}
-        characterLimit={MAX_TITLE_LENGTH}
-        keyboardType="default"
-        autoComplete="off"
-        autoCapitalize="sentences"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('description')}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { usePostAction } from '../../hooks/usePostAction';
+import { usePostAction } from '../../hooks/listings/usePostAction';
 import { getListItems } from '../../services/api/api';
 import { useListMyListingsInfiniteQuery } from '../../services/api/listings';
 import { QueryState } from '../common';

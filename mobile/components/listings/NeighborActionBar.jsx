@@ -1,9 +1,9 @@
 import { isLikeable } from '@stoopside/domain/listingRules';
 import { useTranslation } from 'react-i18next';
-import { useIsLiked, useLike } from '../../hooks/useLike';
-import { useSaveToggle } from '../../hooks/useSaveToggle';
+import { useIsLiked, useLike } from '../../hooks/deck/useLike';
+import { useSaveToggle } from '../../hooks/listings/useSaveToggle';
 import { useVouchGuard } from '../../hooks/useVouchGuard';
-import { RequestButton } from '../requests';
+import RequestButton from '../requests/RequestButton';
 import { IconButton, Row } from '../ui';
 import SecondaryBarButton from './SecondaryBarButton';
 

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useActivityLabel } from '../../hooks/useActivityLabel';
-import { useOwnerActions } from '../../hooks/useOwnerActions';
+import { useActivityLabel } from '../../hooks/listings/useActivityLabel';
+import { useOwnerActions } from '../../hooks/listings/useOwnerActions';
 import { getListingPhoto } from '../../utils/listingPhoto';
-import { RowCard } from '../cards';
-import ListingBadges from '../cards/ListingBadges';
+import { ListingBadges, RowCard } from '../cards';
 import { Button, Text } from '../ui';
 
 export default function OwnListingRow({ listing }) {
@@ -29,7 +28,7 @@ export default function OwnListingRow({ listing }) {
           <Button variant="secondary" isCompact accessibilityHint={listing.title} {...action} />
         )
       }
-      onPress={() => navigation.push('ListingDetail', { listingId: listing.id })}
+      onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
     >
       {listing.saveCount > 0 && (
         <Text variant="captionStrong" color="primary">

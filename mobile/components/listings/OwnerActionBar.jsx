@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useOwnerActions } from '../../hooks/useOwnerActions';
+import { useOwnerActions } from '../../hooks/listings/useOwnerActions';
 import { Button, Row } from '../ui';
 import SecondaryBarButton from './SecondaryBarButton';
 

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { useSavedListings } from '../../hooks/useSavedListings';
+import { useSavedListings } from '../../hooks/listings/useSavedListings';
 import { useStyles } from '../../hooks/useStyles';
 import { getListingPhoto } from '../../utils/listingPhoto';
 import { QueryState } from '../common';
-import { Column, Notice, Photo, Row, SectionHeader, Skeleton, Touchable } from '../ui';
+import { Column, Notice, Photo, Row, ScrollRow, SectionHeader, Skeleton, Touchable } from '../ui';
 
 const MAX_TILE_COUNT = 10;
 const TILE_SIZE = 76;
@@ -25,22 +24,17 @@ export default function SavedSection() {
         action={listings.length > 0 && seeAllAction}
       />
       {listings.length > 0 ? (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.strip}
-          contentContainerStyle={styles.tiles}
-        >
+        <ScrollRow>
           {listings.slice(0, MAX_TILE_COUNT).map((listing) => (
             <Touchable
               key={listing.id}
               aria-label={listing.title}
-              onPress={() => navigation.push('ListingDetail', { listingId: listing.id })}
+              onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
             >
               <Photo {...getListingPhoto(listing)} style={styles.tile} />
             </Touchable>
           ))}
-        </ScrollView>
+        </ScrollRow>
       ) : (
         <QueryState
           query={query}
@@ -65,8 +59,6 @@ export default function SavedSection() {
   );
 }
 
-const createStyles = ({ spacing, radii }) => ({
-  strip: { marginHorizontal: -spacing.lg },
-  tiles: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+const createStyles = ({ radii }) => ({
   tile: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.input },
 });

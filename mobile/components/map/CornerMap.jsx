@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/useMe';
 import { useStyles } from '../../hooks/useStyles';
-import { createRegion } from '../../utils/mapRegion';
+import { createRegion, getHomeCoordinates } from '../../utils/mapRegion';
 import IconPin from './IconPin';
 import MapCanvas from './MapCanvas';
 
@@ -16,7 +16,7 @@ function getInitialRegion(corner, me) {
   }
   return me.homeLat === null
     ? UNITED_STATES_REGION
-    : createRegion({ lat: me.homeLat, lng: me.homeLng }, NEIGHBORHOOD_RADIUS_M);
+    : createRegion(getHomeCoordinates(me), NEIGHBORHOOD_RADIUS_M);
 }
 
 /** A map on which a tap or a drag moves the pin of `corner`, and which keeps that pin centered. */

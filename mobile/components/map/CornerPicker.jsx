@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
-import { useCornerPicker } from '../../hooks/useCornerPicker';
+import { useCornerPicker } from '../../hooks/map/useCornerPicker';
 import { useStyles } from '../../hooks/useStyles';
 import { Button, Card, Column, FieldError, FieldLabel, IconButton, Notice, Row, Text } from '../ui';
 import CornerLabelInput from './CornerLabelInput';

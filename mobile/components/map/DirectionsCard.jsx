@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
-import { useDirections } from '../../hooks/useDirections';
+import { useDirections } from '../../hooks/map/useDirections';
+import { useWalkLabel } from '../../hooks/map/useWalkLabel';
 import { useStyles } from '../../hooks/useStyles';
-import { useWalkLabel } from '../../hooks/useWalkLabel';
 import { Card, Column, Text } from '../ui';
 import DirectionsMap from './DirectionsMap';
 

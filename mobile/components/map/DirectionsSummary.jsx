@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWalkLabel } from '../../hooks/useWalkLabel';
+import { useWalkLabel } from '../../hooks/map/useWalkLabel';
 import { Button, Card, Column, Row, Text } from '../ui';
 import BearingDial from './BearingDial';
 

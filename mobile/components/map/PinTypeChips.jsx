@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
 import { PIN_TYPES } from '../../utils/pinTypes';
-import { Chip } from '../ui';
+import { Chip, ScrollRow } from '../ui';
 
 /** Narrows pins or rows to `selectedTypes`; with none selected, all show. It spans its parent's padding. */
 export default function PinTypeChips({ types = Object.keys(PIN_TYPES), selectedTypes, onChange }) {
@@ -18,12 +17,7 @@ export default function PinTypeChips({ types = Object.keys(PIN_TYPES), selectedT
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroll}
-      contentContainerStyle={styles.content}
-    >
+    <ScrollRow>
       {types.map((type) => (
         <Chip
           key={type}
@@ -34,12 +28,8 @@ export default function PinTypeChips({ types = Object.keys(PIN_TYPES), selectedT
           style={styles.chip}
         />
       ))}
-    </ScrollView>
+    </ScrollRow>
   );
 }
 
-const createStyles = ({ spacing, shadows }) => ({
-  scroll: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  chip: { boxShadow: shadows.card },
-});
+const createStyles = ({ shadows }) => ({ chip: { boxShadow: shadows.card } });

@@ -1,13 +1,3 @@
-export { default as ClusterPin } from './ClusterPin';
 export { default as CompassCard } from './CompassCard';
-export { default as CornerPicker } from './CornerPicker';
-export { default as DetailSkeleton } from './DetailSkeleton';
-export { default as DirectionsButton } from './DirectionsButton';
-export { default as DirectionsCard } from './DirectionsCard';
 export { default as DirectionsMap } from './DirectionsMap';
 export { default as DirectionsSummary } from './DirectionsSummary';
-export { default as MapCanvas } from './MapCanvas';
-export { createOriginMarker } from './originMarker';
-export { default as PhotoPin } from './PhotoPin';
-export { default as PinTypeChips } from './PinTypeChips';
-export { default as TypePin } from './TypePin';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useMatches } from '../../hooks/useMatches';
+import { useMatches } from '../../hooks/search/useMatches';
 import { ListingRow } from '../cards';
 import { Column, SectionHeader, Text } from '../ui';
 
@@ -13,7 +13,7 @@ export default function ListingMatchesSection({ listing: { kind, title, status }
   const { matches, summary } = useMatches({ kind, title });
   const seeAllAction = {
     label: t('common.seeAll'),
-    onPress: () => navigation.push('Matches', { kind, title }),
+    onPress: () => navigation.navigate('Matches', { kind, title }),
   };
 
   if (status !== 'available' || matches.length === 0) {

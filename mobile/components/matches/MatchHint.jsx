@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { useMatches } from '../../hooks/search/useMatches';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useMatches } from '../../hooks/useMatches';
 import { Notice } from '../ui';
 
 // The hint takes the look of the listings that it leads to, which have the opposite kind.
@@ -24,7 +24,7 @@ export default function MatchHint({ kind, title: typedTitle }) {
       <Notice
         {...NOTICE_BY_KIND[kind]}
         title={summary}
-        onPress={() => navigation.push('Matches', { kind, title })}
+        onPress={() => navigation.navigate('Matches', { kind, title })}
       />
     </View>
   );

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSwapSuggestion } from '../../hooks/search/useSwapSuggestion';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
-import { useSwapSuggestion } from '../../hooks/useSwapSuggestion';
 import RequestSheet from '../requests/RequestSheet';
 import { Button, Card, Column, IconButton, IconCircle, Row, Text } from '../ui';
 import SwapSide from './SwapSide';

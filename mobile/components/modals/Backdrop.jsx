@@ -1,11 +1,19 @@
 import { use, useEffect, useEffectEvent, useLayoutEffect } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { OverlayContext } from '../../context/OverlayContext';
 import { useStyles } from '../../hooks/useStyles';
 
 /** Dims the screen behind a sheet or dialog. A tap outside or Android's back button calls `onClose`. */
-export default function Backdrop({ onClose, children }) {
+export default function Backdrop({ title, onClose, children }) {
   const styles = useStyles(createStyles);
   const setOpenCount = use(OverlayContext);
   const handleBackPress = useEffectEvent(onClose);
@@ -15,6 +23,11 @@ export default function Backdrop({ onClose, children }) {
     setOpenCount((count) => count + 1);
     return () => setOpenCount((count) => count - 1);
   }, [setOpenCount]);
+
+  // A screen reader announces a native modal by itself, but not a view.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') {

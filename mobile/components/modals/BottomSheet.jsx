@@ -1,12 +1,14 @@
 import { Overlay } from '@gluestack-ui/overlay';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../hooks/useStyles';
 import { Column, IconButton, Row, Text } from '../ui';
 import Backdrop from './Backdrop';
+import SheetScrollView from './SheetScrollView';
 
 /**
  * The children render in OverlayHost, outside the screen: they cannot call `useRoute`, and a text
@@ -16,13 +18,15 @@ export default function BottomSheet({ isOpen, title, footer, onClose, children }
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
 
-  if (!isOpen) {
+  // A link or a push can open another screen, which the sheet must not cover.
+  if (!isOpen || !isFocused) {
     return null;
   }
   return (
     <Overlay isOpen isKeyboardDismissable={false}>
-      <Backdrop onClose={onClose}>
+      <Backdrop title={title} onClose={onClose}>
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
@@ -38,13 +42,7 @@ export default function BottomSheet({ isOpen, title, footer, onClose, children }
               </Column>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </Row>
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
             {footer && <View style={styles.content}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>

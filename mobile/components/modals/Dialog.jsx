@@ -20,7 +20,7 @@ export default function Dialog({
   const styles = useStyles(createStyles);
 
   return (
-    <Backdrop onClose={() => onAnswer(false)}>
+    <Backdrop title={title} onClose={() => onAnswer(false)}>
       <SafeAreaView style={styles.frame}>
         <Animated.View entering={FadeInDown.duration(200)} style={styles.dialog}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>

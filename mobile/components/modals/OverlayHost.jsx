@@ -3,29 +3,23 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OverlayContext } from '../../context/OverlayContext';
 import ConfirmProvider from './ConfirmProvider';
-import ToastProvider from './ToastProvider';
 
 /**
- * Draws three layers over the screens: sheets, then the confirmation dialog, then toasts.
- * They are views and not native modals, because iOS cannot present a modal, or the camera,
- * while another modal is closing.
+ * Draws two layers over the screens: sheets, then the confirmation dialog. They are views and not
+ * native modals, because iOS cannot present a modal, or the camera, while another modal is closing.
  */
 export default function OverlayHost({ children }) {
   const [openCount, setOpenCount] = useState(0);
 
   return (
     <OverlayContext value={setOpenCount}>
-      <OverlayProvider>
-        <ToastProvider>
-          <ConfirmProvider>
-            <OverlayProvider>
-              <View aria-hidden={openCount > 0} collapsable={false} style={StyleSheet.absoluteFill}>
-                {children}
-              </View>
-            </OverlayProvider>
-          </ConfirmProvider>
-        </ToastProvider>
-      </OverlayProvider>
+      <ConfirmProvider>
+        <OverlayProvider>
+          <View aria-hidden={openCount > 0} collapsable={false} style={StyleSheet.absoluteFill}>
+            {children}
+          </View>
+        </OverlayProvider>
+      </ConfirmProvider>
     </OverlayContext>
   );
 }

@@ -1,3 +1,4 @@
+import { OverlayProvider } from '@gluestack-ui/overlay';
 import { createToastHook, ToastProvider as GluestackToastProvider } from '@gluestack-ui/toast';
 import { useCallback } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
@@ -34,9 +35,11 @@ function ToastContextProvider({ children }) {
 
 export default function ToastProvider({ children }) {
   return (
-    <GluestackToastProvider>
-      <ToastContextProvider>{children}</ToastContextProvider>
-    </GluestackToastProvider>
+    <OverlayProvider>
+      <GluestackToastProvider>
+        <ToastContextProvider>{children}</ToastContextProvider>
+      </GluestackToastProvider>
+    </OverlayProvider>
   );
 }
 

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
-import { Card, Column, IconCircle, Row, Text } from '../ui';
+import { DATE_TIME_FORMAT } from '../../utils/dateFormats';
+import { Card, Column, IconCircle, Quote, Row, Text } from '../ui';
 import { ACTION_STYLES } from './actionStyles';
-import NoteQuote from './NoteQuote';
-
-const TIME_FORMAT = { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' };
 
 export default function AuditLogEntry({ action, onPress }) {
   const { t } = useTranslation();
@@ -21,11 +19,11 @@ export default function AuditLogEntry({ action, onPress }) {
         <Column fills>
           <Text variant="rowTitle">{t(`moderation.actions.${type}.logged`, { name, target })}</Text>
           <Text variant="caption" color="textMuted">
-            {`${formatName(moderator)} · ${formatDate(createdAt, TIME_FORMAT)}`}
+            {`${formatName(moderator)} · ${formatDate(createdAt, DATE_TIME_FORMAT)}`}
           </Text>
         </Column>
       </Row>
-      <NoteQuote note={note} />
+      {note ? <Quote text={note} /> : null}
     </Card>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useAge } from '../../hooks/useAge';
 import { useFormatters } from '../../hooks/useFormatters';
-import { Avatar, Card, Column, Row, Text } from '../ui';
-import NoteQuote from './NoteQuote';
+import { ProfileSummary } from '../cards';
+import { Card, Quote } from '../ui';
 
 export default function ReporterCard({ report: { reporter, note, createdAt } }) {
   const { t } = useTranslation();
@@ -11,18 +11,12 @@ export default function ReporterCard({ report: { reporter, note, createdAt } }) 
 
   return (
     <Card>
-      <Row gap="md" stacksOnLargeText>
-        <Avatar profile={reporter} />
-        <Column fills>
-          <Text variant="rowTitle">
-            {t('moderation.reportedBy', { name: formatName(reporter) })}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {age}
-          </Text>
-        </Column>
-      </Row>
-      <NoteQuote note={note} />
+      <ProfileSummary
+        profile={reporter}
+        title={t('moderation.reportedBy', { name: formatName(reporter) })}
+        details={[age]}
+      />
+      {note ? <Quote text={note} /> : null}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStyles } from '../../hooks/useStyles';
+import { MONTH_FORMAT } from '../../utils/dateFormats';
 import { Avatar, Badge, Card, Column, Icon, Row, Text } from '../ui';
 
 /** `chain` starts with the reported member. Each later entry vouched for the one before it. */
@@ -36,7 +37,7 @@ export default function VouchChain({ chain }) {
               <Text variant="caption" color="textMuted">
                 {t('moderation.memberRecord', {
                   count: reportCount,
-                  date: formatDate(joinedAt, { month: 'short', year: 'numeric' }),
+                  date: formatDate(joinedAt, MONTH_FORMAT),
                 })}
               </Text>
             </Column>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useUnreadNotificationCount } from '../../hooks/useUnreadNotificationCount';
+import { useUnreadNotificationCount } from '../../hooks/notifications/useUnreadNotificationCount';
 import { IconButton } from '../ui';
 
 export default function NotificationBell() {

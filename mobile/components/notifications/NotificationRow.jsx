@@ -1,9 +1,8 @@
 import { useAge } from '../../hooks/useAge';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
-import { Card, Column, Text } from '../ui';
+import { Card, Column, Text, UnreadDot } from '../ui';
 import NotificationIcon from './NotificationIcon';
-import UnreadDot from './UnreadDot';
 
 export default function NotificationRow({ notification, onOpen }) {
   const styles = useStyles(createStyles);

@@ -1,7 +1,7 @@
 import { NOTIFICATION_CATEGORIES } from '@stoopside/domain/notificationTypes';
 import { useTranslation } from 'react-i18next';
-import { useNotificationSettings } from '../../hooks/useNotificationSettings';
-import { usePushPermission } from '../../hooks/usePushPermission';
+import { useNotificationSettings } from '../../hooks/notifications/useNotificationSettings';
+import { usePushPermission } from '../../hooks/notifications/usePushPermission';
 import { CardList, Notice, SectionHeader, SwitchRow } from '../ui';
 import { ICON_BY_CATEGORY } from './categoryIcons';
 import FindAlertSettings from './FindAlertSettings';

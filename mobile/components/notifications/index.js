@@ -1,4 +1,3 @@
 export { default as NotificationBell } from './NotificationBell';
 export { default as NotificationRow } from './NotificationRow';
 export { default as NotificationSettings } from './NotificationSettings';
-export { default as UnreadDot } from './UnreadDot';

@@ -1,8 +1,8 @@
 import { ScreenList } from '../common';
 import { SkeletonRows } from '../ui';
-import PersonRow from './PersonRow';
+import ProfileRow from './ProfileRow';
 
-const renderProfile = ({ item }) => <PersonRow profile={item} />;
+const renderProfile = ({ item }) => <ProfileRow profile={item} />;
 
 /** The neighbors who signed up for an event or a weekly ask. It takes the props of ScreenList. */
 export default function GoingList(props) {

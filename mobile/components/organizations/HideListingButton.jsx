@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useStewardActions } from '../../hooks/useStewardActions';
+import { useStewardActions } from '../../hooks/organizations/useStewardActions';
 import { Button } from '../ui';
 
 /** Hide or Unhide for a steward, and nothing for anyone else. Other props go to the Button. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
 import { useAddOrgMemberMutation } from '../../services/api/organizations';
 import { Badge, Button, Row } from '../ui';
-import PersonRow from './PersonRow';
+import ProfileRow from './ProfileRow';
 
 export default function MemberCandidateRow({ orgId, profile }) {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export default function MemberCandidateRow({ orgId, profile }) {
     runMutation(addOrgMember({ orgId, profileId }), t('organizations.members.addedName', { name }));
 
   return (
-    <PersonRow
+    <ProfileRow
       profile={profile}
       stacksOnLargeText
       trailing={

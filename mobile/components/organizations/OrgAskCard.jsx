@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useGoingToggle } from '../../hooks/useGoingToggle';
+import { useGoingToggle } from '../../hooks/events/useGoingToggle';
 import { useSetOrgAskGoingMutation } from '../../services/api/orgAsks';
 import { Button, Card, Row } from '../ui';
 import GoingSummary from './GoingSummary';

@@ -4,11 +4,10 @@ import { createOrgAskSchema } from '@stoopside/domain/schemas/organizations';
 import { addToWallClock, getWallClockDate } from '@stoopside/domain/wallClock';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDirectComposer } from '../../hooks/useDirectComposer';
+import { useDirectComposer } from '../../hooks/forms/useDirectComposer';
 import { useCreateOrgAskMutation } from '../../services/api/orgAsks';
+import { ComposerScreen, TitleField } from '../forms';
 import { CardList, ChoiceChips, Column, FieldLabel, SwitchRow } from '../ui';
-import ComposerScreen from './ComposerScreen';
-import TitleField from './TitleField';
 
 // The draft holds `isNextWeek` and not `weekOf`, so that it is still right in a later week.
 const orgAskFormSchema = createOrgAskSchema.loose();

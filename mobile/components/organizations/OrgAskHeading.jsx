@@ -28,7 +28,7 @@ export default function OrgAskHeading({ orgAsk, isOnOrgPage }) {
     if (isOnOrgPage) {
       navigation.navigate('OrgAskResponses', { orgAskId });
     } else {
-      navigation.push('Organization', { orgId });
+      navigation.navigate('Organization', { orgId });
     }
   }
 

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '../common';
-import { Column, SectionHeader, SkeletonRows } from '../ui';
-import EmptySection from './EmptySection';
+import { Column, EmptySection, SectionHeader, SkeletonRows } from '../ui';
 import OrgAskCard from './OrgAskCard';
 
 export default function OrgAsksSection({ organization: { id: orgId, role }, query }) {

@@ -6,8 +6,7 @@ import { isEventOpen } from '../../utils/events';
 import { QueryState } from '../common';
 import EventRow from '../events/EventRow';
 import UpcomingEventsHeader from '../events/UpcomingEventsHeader';
-import { Button, Column, SkeletonRows } from '../ui';
-import EmptySection from './EmptySection';
+import { Button, Column, EmptySection, SkeletonRows } from '../ui';
 
 const PREVIEW_SIZE = 2;
 

@@ -1,4 +1,4 @@
-import { useOrgListingCard } from '../../hooks/useOrgListingCard';
+import { useOrgListingCard } from '../../hooks/organizations/useOrgListingCard';
 import { RowCard } from '../cards';
 import HideListingButton from './HideListingButton';
 import OrgListingBadge from './OrgListingBadge';

@@ -1,4 +1,4 @@
-import { useOrgListingCard } from '../../hooks/useOrgListingCard';
+import { useOrgListingCard } from '../../hooks/organizations/useOrgListingCard';
 import { useStyles } from '../../hooks/useStyles';
 import { TileCard } from '../cards';
 import { Column } from '../ui';

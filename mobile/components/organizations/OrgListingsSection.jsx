@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getListItems } from '../../services/api/api';
 import { SkeletonTiles } from '../cards';
 import { QueryState } from '../common';
-import { Button, Column, Grid, SectionHeader } from '../ui';
-import EmptySection from './EmptySection';
+import { Button, Column, EmptySection, Grid, SectionHeader } from '../ui';
 import OrgListingTile from './OrgListingTile';
 
 const PREVIEW_SIZE = 6;

@@ -1,39 +1,28 @@
-import { useRecyclingState } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { useOrgMemberActions } from '../../hooks/useOrgMemberActions';
-import { ActionSheet } from '../modals';
-import { IconButton } from '../ui';
-import PersonRow from './PersonRow';
+import { useOrgMemberActions } from '../../hooks/organizations/useOrgMemberActions';
+import { MenuButton } from '../modals';
+import ProfileRow from './ProfileRow';
 import RoleBadge from './RoleBadge';
 
 export default function OrgMemberRow({ organization, member }) {
   const { t } = useTranslation();
   const name = member.displayName ?? t('organizations.members.unavailable');
   const actions = useOrgMemberActions(organization, member, name);
-  const [isMenuOpen, setIsMenuOpen] = useRecyclingState(false, [member.id]);
 
   return (
-    <>
-      <PersonRow
-        profile={member}
-        name={name}
-        badge={member.role === 'steward' && <RoleBadge role={member.role} />}
-        trailing={
-          actions.length > 0 && (
-            <IconButton
-              icon="dots-horizontal"
-              label={t('organizations.members.manage', { name })}
-              onPress={() => setIsMenuOpen(true)}
-            />
-          )
-        }
-      />
-      <ActionSheet
-        isOpen={isMenuOpen}
-        title={name}
-        actions={actions}
-        onClose={() => setIsMenuOpen(false)}
-      />
-    </>
+    <ProfileRow
+      profile={member}
+      name={name}
+      badge={member.role === 'steward' && <RoleBadge role={member.role} />}
+      trailing={
+        // The key closes the menu when the list recycles this row for another member.
+        <MenuButton
+          key={member.id}
+          label={t('organizations.members.manage', { name })}
+          title={name}
+          actions={actions}
+        />
+      }
+    />
   );
 }

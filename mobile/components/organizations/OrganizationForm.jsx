@@ -1,12 +1,8 @@
 import { organizationFieldsSchema } from '@stoopside/domain/schemas/organizations';
 import { useTranslation } from 'react-i18next';
-import { useDirectComposer } from '../../hooks/useDirectComposer';
-import { PhotoField } from '../common';
-import TimeZoneField from '../events/TimeZoneField';
-import ComposerScreen from './ComposerScreen';
-import CoordinatesField from './CoordinatesField';
-import DescriptionField from './DescriptionField';
-import TitleField from './TitleField';
+import { useDirectComposer } from '../../hooks/forms/useDirectComposer';
+import { ComposerScreen, DescriptionField, PhotoField, TimeZoneField, TitleField } from '../forms';
+import CoordinatesField from '../map/CoordinatesField';
 
 const organizationFormSchema = organizationFieldsSchema.omit({ timeZone: true }).loose();
 

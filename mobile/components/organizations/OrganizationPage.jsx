@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOrganizationActions } from '../../hooks/useOrganizationActions';
+import { useOrganizationActions } from '../../hooks/organizations/useOrganizationActions';
 import { useListEventsInfiniteQuery } from '../../services/api/events';
 import { useListOrgListingsInfiniteQuery } from '../../services/api/organizations';
 import { useListOrgAsksQuery } from '../../services/api/orgAsks';
 import { HeroScreen, OfflineBanner } from '../common';
-import { ActionSheet } from '../modals';
+import { MenuButton } from '../modals';
 import { CardList, IconButton, MenuRow, Notice } from '../ui';
 import OrganizationHero from './OrganizationHero';
 import OrgAsksSection from './OrgAsksSection';
@@ -21,7 +20,6 @@ export default function OrganizationPage({ organization, onRefresh }) {
   const eventsQuery = useListEventsInfiniteQuery({ orgId });
   const listingsQuery = useListOrgListingsInfiniteQuery(orgId);
   const menuActions = useOrganizationActions(organization);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const handleRefresh = () =>
     Promise.all([onRefresh(), asksQuery.refetch(), eventsQuery.refetch(), listingsQuery.refetch()]);
@@ -48,12 +46,7 @@ export default function OrganizationPage({ organization, onRefresh }) {
               />
             </>
           )}
-          <IconButton
-            variant="header"
-            icon="dots-horizontal"
-            label={t('common.more')}
-            onPress={() => setIsMenuOpen(true)}
-          />
+          <MenuButton variant="header" title={name} actions={menuActions} />
         </>
       }
     >
@@ -78,12 +71,6 @@ export default function OrganizationPage({ organization, onRefresh }) {
           message={t('organizations.page.howToJoin')}
         />
       )}
-      <ActionSheet
-        isOpen={isMenuOpen}
-        title={name}
-        actions={menuActions}
-        onClose={() => setIsMenuOpen(false)}
-      />
     </HeroScreen>
   );
 }

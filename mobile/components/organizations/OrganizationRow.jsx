@@ -14,7 +14,7 @@ export default function OrganizationRow({ organization, showsDescription }) {
   const { formatDistance } = useFormatters();
 
   return (
-    <Card onPress={() => navigation.push('Organization', { orgId })} style={styles.card}>
+    <Card onPress={() => navigation.navigate('Organization', { orgId })} style={styles.card}>
       <Row gap="md" stacksOnLargeText>
         <OrganizationLogo orgId={orgId} url={logoUrl} size={56} />
         <Column fills>

@@ -4,8 +4,6 @@ export { default as MyOrganizationsSection } from './MyOrganizationsSection';
 export { default as OrganizationForm } from './OrganizationForm';
 export { default as OrganizationPage } from './OrganizationPage';
 export { default as OrganizationRow } from './OrganizationRow';
-export { default as OrgAskCard } from './OrgAskCard';
 export { default as OrgAskForm } from './OrgAskForm';
 export { default as OrgListingRow } from './OrgListingRow';
 export { default as OrgMemberRow } from './OrgMemberRow';
-export { default as QueryScreen } from './QueryScreen';

@@ -1,9 +1,10 @@
 import { STOCKED_PLACE_TYPES } from '@stoopside/domain/places';
 import { useTranslation } from 'react-i18next';
-import { useStockFormatter } from '../../hooks/useStockFormatter';
+import { useStockFormatter } from '../../hooks/map/useStockFormatter';
 import { PIN_TYPES } from '../../utils/pinTypes';
 import { OfflineBanner, PhotoScreen } from '../common';
-import { DirectionsButton, DirectionsCard } from '../map';
+import DirectionsButton from '../map/DirectionsButton';
+import DirectionsCard from '../map/DirectionsCard';
 import { Badge, Row, Text } from '../ui';
 import StockCard from './StockCard';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useStockFormatter } from '../../hooks/useStockFormatter';
-import { useWalkLabel } from '../../hooks/useWalkLabel';
+import { useStockFormatter } from '../../hooks/map/useStockFormatter';
+import { useWalkLabel } from '../../hooks/map/useWalkLabel';
 import { PIN_TYPES } from '../../utils/pinTypes';
 import { RowCard } from '../cards';
 import { Badge } from '../ui';

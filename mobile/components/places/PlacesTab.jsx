@@ -3,14 +3,14 @@ import { MAX_BROWSE_RADIUS_M } from '@stoopside/domain/limits';
 import { ALWAYS_FREE_PLACE_TYPES } from '@stoopside/domain/places';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePosition } from '../../hooks/map/usePosition';
 import { useMe } from '../../hooks/useMe';
-import { usePosition } from '../../hooks/usePosition';
 import { getListItems } from '../../services/api/api';
 import { useListPlacesInfiniteQuery } from '../../services/api/places';
 import { getLoadArea, sortByDistance } from '../../utils/mapRegion';
 import { isTypeShown } from '../../utils/pinTypes';
 import { ScreenList } from '../common';
-import { PinTypeChips } from '../map';
+import PinTypeChips from '../map/PinTypeChips';
 import { StateCard } from '../ui';
 import PlaceRow from './PlaceRow';
 

@@ -1,7 +1,7 @@
 import { STOCK_STATUSES } from '@stoopside/domain/places';
 import { useTranslation } from 'react-i18next';
+import { STOCK_BADGES } from '../../hooks/map/useStockFormatter';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
-import { STOCK_BADGES } from '../../hooks/useStockFormatter';
 import { useStyles } from '../../hooks/useStyles';
 import { useVouchGuard } from '../../hooks/useVouchGuard';
 import { useReportStockStatusMutation } from '../../services/api/places';

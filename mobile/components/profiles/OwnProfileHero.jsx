@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useProfileFormatters } from '../../hooks/profiles/useProfileFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMe } from '../../hooks/useMe';
-import { useProfileFormatters } from '../../hooks/useProfileFormatters';
 import { useStyles } from '../../hooks/useStyles';
 import { Avatar, Column, IconButton, IconCircle, Row, Text, Touchable } from '../ui';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
-import { usePostalCodeLookup } from '../../hooks/usePostalCodeLookup';
+import { usePostalCodeLookup } from '../../hooks/profiles/usePostalCodeLookup';
 import { useStyles } from '../../hooks/useStyles';
-import { FormTextField } from '../common';
+import { FormTextField } from '../forms';
 import { IconButton } from '../ui';
 
 export default function PostalCodeField({ onLocate }) {

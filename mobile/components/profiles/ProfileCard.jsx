@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useProfileFormatters } from '../../hooks/useProfileFormatters';
+import { useProfileFormatters } from '../../hooks/profiles/useProfileFormatters';
 import { useGetProfileQuery } from '../../services/api/profiles';
+import { ProfileSummary } from '../cards';
 import { Card, SkeletonRows, Text } from '../ui';
-import ProfileSummary from './ProfileSummary';
 
 /** `summary` (optional) is `{ id, username, displayName, avatarUrl }`, shown until the profile loads. */
 export default function ProfileCard({ profileId, summary }) {
@@ -19,7 +19,7 @@ export default function ProfileCard({ profileId, summary }) {
   const { username } = profile ?? summary;
 
   return (
-    <Card onPress={() => navigation.push('NeighborProfile', { profileId })}>
+    <Card onPress={() => navigation.navigate('NeighborProfile', { profileId })}>
       <ProfileSummary
         profile={profile ?? summary}
         details={details.some(Boolean) ? details : [`@${username}`]}

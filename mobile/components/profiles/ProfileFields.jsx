@@ -1,6 +1,6 @@
 import { MAX_DISPLAY_NAME_LENGTH } from '@stoopside/domain/limits';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '../common';
+import { FormTextField } from '../forms';
 import HomeCornerField from './HomeCornerField';
 import InterestsField from './InterestsField';
 import UsernameField from './UsernameField';

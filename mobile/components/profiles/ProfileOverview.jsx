@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useProfileFormatters } from '../../hooks/profiles/useProfileFormatters';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMe } from '../../hooks/useMe';
-import { useProfileFormatters } from '../../hooks/useProfileFormatters';
+import { usePushScreen } from '../../hooks/usePushScreen';
+import { MONTH_FORMAT } from '../../utils/dateFormats';
 import { CardList, MenuRow, Notice } from '../ui';
 import ProfileBannerCard from './ProfileBannerCard';
 import ProfileInterests from './ProfileInterests';
@@ -11,11 +12,11 @@ import ProfileTotals from './ProfileTotals';
 /** `profile` is the response of GET /profiles/:id. */
 export default function ProfileOverview({ profile }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const { formatDate, formatName } = useFormatters();
   const { formatProfileDistance, formatVoucher } = useProfileFormatters();
   const me = useMe();
-  const date = formatDate(profile.createdAt, { month: 'short', year: 'numeric' });
+  const date = formatDate(profile.createdAt, MONTH_FORMAT);
 
   return (
     <>
@@ -49,7 +50,7 @@ export default function ProfileOverview({ profile }) {
           <MenuRow
             icon="handshake-outline"
             label={formatVoucher(profile)}
-            onPress={() => navigation.push('NeighborProfile', { profileId: profile.voucher.id })}
+            onPress={() => pushScreen('NeighborProfile', { profileId: profile.voucher.id })}
           />
         </CardList>
       )}

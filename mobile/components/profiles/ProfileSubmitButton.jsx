@@ -1,5 +1,5 @@
 import { useFormState } from 'react-hook-form';
-import { useUsernameCheck } from '../../hooks/useUsernameCheck';
+import { useUsernameCheck } from '../../hooks/profiles/useUsernameCheck';
 import { Button } from '../ui';
 
 /** Disabled while the username is known to be taken or malformed. */

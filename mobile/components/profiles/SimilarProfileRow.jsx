@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { useProfileFormatters } from '../../hooks/useProfileFormatters';
+import { useProfileFormatters } from '../../hooks/profiles/useProfileFormatters';
 import { useStyles } from '../../hooks/useStyles';
+import { ProfileSummary } from '../cards';
 import { Card } from '../ui';
 import InterestBadges from './InterestBadges';
-import ProfileSummary from './ProfileSummary';
 
 export default function SimilarProfileRow({ profile }) {
   const navigation = useNavigation();
@@ -12,7 +12,7 @@ export default function SimilarProfileRow({ profile }) {
   const { formatProfileDistance } = useProfileFormatters();
 
   return (
-    <Card onPress={() => navigation.push('NeighborProfile', { profileId: profile.id })}>
+    <Card onPress={() => navigation.navigate('NeighborProfile', { profileId: profile.id })}>
       <ProfileSummary profile={profile} details={[formatProfileDistance(profile)]} hasChevron>
         <View style={styles.interests}>
           <InterestBadges interests={profile.sharedInterests} />

@@ -5,8 +5,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
 import { useStyles } from '../../hooks/useStyles';
-import { Column, IconCircle, Text } from '../ui';
-import Quote from './Quote';
+import { Column, IconCircle, Quote, Text } from '../ui';
 
 const MARKER_BY_DIRECTION = {
   to: { icon: 'arrow-top-right', tone: 'primary' },

@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useUsernameCheck } from '../../hooks/profiles/useUsernameCheck';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useUsernameCheck } from '../../hooks/useUsernameCheck';
 import { Badge, TextField } from '../ui';
 
 // This Android keyboard has no word suggestions, which conflict with lowercasing during typing.

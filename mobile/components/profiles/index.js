@@ -1,12 +1,10 @@
 export { default as AvatarField } from './AvatarField';
-export { default as InfoRow } from './InfoRow';
 export { default as OwnProfileHero } from './OwnProfileHero';
 export { default as ProfileFields } from './ProfileFields';
 export { default as ProfileMenuButton } from './ProfileMenuButton';
-export { default as ProfileOverview } from './ProfileOverview';
+export { default as ProfilePage } from './ProfilePage';
 export { default as ProfileSkeleton } from './ProfileSkeleton';
 export { default as ProfileSubmitButton } from './ProfileSubmitButton';
-export { default as ProfileSummary } from './ProfileSummary';
 export { default as ProfileTotals } from './ProfileTotals';
 export { default as RulesField } from './RulesField';
 export { default as SimilarProfileRow } from './SimilarProfileRow';

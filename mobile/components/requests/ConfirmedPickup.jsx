@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { usePickup } from '../../hooks/usePickup';
+import { usePickup } from '../../hooks/requests/usePickup';
 import { Button, Row } from '../ui';
 import CardPanel from './CardPanel';
 import DetailRow from './DetailRow';
@@ -19,7 +19,7 @@ export default function ConfirmedPickup({ exchangeRequest, onChange }) {
       <DetailRow icon="map-marker-outline" label={t('requests.pickup.spot')} value={spot} />
       <Row stacksOnLargeText>
         <Button
-          label={t('requests.pickup.addToCalendar')}
+          label={t('events.calendar.add')}
           icon="calendar-plus"
           variant="surface"
           isCompact

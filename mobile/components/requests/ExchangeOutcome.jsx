@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useRequestParty } from '../../hooks/useRequestParty';
+import { useRequestParty } from '../../hooks/requests/useRequestParty';
 import { Text } from '../ui';
 import CardPanel from './CardPanel';
 import ReviewPrompt from './ReviewPrompt';
@@ -20,7 +20,7 @@ export default function ExchangeOutcome({ exchangeRequest }) {
             receivesGift ? t('requests.thankYou.own') : t('requests.thankYou.received', { name })
           }
         >
-          <Text selectable>{t('requests.thankYou.quote', { text: thankYou })}</Text>
+          <Text selectable>{t('common.quote', { text: thankYou })}</Text>
         </CardPanel>
       ) : null}
       {!hasReviewed && !isOtherAccountDeleted && <ReviewPrompt exchangeRequest={exchangeRequest} />}

@@ -1,26 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { getListItems } from '../../services/api/api';
 import { useListListingRequestsInfiniteQuery } from '../../services/api/requests';
-import { QueryState } from '../common';
-import { Button, CardList, Notice, SectionHeader, SkeletonRows } from '../ui';
+import { LoadMoreButton, QueryState } from '../common';
+import { CardList, Notice, SectionHeader, SkeletonRows } from '../ui';
 import RequesterRow from './RequesterRow';
 
-function RequesterList({ query: { currentData, hasNextPage, isFetchingNextPage, fetchNextPage } }) {
-  const { t } = useTranslation();
-
+function RequesterList({ query }) {
   return (
     <CardList>
-      {getListItems(currentData).map((exchangeRequest) => (
+      {getListItems(query.currentData).map((exchangeRequest) => (
         <RequesterRow key={exchangeRequest.id} exchangeRequest={exchangeRequest} />
       ))}
-      {hasNextPage && (
-        <Button
-          label={t('common.loadMore')}
-          variant="text"
-          isLoading={isFetchingNextPage}
-          onPress={fetchNextPage}
-        />
-      )}
+      {query.hasNextPage && <LoadMoreButton query={query} />}
     </CardList>
   );
 }

@@ -1,18 +1,16 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { useStyles } from '../../hooks/useStyles';
-import { useOfferableListings } from '../../hooks/useOfferableListings';
-import { Button, Column, FieldLabel } from '../ui';
+import { useOfferableListings } from '../../hooks/requests/useOfferableListings';
+import { LoadMoreButton } from '../common';
+import { Column, FieldLabel, ScrollRow } from '../ui';
 import OfferOption from './OfferOption';
 
 /** Selects at most one of the member's available Gives. It is not shown to a member who has none. */
 export default function OfferedListingField({ control }) {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const { field } = useController({ control, name: 'offeredListingId' });
   const { value: selectedId, onChange } = field;
-  const { listings, hasNextPage, fetchNextPage } = useOfferableListings(selectedId);
+  const { query, listings } = useOfferableListings(selectedId);
 
   if (listings.length === 0) {
     return null;
@@ -20,13 +18,7 @@ export default function OfferedListingField({ control }) {
   return (
     <Column gap="sm">
       <FieldLabel label={t('requests.sheet.offer')} detail={t('requests.sheet.optional')} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.list}
-        contentContainerStyle={styles.options}
-      >
+      <ScrollRow>
         {listings.map((listing) => (
           <OfferOption
             key={listing.id}
@@ -35,15 +27,8 @@ export default function OfferedListingField({ control }) {
             onPress={() => onChange(listing.id === selectedId ? null : listing.id)}
           />
         ))}
-        {hasNextPage && (
-          <Button label={t('common.loadMore')} variant="text" isCompact onPress={fetchNextPage} />
-        )}
-      </ScrollView>
+        {query.hasNextPage && <LoadMoreButton query={query} isCompact />}
+      </ScrollRow>
     </Column>
   );
 }
-
-const createStyles = ({ spacing }) => ({
-  list: { marginHorizontal: -spacing.lg },
-  options: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -1,8 +1,8 @@
 import { MAX_PICKUP_SPOT_LENGTH } from '@stoopside/domain/schemas/requests';
 import { useTranslation } from 'react-i18next';
-import { usePickupForm } from '../../hooks/usePickupForm';
-import { useRequestParty } from '../../hooks/useRequestParty';
-import { FormTextField } from '../common';
+import { usePickupForm } from '../../hooks/requests/usePickupForm';
+import { useRequestParty } from '../../hooks/requests/useRequestParty';
+import { FormTextField } from '../forms';
 import { BottomSheet } from '../modals';
 import { Text } from '../ui';
 import PickupTimesField from './PickupTimesField';

@@ -1,7 +1,7 @@
 import { MAX_PICKUP_TIME_COUNT } from '@stoopside/domain/schemas/requests';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import DateTimeField from '../events/DateTimeField';
+import { DateTimeField } from '../forms';
 import { Button, Column, FieldError, Row } from '../ui';
 
 export default function PickupTimesField({ control }) {

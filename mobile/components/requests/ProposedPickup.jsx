@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { usePickup } from '../../hooks/requests/usePickup';
+import { useRequestParty } from '../../hooks/requests/useRequestParty';
 import { useNow } from '../../hooks/useNow';
-import { usePickup } from '../../hooks/usePickup';
-import { useRequestParty } from '../../hooks/useRequestParty';
 import { Button } from '../ui';
 import CardPanel from './CardPanel';
 import DetailRow from './DetailRow';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRequestActions } from '../../hooks/requests/useRequestActions';
 import { useNow } from '../../hooks/useNow';
-import { useRequestActions } from '../../hooks/useRequestActions';
 import { getAcceptanceBlocker } from '../../utils/requestState';
 import { Row } from '../ui';
 import CardButton from './CardButton';

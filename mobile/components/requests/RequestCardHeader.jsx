@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useRequestParty } from '../../hooks/useRequestParty';
+import { useRequestParty } from '../../hooks/requests/useRequestParty';
 import { getRequestTitles } from '../../utils/requestState';
 import { Column, Row, Touchable } from '../ui';
-import ListingSummary from './ListingSummary';
+import ListingHeading from './ListingHeading';
 import RequestStateBadge from './RequestStateBadge';
 
 export default function RequestCardHeader({ exchangeRequest }) {
@@ -14,7 +14,7 @@ export default function RequestCardHeader({ exchangeRequest }) {
   const exchangeKind = returnDueAt ? 'loan' : listingKind;
 
   const summary = (
-    <ListingSummary
+    <ListingHeading
       listing={listing}
       caption={t(`requests.card.caption.${exchangeKind}.${role}`, { name: otherName })}
       title={getRequestTitles(exchangeRequest).title}
@@ -28,7 +28,7 @@ export default function RequestCardHeader({ exchangeRequest }) {
           <Touchable
             role="link"
             pressedScale={0.98}
-            onPress={() => navigation.push('ListingDetail', { listingId: listing.id })}
+            onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}
           >
             {summary}
           </Touchable>

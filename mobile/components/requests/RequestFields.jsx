@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
+import { NoteField } from '../forms';
 import { Card, Notice } from '../ui';
-import ListingSummary from './ListingSummary';
-import NoteField from './NoteField';
+import ListingHeading from './ListingHeading';
 import OfferedListingField from './OfferedListingField';
 import ReturnDateField from './ReturnDateField';
 
@@ -15,7 +15,7 @@ export default function RequestFields({ control, listing, isSwap }) {
   return (
     <>
       <Card>
-        <ListingSummary
+        <ListingHeading
           listing={listing}
           caption={t(`requests.sheet.caption.${listing.isLoan ? 'loan' : listing.kind}`, { name })}
           title={listing.title}

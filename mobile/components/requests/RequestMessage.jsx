@@ -1,4 +1,4 @@
-import { useRequestMessageText } from '../../hooks/useRequestMessageText';
+import { useRequestMessageText } from '../../hooks/requests/useRequestMessageText';
 import { useStyles } from '../../hooks/useStyles';
 import { Column, Icon, Row, Text } from '../ui';
 import RequestCard from './RequestCard';
@@ -34,8 +34,7 @@ export default function RequestMessage({ message, isLatest, otherProfile }) {
           </Text>
         </Row>
       )}
-      {/* The key resets the card's state when the list recycles this row. */}
-      {isLatest && <RequestCard key={message.id} requestId={message.requestId} />}
+      {isLatest && <RequestCard requestId={message.requestId} />}
     </Column>
   );
 }

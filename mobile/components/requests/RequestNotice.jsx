@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useRequestParty } from '../../hooks/requests/useRequestParty';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
-import { useRequestParty } from '../../hooks/useRequestParty';
+import { usePushScreen } from '../../hooks/usePushScreen';
 import { getAcceptanceBlocker } from '../../utils/requestState';
 import { Notice } from '../ui';
 
 /** What the member should know before acting on a request, if anything. */
 export default function RequestNotice({ exchangeRequest }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const { formatFirstName } = useFormatters();
   const { role, otherName: name } = useRequestParty(exchangeRequest);
   const now = useNow();
@@ -22,7 +22,7 @@ export default function RequestNotice({ exchangeRequest }) {
         tone="primary"
         title={t('requests.card.nextInLine', { name: formatFirstName(nextRequest.requester) })}
         message={t('requests.card.openNextRequest')}
-        onPress={() => navigation.push('ChatThread', { chatId: nextRequest.chatId })}
+        onPress={() => pushScreen('ChatThread', { chatId: nextRequest.chatId })}
       />
     );
   }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useRequestForm } from '../../hooks/useRequestForm';
+import { useRequestForm } from '../../hooks/requests/useRequestForm';
 import { QueryState } from '../common';
 import { BottomSheet } from '../modals';
 import { SkeletonRows } from '../ui';

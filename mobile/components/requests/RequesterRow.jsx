@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAge } from '../../hooks/useAge';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useStyles } from '../../hooks/useStyles';
-import { Avatar, Column, Row, Text, Touchable } from '../ui';
+import { ProfileSummary } from '../cards';
+import { Text, Touchable } from '../ui';
 import RequestStateBadge from './RequestStateBadge';
 
 export default function RequesterRow({ exchangeRequest }) {
   const { chatId, requester, note, terms, createdAt } = exchangeRequest;
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const { formatName } = useFormatters();
   const age = useAge(createdAt);
   const excerpt = note || terms;
 
@@ -19,16 +18,11 @@ export default function RequesterRow({ exchangeRequest }) {
       onPress={() => navigation.navigate('ChatThread', { chatId })}
       style={styles.row}
     >
-      <Row gap="md" stacksOnLargeText>
-        <Avatar profile={requester} />
-        <Column fills>
-          <Text variant="rowTitle">{formatName(requester)}</Text>
-          <Text variant="caption" color="textMuted">
-            {age}
-          </Text>
-        </Column>
-        <RequestStateBadge exchangeRequest={exchangeRequest} />
-      </Row>
+      <ProfileSummary
+        profile={requester}
+        details={[age]}
+        trailing={<RequestStateBadge exchangeRequest={exchangeRequest} />}
+      />
       {excerpt ? (
         <Text color="textMuted" numberOfLines={2}>
           {excerpt}

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import DateTimeField from '../events/DateTimeField';
+import { DateTimeField } from '../forms';
 
 export default function ReturnDateField({ control }) {
   const { t } = useTranslation();

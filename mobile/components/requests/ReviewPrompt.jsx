@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRequestParty } from '../../hooks/requests/useRequestParty';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
-import { useRequestParty } from '../../hooks/useRequestParty';
 import { useCreateReviewMutation } from '../../services/api/requests';
 import { Button, Celebration, Column, Row, Text } from '../ui';
 import CardButton from './CardButton';

@@ -6,7 +6,7 @@ import { getRequestTitles } from '../../utils/requestState';
 import { Text } from '../ui';
 import CardPanel from './CardPanel';
 import DetailRow from './DetailRow';
-import ListingSummary from './ListingSummary';
+import ListingHeading from './ListingHeading';
 
 const RETURN_DATE_FORMAT = { weekday: 'long', month: 'short', day: 'numeric' };
 
@@ -28,7 +28,7 @@ export default function TermsPanel({ exchangeRequest }) {
     >
       {terms ? <Text selectable>{terms}</Text> : null}
       {offeredTitle ? (
-        <ListingSummary
+        <ListingHeading
           isCompact
           listing={offeredListing}
           caption={t('requests.terms.inReturn')}

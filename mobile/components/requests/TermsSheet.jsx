@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useRequestParty } from '../../hooks/useRequestParty';
-import { useTermsForm } from '../../hooks/useTermsForm';
+import { useRequestParty } from '../../hooks/requests/useRequestParty';
+import { useTermsForm } from '../../hooks/requests/useTermsForm';
+import { NoteField } from '../forms';
 import { BottomSheet } from '../modals';
-import NoteField from './NoteField';
 import ReturnDateField from './ReturnDateField';
 import SubmitFooter from './SubmitFooter';
 

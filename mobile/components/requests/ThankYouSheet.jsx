@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useRequestParty } from '../../hooks/useRequestParty';
-import { useThankYouForm } from '../../hooks/useThankYouForm';
+import { useRequestParty } from '../../hooks/requests/useRequestParty';
+import { useThankYouForm } from '../../hooks/requests/useThankYouForm';
+import { NoteField } from '../forms';
 import { BottomSheet } from '../modals';
 import { ChoiceChips, Column, FieldError, FieldLabel, Text } from '../ui';
-import NoteField from './NoteField';
 import SubmitFooter from './SubmitFooter';
 
 /** `wouldAgain` is null until the member answers. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useDataExport } from '../../hooks/useDataExport';
+import { useDataExport } from '../../hooks/safety/useDataExport';
 import { MenuRow } from '../ui';
 
 export default function ExportDataRow() {

@@ -1,7 +1,7 @@
 import { REPORT_REASONS } from '@stoopside/domain/schemas/safety';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CardList, Column, FieldLabel, Icon, MenuRow } from '../ui';
+import { CardList, Column, FieldLabel, RadioRow } from '../ui';
 
 const ICON_BY_REASON = {
   harassment: 'account-alert-outline',
@@ -22,20 +22,12 @@ export default function ReasonField({ control }) {
       <FieldLabel label={t('safety.report.reasonLabel')} />
       <CardList>
         {REPORT_REASONS.map((reason) => (
-          <MenuRow
+          <RadioRow
             key={reason}
-            role="radio"
-            aria-checked={reason === value}
+            isSelected={reason === value}
             icon={ICON_BY_REASON[reason]}
             label={t(`safety.reasons.${reason}.label`)}
             detail={t(`safety.reasons.${reason}.detail`)}
-            trailing={
-              reason === value ? (
-                <Icon name="radiobox-marked" color="primary" />
-              ) : (
-                <Icon name="radiobox-blank" color="inputBorder" />
-              )
-            }
             onPress={() => onChange(reason)}
           />
         ))}

@@ -1,6 +1,5 @@
-import { MAX_NOTE_LENGTH } from '@stoopside/domain/limits';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '../common';
+import { NoteField } from '../forms';
 import { Notice } from '../ui';
 import ReasonField from './ReasonField';
 
@@ -10,15 +9,11 @@ export default function ReportForm({ control }) {
   return (
     <>
       <ReasonField control={control} />
-      <FormTextField
+      <NoteField
         control={control}
         name="note"
         label={t('safety.report.noteLabel')}
         placeholder={t('safety.report.notePlaceholder')}
-        characterLimit={MAX_NOTE_LENGTH}
-        autoCapitalize="sentences"
-        autoComplete="off"
-        multiline
       />
       <Notice icon="shield-check-outline" tone="primary" message={t('safety.report.privacy')} />
     </>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSavedSearches } from '../../hooks/useSavedSearches';
+import { useSavedSearches } from '../../hooks/search/useSavedSearches';
 import { Button } from '../ui';
 
 /** Saves `queryText`, or removes it once it is saved. */

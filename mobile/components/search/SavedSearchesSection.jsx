@@ -1,7 +1,7 @@
 import { MAX_SAVED_SEARCH_COUNT } from '@stoopside/domain/schemas/search';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../context/ConfirmContext';
-import { useSavedSearches } from '../../hooks/useSavedSearches';
+import { useSavedSearches } from '../../hooks/search/useSavedSearches';
 import { useStyles } from '../../hooks/useStyles';
 import { CardList, Column, IconButton, MenuRow, Notice, Row, SectionHeader, Text } from '../ui';
 

@@ -1,22 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { useStyles } from '../../hooks/useStyles';
-import { Chip } from '../ui';
+import { Chip, ScrollRow } from '../ui';
 
 export default function SearchFilters({ filterNames, selectedName, onSelect }) {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
 
   return (
-    <ScrollView
-      role="radiogroup"
-      aria-label={t('search.filters.label')}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <ScrollRow role="radiogroup" aria-label={t('search.filters.label')}>
       {filterNames.map((name) => (
         <Chip
           key={name}
@@ -26,11 +15,6 @@ export default function SearchFilters({ filterNames, selectedName, onSelect }) {
           onPress={() => onSelect(name)}
         />
       ))}
-    </ScrollView>
+    </ScrollRow>
   );
 }
-
-const createStyles = ({ spacing }) => ({
-  strip: { marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

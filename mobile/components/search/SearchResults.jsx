@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSearchResults } from '../../hooks/useSearchResults';
+import { useSearchResults } from '../../hooks/search/useSearchResults';
 import { ListingRow } from '../cards';
 import { ScreenList } from '../common';
 import { Column, Notice } from '../ui';

@@ -1,21 +1,14 @@
 // Search results mix several types, so each row starts with a badge that names its type.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWalkLabel } from '../../hooks/map/useWalkLabel';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useWalkLabel } from '../../hooks/useWalkLabel';
+import { WEEKDAY_DATE_TIME_FORMAT } from '../../utils/dateFormats';
 import { getEventKindStyle } from '../../utils/events';
 import { PIN_TYPES } from '../../utils/pinTypes';
 import { RowCard } from '../cards';
 import TimeLeftBadge from '../finds/TimeLeftBadge';
 import { Badge } from '../ui';
-
-const EVENT_TIME_FORMAT = {
-  weekday: 'short',
-  month: 'short',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: '2-digit',
-};
 
 export function FindResultRow({ find }) {
   const { t } = useTranslation();
@@ -33,7 +26,7 @@ export function FindResultRow({ find }) {
       }
       title={find.title}
       caption={[find.locationLabel, walkLabel].filter(Boolean).join(' · ')}
-      onPress={() => navigation.push('FindDetail', { findId: find.id })}
+      onPress={() => navigation.navigate('FindDetail', { findId: find.id })}
     />
   );
 }
@@ -43,7 +36,10 @@ export function EventResultRow({ event }) {
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const { icon, illustration } = getEventKindStyle(event.eventKind);
-  const startText = formatDate(event.startsAt, { ...EVENT_TIME_FORMAT, timeZone: event.timeZone });
+  const startText = formatDate(event.startsAt, {
+    ...WEEKDAY_DATE_TIME_FORMAT,
+    timeZone: event.timeZone,
+  });
 
   return (
     <RowCard
@@ -51,7 +47,7 @@ export function EventResultRow({ event }) {
       badges={<Badge tone="neutral" icon={icon} label={t(`events.kinds.${event.eventKind}`)} />}
       title={event.title}
       caption={`${startText} · ${event.locationLabel}`}
-      onPress={() => navigation.push('EventDetail', { eventId: event.id })}
+      onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
     />
   );
 }
@@ -68,7 +64,7 @@ export function PlaceResultRow({ place }) {
       badges={<Badge tone="neutral" icon={icon} label={t(`places.types.${place.placeType}`)} />}
       title={place.title}
       caption={walkLabel}
-      onPress={() => navigation.push('PlaceDetail', { placeId: place.id })}
+      onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
     />
   );
 }
@@ -84,7 +80,7 @@ export function OrganizationResultRow({ organization }) {
       badges={<Badge tone="neutral" icon="account-group" label={t('search.types.organization')} />}
       title={organization.title}
       caption={t('common.distance.about', { distance: formatDistance(organization.distanceM) })}
-      onPress={() => navigation.push('Organization', { orgId: organization.id })}
+      onPress={() => navigation.navigate('Organization', { orgId: organization.id })}
     />
   );
 }

@@ -4,7 +4,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useMe } from '../../hooks/useMe';
 import { useMutationRunner } from '../../hooks/useMutationRunner';
 import { useUpdateMeMutation } from '../../services/api/me';
-import ChoiceSheet from './ChoiceSheet';
+import { ChoiceSheet } from '../modals';
 
 const BROWSE_RADII_M = [MIN_BROWSE_RADIUS_M, 1600, 3200, 4800, MAX_BROWSE_RADIUS_M];
 

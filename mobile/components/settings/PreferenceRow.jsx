@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { updatePreferences } from '../../store/preferencesSlice';
+import { ChoiceSheet } from '../modals';
 import { MenuRow } from '../ui';
-import ChoiceSheet from './ChoiceSheet';
 
 /** Shows the preference `name` of this phone, and opens a ChoiceSheet with its `options`. */
 export default function PreferenceRow({ name, icon, label, message, options }) {

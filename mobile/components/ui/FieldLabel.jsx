@@ -1,7 +1,12 @@
+import { useStyles } from '../../hooks/useStyles';
+import Button from './Button';
 import Row from './Row';
 import Text from './Text';
 
-export default function FieldLabel({ label, detail, detailColor = 'textMuted' }) {
+/** `action` holds the props of a text Button beside the label. */
+export default function FieldLabel({ label, detail, detailColor = 'textMuted', action }) {
+  const styles = useStyles(createStyles);
+
   return (
     <Row isSpread wraps>
       <Text variant="rowTitle">{label}</Text>
@@ -10,6 +15,11 @@ export default function FieldLabel({ label, detail, detailColor = 'textMuted' })
           {detail}
         </Text>
       ) : null}
+      {action && <Button variant="text" isCompact style={styles.action} {...action} />}
     </Row>
   );
 }
+
+const createStyles = ({ spacing }) => ({
+  action: { maxWidth: '100%', marginVertical: -spacing.sm, paddingHorizontal: 0 },
+});

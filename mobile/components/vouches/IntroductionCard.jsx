@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useProfileFormatters } from '../../hooks/profiles/useProfileFormatters';
 import { useAge } from '../../hooks/useAge';
-import { useProfileFormatters } from '../../hooks/useProfileFormatters';
-import ProfileSummary from '../profiles/ProfileSummary';
-import Quote from '../profiles/Quote';
-import { Button, Card } from '../ui';
+import { ProfileSummary } from '../cards';
+import { Button, Card, Quote } from '../ui';
 
 export default function IntroductionCard({ introduction }) {
   const { t } = useTranslation();
@@ -22,7 +21,7 @@ export default function IntroductionCard({ introduction }) {
         icon="handshake-outline"
         variant="secondary"
         isCompact
-        onPress={() => navigation.push('VouchConfirm', { token: introduction.vouchToken })}
+        onPress={() => navigation.navigate('VouchConfirm', { token: introduction.vouchToken })}
       />
     </Card>
   );

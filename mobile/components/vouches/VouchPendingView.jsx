@@ -2,16 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/useMe';
 import { useShareLink } from '../../hooks/useShareLink';
-import { useStyles } from '../../hooks/useStyles';
 import { HeroMessage, HeroScreen, OfflineBanner } from '../common';
-import InfoRow from '../profiles/InfoRow';
-import { Button, CardList, Column, MenuRow } from '../ui';
+import { Button, CardList, InfoRow, MenuRow } from '../ui';
 import VouchLinkCard from './VouchLinkCard';
 
 export default function VouchPendingView() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles(createStyles);
   const { getLinkUrl, shareLink } = useShareLink();
   const me = useMe();
   const path = `vouch/${me.vouchToken}`;
@@ -45,19 +42,19 @@ export default function VouchPendingView() {
       <OfflineBanner />
       <VouchLinkCard url={getLinkUrl(path)} />
       <CardList>
-        <Column gap="md" style={styles.facts}>
-          <InfoRow
-            icon="check"
-            title={t('vouches.wait.browseTitle')}
-            detail={t('vouches.wait.browseDetail')}
-          />
-          <InfoRow
-            icon="lock-outline"
-            tone="accent"
-            title={t('vouches.wait.lockedTitle')}
-            detail={t('vouches.wait.lockedDetail')}
-          />
-        </Column>
+        <InfoRow
+          isCompact
+          icon="check"
+          title={t('vouches.wait.browseTitle')}
+          text={t('vouches.wait.browseDetail')}
+        />
+        <InfoRow
+          isCompact
+          icon="lock-outline"
+          tone="accent"
+          title={t('vouches.wait.lockedTitle')}
+          text={t('vouches.wait.lockedDetail')}
+        />
         <MenuRow
           icon={me.introduction ? 'check' : 'hand-wave-outline'}
           label={t('vouches.introduction.title')}
@@ -70,7 +67,3 @@ export default function VouchPendingView() {
     </HeroScreen>
   );
 }
-
-const createStyles = ({ spacing }) => ({
-  facts: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-});

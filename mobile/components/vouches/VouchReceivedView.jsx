@@ -6,9 +6,8 @@ import { useMe } from '../../hooks/useMe';
 import { useStyles } from '../../hooks/useStyles';
 import { formatWelcomeMessage } from '../../utils/formatWelcomeMessage';
 import { HeroScreen } from '../common';
-import InfoRow from '../profiles/InfoRow';
 import ProfileCard from '../profiles/ProfileCard';
-import { Button, Card, Celebration, Column, Text } from '../ui';
+import { Button, CardList, Celebration, Column, InfoRow, Text } from '../ui';
 
 export default function VouchReceivedView() {
   const { t } = useTranslation();
@@ -40,26 +39,29 @@ export default function VouchReceivedView() {
       }
     >
       {voucher && <ProfileCard profileId={voucher.id} summary={voucher} />}
-      <Card>
+      <CardList>
         <InfoRow
+          isCompact
           icon="gift-outline"
           title={t('vouches.unlocked.postTitle')}
-          detail={t('vouches.unlocked.postDetail')}
+          text={t('vouches.unlocked.postDetail')}
         />
         <InfoRow
+          isCompact
           icon="chat-outline"
           title={t('vouches.unlocked.chatTitle')}
-          detail={t('vouches.unlocked.chatDetail')}
+          text={t('vouches.unlocked.chatDetail')}
         />
         <InfoRow
+          isCompact
           icon="handshake-outline"
           title={t('vouches.unlocked.vouchTitle')}
-          detail={t('vouches.unlocked.vouchDetail', {
+          text={t('vouches.unlocked.vouchDetail', {
             max: MAX_VOUCHES_PER_WINDOW,
             windowDays: VOUCH_WINDOW_DAYS,
           })}
         />
-      </Card>
+      </CardList>
     </HeroScreen>
   );
 }

@@ -1,16 +1,14 @@
 import { MAX_VOUCHES_PER_WINDOW, VOUCH_WINDOW_DAYS } from '@stoopside/domain/schemas/vouches';
 import { useTranslation } from 'react-i18next';
+import { useProfileFormatters } from '../../hooks/profiles/useProfileFormatters';
 import { useAge } from '../../hooks/useAge';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useProfileFormatters } from '../../hooks/useProfileFormatters';
-import InfoRow from '../profiles/InfoRow';
+import { DATE_TIME_FORMAT } from '../../utils/dateFormats';
 import ProfileBannerCard from '../profiles/ProfileBannerCard';
 import ProfileInterests from '../profiles/ProfileInterests';
-import Quote from '../profiles/Quote';
-import { Card, Notice } from '../ui';
+import { CardList, InfoRow, Notice, Quote } from '../ui';
 
 const QUOTA = { max: MAX_VOUCHES_PER_WINDOW, windowDays: VOUCH_WINDOW_DAYS };
-const TIME_FORMAT = { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' };
 
 /** Who is asking, and what a vouch means. `vouchLink` is the response of GET /vouch-links/:token. */
 export default function VouchRequestDetails({ vouchLink }) {
@@ -27,7 +25,7 @@ export default function VouchRequestDetails({ vouchLink }) {
           icon="clock-outline"
           title={t('vouches.confirm.limitTitle', QUOTA)}
           message={t('vouches.confirm.limitDetail', {
-            time: formatDate(nextAllowedAt, TIME_FORMAT),
+            time: formatDate(nextAllowedAt, DATE_TIME_FORMAT),
           })}
         />
       )}
@@ -43,19 +41,21 @@ export default function VouchRequestDetails({ vouchLink }) {
         {profile.introduction ? <Quote text={profile.introduction} /> : null}
         <ProfileInterests profile={profile} />
       </ProfileBannerCard>
-      <Card>
+      <CardList>
         <InfoRow
+          isCompact
           icon="shield-check-outline"
           title={t('vouches.confirm.publicTitle')}
-          detail={t('vouches.confirm.publicDetail')}
+          text={t('vouches.confirm.publicDetail')}
         />
         <InfoRow
+          isCompact
           icon="ticket-confirmation-outline"
           tone="accent"
           title={t('vouches.confirm.remaining', { count: remainingCount })}
-          detail={t('vouches.confirm.quotaDetail', QUOTA)}
+          text={t('vouches.confirm.quotaDetail', QUOTA)}
         />
-      </Card>
+      </CardList>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { File, Paths } from 'expo-file-system';
 import { openSettings, openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Appearance, Share } from 'react-native';
 
 /** Hand-offs to the operating system and to other apps. */
 export const system = {
@@ -17,4 +17,7 @@ export const system = {
   writeClipboard: (text) => setStringAsync(text),
   openUrl: (url) => openURL(url),
   openSettings: () => openSettings(),
+
+  /** Applies 'light', 'dark' or 'system' to the parts that the system draws, such as pickers. */
+  setColorScheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'auto' : theme),
 };

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Appearance, Share } from 'react-native';
 import { system } from './system';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -12,6 +12,14 @@ describe('system', () => {
     await system.shareLink({ message: 'Oak chair', url: 'https://example.org/l/finds/1' });
 
     expect(share).toHaveBeenCalledWith({ message: 'Oak chair\nhttps://example.org/l/finds/1' });
+  });
+
+  it("removes the color scheme override for the theme 'system'", () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+    system.setColorScheme('system');
+
+    expect(setColorScheme).toHaveBeenCalledWith('auto');
   });
 
   it('shares a file that holds the text', async () => {

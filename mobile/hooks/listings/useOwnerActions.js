@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../../context/ToastContext';
+import {
+  useBumpListingMutation,
+  useCloseListingMutation,
+  useRelistListingMutation,
+} from '../../services/api/listings';
+import { useConfirmedMutation } from '../useConfirmedMutation';
+import { useFormatters } from '../useFormatters';
+import { useMutationRunner } from '../useMutationRunner';
+
+const NEXT_BUMP_FORMAT = { weekday: 'long', hour: 'numeric', minute: '2-digit' };
+
+/** What an owner can do with a listing. `bumpListing` and `closeListing` resolve to whether they succeeded. */
+export function useOwnerActions(listingId) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirmMutation = useConfirmedMutation();
+  const showToast = useToast();
+  const runMutation = useMutationRunner();
+  const { formatDate } = useFormatters();
+  const [sendBump, { isLoading: isBumping }] = useBumpListingMutation();
+  const [sendClose, { isLoading: isClosing }] = useCloseListingMutation();
+  const [sendRelist, { isLoading: isRelisting }] = useRelistListingMutation();
+
+  async function bumpListing() {
+    const { error } = await sendBump(listingId);
+    if (!error) {
+      showToast(t('listings.bump.done'));
+    } else if (error.code === 'bump_too_soon') {
+      const time = formatDate(error.details.nextAllowedAt, NEXT_BUMP_FORMAT);
+      showToast(t('listings.bump.tooSoon', { time }), 'info');
+    } else {
+      showToast(error.message, 'error');
+    }
+    return !error;
+  }
+
+  function closeListing() {
+    return confirmMutation({
+      title: t('listings.close.title'),
+      message: t('listings.close.message'),
+      confirmLabel: t('listings.close.confirm'),
+      isDestructive: true,
+      startMutation: () => sendClose(listingId),
+      successMessage: t('listings.close.done'),
+    });
+  }
+
+  return {
+    isBumping,
+    isClosing,
+    isRelisting,
+    bumpListing,
+    closeListing,
+    relistListing: () => runMutation(sendRelist(listingId), t('listings.relist.done')),
+    openEditor: () => navigation.navigate('ComposeListing', { listingId }),
+  };
+}

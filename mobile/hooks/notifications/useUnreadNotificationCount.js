@@ -1,0 +1,5 @@
+import { useCountUnreadNotificationsQuery } from '../../services/api/notifications';
+
+export function useUnreadNotificationCount() {
+  return useCountUnreadNotificationsQuery().data?.count ?? 0;
+}

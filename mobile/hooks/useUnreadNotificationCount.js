@@ -1,5 +1,0 @@
-import { useCountUnreadNotificationsQuery } from '../services/api/notifications';
-
-export function useUnreadNotificationCount() {
-  return useCountUnreadNotificationsQuery().data?.count ?? 0;
-}
