@@ -14,6 +14,7 @@ export default function MenuRow({
   isDestructive,
   trailing,
   onPress,
+  style,
   ...props
 }) {
   const styles = useStyles(createStyles);
@@ -25,7 +26,7 @@ export default function MenuRow({
       accessibilityHint={detail}
       pressedScale={0.98}
       onPress={() => onPress()}
-      style={[styles.row, isLargeText && trailing && styles.wrapping]}
+      style={[styles.row, style]}
       {...props}
     >
       {icon && !isLargeText && (
@@ -47,7 +48,6 @@ export default function MenuRow({
 }
 
 const createStyles = ({ spacing }) => ({
-  wrapping: { flexWrap: 'wrap' },
   row: {
     minHeight: 60,
     flexDirection: 'row',

@@ -7,6 +7,7 @@ import MenuRow from './MenuRow';
 export default function SwitchRow({ value, onChange, ...rowProps }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
 
   return (
     <MenuRow
@@ -23,9 +24,13 @@ export default function SwitchRow({ value, onChange, ...rowProps }) {
           />
         </View>
       }
+      style={isLargeText && styles.wrapping}
       {...rowProps}
     />
   );
 }
 
-const createStyles = () => ({ indicator: { pointerEvents: 'none' } });
+const createStyles = () => ({
+  wrapping: { flexWrap: 'wrap' },
+  indicator: { pointerEvents: 'none' },
+});
