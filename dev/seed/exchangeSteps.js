@@ -5,6 +5,7 @@ import {
   convertToWallClock,
 } from '@stoopside/server/modules/organizations/timeZones';
 import { createMessage } from '../testing/factories/chats.js';
+import { createLike } from '../testing/factories/listings.js';
 import { requireSuccess } from '../testing/factories/responses.js';
 import { seedListing } from './listings.js';
 
@@ -25,8 +26,8 @@ export function markChatRead(reader, chatId) {
 
 /** The owner of each listing likes the other listing. The second like posts the message. */
 export async function seedMutualLike(firstListing, secondListing) {
-  await requireSuccess(firstListing.owner.api.post('/likes', { listingId: secondListing.id }));
-  await requireSuccess(secondListing.owner.api.post('/likes', { listingId: firstListing.id }));
+  await createLike(firstListing.owner, secondListing);
+  await createLike(secondListing.owner, firstListing);
 }
 
 /** Returns the ISO time of `timeOfDay` ('HH:mm') in Brooklyn, `dayCount` days from today. */

@@ -8,11 +8,18 @@ const SCRIPT_SEQUENCES = [
   ['lint', 'test:release'],
 ];
 
+// Babel and React allocate many short-lived objects, which a larger young generation collects faster.
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+
 /** Runs an npm script and prints its output in one piece when it ends. */
 async function runScript(name) {
   process.stdout.write(`Running ${name}\n`);
   const startTimeMs = Date.now();
-  const child = spawn(`npm run ${name}`, { shell: true, stdio: ['ignore', 'pipe', 'pipe'] });
+  const child = spawn(`npm run ${name}`, {
+    shell: true,
+    env: { ...process.env, NODE_OPTIONS },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
   const outputChunks = [];
   child.stdout.on('data', (chunk) => outputChunks.push(chunk));
   child.stderr.on('data', (chunk) => outputChunks.push(chunk));

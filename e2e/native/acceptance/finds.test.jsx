@@ -15,7 +15,7 @@ const { server, phone } = setUpTestApp();
 
 describe('acceptance check 8: find with photos', () => {
   async function composeFindWithThreePhotos() {
-    const member = await composeFind();
+    const member = await composeFind(phone);
     for (const photoCount of [2, 3]) {
       await press('Add a photo');
       await press('Take a photo');

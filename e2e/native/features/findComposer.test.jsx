@@ -23,7 +23,7 @@ describe('the find composer', () => {
       isDenied: true,
       coordinates: null,
     });
-    const member = await composeFind();
+    const member = await composeFind(phone);
     await screen.findByText('Location is off for Stoopside');
 
     await fireEvent(screen.getByTestId('map'), 'mapPress', corner);
@@ -33,7 +33,7 @@ describe('the find composer', () => {
 
   it('takes the corner from a pasted link', async () => {
     phone.services.system.readClipboard.mockResolvedValue('Here: geo:40.6777,-73.9688');
-    const member = await composeFind();
+    const member = await composeFind(phone);
 
     await press('Paste a link');
 
@@ -42,7 +42,7 @@ describe('the find composer', () => {
 
   it("reads GPS again when a restored draft's only photo is replaced", async () => {
     const newCorner = offsetFromHome({ northM: 600 });
-    const member = await composeFind();
+    const member = await composeFind(phone);
     await press('Close');
     phone.services.location.requestPosition.mockResolvedValue({ coordinates: newCorner });
     await press('Pin a find');
@@ -56,7 +56,7 @@ describe('the find composer', () => {
 
   it('says why a short link gives no corner', async () => {
     phone.services.system.readClipboard.mockResolvedValue('https://maps.app.goo.gl/Zy9XwVu8');
-    await composeFind();
+    await composeFind(phone);
 
     await press('Paste a link');
 

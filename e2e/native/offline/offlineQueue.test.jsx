@@ -91,7 +91,7 @@ describe('the offline queue', () => {
 
 describe('a find pinned offline', () => {
   async function queueFindOffline() {
-    await composeFind();
+    await composeFind(phone);
     await screen.findByDisplayValue('Dean St');
     await phone.setAirplaneMode(true);
     await press('Pin it');
