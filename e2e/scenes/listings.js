@@ -5,6 +5,8 @@ import { createAcceptedRequest } from '@stoopside/dev/testing/factories/requests
 
 const openAsRosa = ({ openApp, seed }, path) => openApp({ member: seed.members.rosa, path });
 const openDetail = (tools, { id }) => openAsRosa(tools, `listings/${id}`);
+// A listing that the feed holds would open at once from the cache.
+const openUncachedDetail = (tools) => openDetail(tools, { id: randomUUID() });
 
 export const SCENES = {
   detail: (tools) => openDetail(tools, tools.seed.listings.bike),
@@ -16,12 +18,12 @@ export const SCENES = {
 
   async 'detail-loading'(tools) {
     await tools.holdRequests('/listings/');
-    await openDetail(tools, tools.seed.listings.bike);
+    await openUncachedDetail(tools);
   },
 
   async 'detail-error'(tools) {
     await tools.failRequests('/listings/');
-    await openDetail(tools, tools.seed.listings.bike);
+    await openUncachedDetail(tools);
   },
 
   async 'detail-saves'(tools) {

@@ -53,5 +53,12 @@ export const SCENES = {
     await press('Delete my account');
   },
 
+  async 'deletion-done'({ openApp, press, seed, waitForText }) {
+    await openApp({ member: seed.members.rosa, path: 'delete-account' });
+    await press('Delete my account');
+    await press('Delete for good');
+    await waitForText('Your block has what you need.');
+  },
+
   suspended: ({ openApp, seed }) => openApp({ member: seed.safety.suspendedMember }),
 };

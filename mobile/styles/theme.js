@@ -62,7 +62,14 @@ const DARK_COLORS = {
   backdrop: 'rgba(0, 0, 0, 0.7)',
 };
 
-export const TINTS = ['#FFE3C2', '#CDEAFE', '#FDE0E6', '#DFF3C9', '#E7DEFC', '#FFF0B3'];
+export const TINTS = {
+  orange: '#FFE3C2',
+  blue: '#CDEAFE',
+  pink: '#FDE0E6',
+  green: '#DFF3C9',
+  purple: '#E7DEFC',
+  yellow: '#FFF0B3',
+};
 
 export const MIN_TARGET_SIZE = 44;
 
@@ -103,8 +110,9 @@ export const DARK_THEME = {
   shadows: { card: '0 2px 10px rgba(0, 0, 0, 0.2)', raised: '0 4px 18px rgba(0, 0, 0, 0.5)' },
 };
 
-/** Returns the same tint for the same id on every device. */
+/** `id` is a key of TINTS, or any other text, which gets the same tint on every device. */
 export function getTint(id) {
   const checksum = Array.from(id).reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return TINTS[checksum % TINTS.length];
+  const tints = Object.values(TINTS);
+  return TINTS[id] ?? tints[checksum % tints.length];
 }

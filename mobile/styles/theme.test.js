@@ -48,7 +48,7 @@ describe.each([
     expect(getContrast(colors[foreground], colors[background])).toBeGreaterThanOrEqual(4.5);
   });
 
-  it.each(TINTS)('gives onTint on %s a contrast of at least 4.5', (tint) => {
+  it.each(Object.values(TINTS))('gives onTint on %s a contrast of at least 4.5', (tint) => {
     expect(getContrast(colors.onTint, tint)).toBeGreaterThanOrEqual(4.5);
   });
 

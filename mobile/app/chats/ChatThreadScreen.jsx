@@ -14,6 +14,7 @@ import { OfflineBanner, QueryState, Screen, ScreenScroll } from '../../component
 import { RequestSheet } from '../../components/requests';
 import { useChatThread } from '../../hooks/chats/useChatThread';
 import { useStyles } from '../../hooks/useStyles';
+import { getChatResourceKey } from '../../store/queuedMessages';
 
 export default function ChatThreadScreen({ route }) {
   const { chatId, listingId, draftKey } = route.params;
@@ -62,7 +63,7 @@ export default function ChatThreadScreen({ route }) {
           <ThreadFooter
             chat={chat}
             listingId={listingId}
-            draftKey={draftKey ?? `chat:${chatId}`}
+            draftKey={draftKey ?? getChatResourceKey(chatId)}
             onRequest={setNewRequest}
           />
         )}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { HeroMessage, HeroScreen } from '../../components/common';
-import { ContactCard, FaqItem } from '../../components/help';
+import { ContactCard, FaqItem, RulesRow } from '../../components/help';
 import { CardList, MenuRow, SectionHeader, Text } from '../../components/ui';
 
 const FAQ_TOPICS = [
@@ -42,11 +42,7 @@ export default function HelpScreen({ navigation }) {
       <ContactCard />
       <SectionHeader title={t('help.about')} />
       <CardList>
-        <MenuRow
-          icon="handshake-outline"
-          label={t('help.rules')}
-          onPress={() => navigation.navigate('CommunityRules')}
-        />
+        <RulesRow />
         <MenuRow
           icon="lock-outline"
           label={t('help.privacy')}

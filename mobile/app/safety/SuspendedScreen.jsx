@@ -1,14 +1,14 @@
 import { MINUTE_MS } from '@stoopside/domain/durations';
 import { useTranslation } from 'react-i18next';
 import { HeroMessage, HeroScreen } from '../../components/common';
-import { ContactCard } from '../../components/help';
+import { ContactCard, RulesRow } from '../../components/help';
 import { AccountDataMenu } from '../../components/safety';
 import { Button, CardList, InfoRow, MenuRow, SectionHeader } from '../../components/ui';
 import { useToast } from '../../context/ToastContext';
 import { useSignOut } from '../../hooks/session/useSignOut';
 import { useGetMeQuery } from '../../services/api/me';
 
-export default function SuspendedScreen({ navigation }) {
+export default function SuspendedScreen() {
   const { t } = useTranslation();
   const showToast = useToast();
   const { signOut } = useSignOut();
@@ -58,11 +58,7 @@ export default function SuspendedScreen({ navigation }) {
       </CardList>
       <ContactCard />
       <CardList>
-        <MenuRow
-          icon="handshake-outline"
-          label={t('help.rules')}
-          onPress={() => navigation.navigate('CommunityRules')}
-        />
+        <RulesRow />
         <MenuRow
           icon="logout"
           label={t('settings.signOut.label')}

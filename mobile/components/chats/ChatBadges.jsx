@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useQueuedItems } from '../../hooks/sync/useQueuedItems';
 import { useStyles } from '../../hooks/useStyles';
+import { getChatResourceKey } from '../../store/queuedMessages';
 import { Badge, Row } from '../ui';
 
 const TONE_BY_REQUEST_STATE = { received: 'accent', accepted: 'primary', sent: 'neutral' };
@@ -9,7 +10,7 @@ export default function ChatBadges({ chat: { id, requestState, isReadOnly } }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const unsentItems = useQueuedItems(
-    ({ resourceKey, status }) => resourceKey === `chat:${id}` && status === 'waiting',
+    ({ resourceKey, status }) => resourceKey === getChatResourceKey(id) && status === 'waiting',
   );
 
   if (!requestState && !isReadOnly && unsentItems.length === 0) {

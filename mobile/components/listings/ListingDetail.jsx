@@ -31,7 +31,7 @@ export default function ListingDetail({ listing, onRefresh }) {
     >
       <OfflineBanner />
       <ListingSummary listing={listing} />
-      {listing.orgId !== null && (
+      {listing.orgName !== null && (
         <CardList>
           <MenuRow
             icon="account-group-outline"

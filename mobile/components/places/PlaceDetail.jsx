@@ -1,7 +1,7 @@
 import { STOCKED_PLACE_TYPES } from '@stoopside/domain/places';
 import { useTranslation } from 'react-i18next';
 import { useStockFormatter } from '../../hooks/map/useStockFormatter';
-import { PIN_TYPES } from '../../utils/pinTypes';
+import { getPlacePhoto, PIN_TYPES } from '../../utils/pinTypes';
 import { OfflineBanner, PhotoScreen } from '../common';
 import DirectionsButton from '../map/DirectionsButton';
 import DirectionsCard from '../map/DirectionsCard';
@@ -18,8 +18,7 @@ export default function PlaceDetail({ place, onRefresh }) {
   return (
     <PhotoScreen
       photoUrls={[]}
-      illustration={PIN_TYPES[type].illustration}
-      tintId={type}
+      {...getPlacePhoto(type)}
       footer={<DirectionsButton destination={destination} />}
       onRefresh={onRefresh}
     >

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStockFormatter } from '../../hooks/map/useStockFormatter';
 import { useWalkLabel } from '../../hooks/map/useWalkLabel';
-import { PIN_TYPES } from '../../utils/pinTypes';
+import { getPlacePhoto } from '../../utils/pinTypes';
 import { RowCard } from '../cards';
 import { Badge } from '../ui';
 
@@ -15,7 +15,7 @@ export default function PlaceRow({ place, onPress }) {
 
   return (
     <RowCard
-      photo={{ illustration: PIN_TYPES[place.type].illustration, tintId: place.type }}
+      photo={getPlacePhoto(place.type)}
       badges={stockBadge && <Badge {...stockBadge} />}
       title={place.name}
       caption={`${t(`places.types.${place.type}`)} · ${walkLabel}`}

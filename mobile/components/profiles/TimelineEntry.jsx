@@ -20,14 +20,19 @@ function getDirection({ given, received }) {
   return given ? 'to' : 'from';
 }
 
-/** Lists `{ verbKey, title }` for each side of the exchange, with an unnamed return last. */
+/** Lists `{ verbKey, title }` for each side of the exchange. A side that only the terms describe has no title. */
 function listSides({ given, received }) {
-  const givenSide = given && { verbKey: given.isLoan ? 'lent' : 'gave', title: given.title };
-  const receivedSide = received && {
-    verbKey: received.isLoan ? 'borrowed' : 'received',
-    title: received.title,
-  };
-  return (given?.title ? [givenSide, receivedSide] : [receivedSide, givenSide]).filter(Boolean);
+  const isTrade = given && received;
+  if (isTrade && !given.title) {
+    return [{ verbKey: received.isLoan ? 'borrowed' : 'tradedFor', title: received.title }];
+  }
+  if (isTrade && !received.title) {
+    return [{ verbKey: given.isLoan ? 'lent' : 'traded', title: given.title }];
+  }
+  return [
+    given && { verbKey: given.isLoan ? 'lent' : 'gave', title: given.title },
+    received && { verbKey: received.isLoan ? 'borrowed' : 'received', title: received.title },
+  ].filter(Boolean);
 }
 
 /** With `hasConnector` a line leads down to the next entry. */
@@ -54,19 +59,14 @@ export default function TimelineEntry({ entry, hasConnector }) {
       <Column fills>
         {listSides(entry).map(({ verbKey, title }) => (
           <Text key={verbKey}>
-            {t(`profiles.timeline.${verbKey}`)}{' '}
-            {title ? <Text variant="label">{title}</Text> : t('profiles.timeline.unnamedReturn')}
+            {t(`profiles.timeline.${verbKey}`)} <Text variant="label">{title}</Text>
           </Text>
         ))}
         <Text variant="caption" color="textMuted">
           {t(`profiles.timeline.${direction}`, { name: formatName(otherProfile) })} · {date}
         </Text>
-        {terms ? (
-          <Text variant="caption" color="textMuted">
-            {t('profiles.timeline.terms', { terms })}
-          </Text>
-        ) : null}
-        {thankYou ? <Quote text={thankYou} style={styles.thankYou} /> : null}
+        {terms ? <Quote text={terms} style={styles.quote} /> : null}
+        {thankYou ? <Quote text={thankYou} style={styles.quote} /> : null}
       </Column>
     </View>
   );
@@ -82,5 +82,5 @@ const createStyles = ({ colors, spacing, radii }) => ({
     borderRadius: radii.round,
     backgroundColor: colors.border,
   },
-  thankYou: { marginTop: spacing.sm },
+  quote: { marginTop: spacing.sm },
 });

@@ -8,8 +8,9 @@ import { Button, Card, IconButton, Row } from '../ui';
 export default function BlockedProfileRow({ profileBlock: { profile, createdAt } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatName } = useFormatters();
   const { confirmUnblock } = useProfileBlock();
+  const name = formatName(profile);
 
   return (
     <Card>
@@ -20,17 +21,17 @@ export default function BlockedProfileRow({ profileBlock: { profile, createdAt }
           <Row gap="xs" wraps>
             <IconButton
               icon="flag-outline"
-              label={t('safety.blocked.report', { name: profile.displayName })}
+              label={t('safety.blocked.report', { name })}
               onPress={() =>
                 navigation.navigate('Report', { targetType: 'profile', targetId: profile.id })
               }
             />
             <Button
               label={t('safety.unblock.confirm')}
-              accessibilityHint={profile.displayName}
+              accessibilityHint={name}
               variant="secondary"
               isCompact
-              onPress={() => confirmUnblock(profile)}
+              onPress={() => confirmUnblock({ ...profile, displayName: name })}
             />
           </Row>
         }

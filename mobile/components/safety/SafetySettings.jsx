@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks/useMe';
+import RulesRow from '../help/RulesRow';
 import { CardList, MenuRow, SectionHeader } from '../ui';
 import AccountDataMenu from './AccountDataMenu';
 
@@ -27,11 +28,7 @@ export default function SafetySettings() {
           label={t('safety.blocked.title')}
           onPress={() => navigation.navigate('BlockedProfiles')}
         />
-        <MenuRow
-          icon="handshake-outline"
-          label={t('help.rules')}
-          onPress={() => navigation.navigate('CommunityRules')}
-        />
+        <RulesRow />
         <MenuRow
           icon="lifebuoy"
           label={t('help.title')}

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useStyles } from '../../hooks/useStyles';
-import { TINTS } from '../../styles/theme';
 import { Card, Column, Grid, Photo, SectionHeader, Text } from '../ui';
 
 const SUGGESTIONS = [
-  { name: 'chairs', illustration: 'chair' },
-  { name: 'repairs', illustration: 'tools' },
-  { name: 'fridges', illustration: 'fridge' },
-  { name: 'gardens', illustration: 'seedling' },
-  { name: 'books', illustration: 'books' },
-  { name: 'lessons', illustration: 'lightBulb' },
+  { name: 'chairs', illustration: 'chair', tintId: 'orange' },
+  { name: 'repairs', illustration: 'tools', tintId: 'pink' },
+  { name: 'fridges', illustration: 'fridge', tintId: 'blue' },
+  { name: 'gardens', illustration: 'seedling', tintId: 'green' },
+  { name: 'books', illustration: 'books', tintId: 'purple' },
+  { name: 'lessons', illustration: 'lightBulb', tintId: 'yellow' },
 ];
 
 export default function SearchSuggestions({ onSearch }) {
@@ -20,16 +19,13 @@ export default function SearchSuggestions({ onSearch }) {
     <Column gap="md">
       <SectionHeader title={t('search.suggestions.title')} />
       <Grid>
-        {SUGGESTIONS.map(({ name, illustration }, index) => (
+        {SUGGESTIONS.map(({ name, ...photo }) => (
           <Card
             key={name}
             onPress={() => onSearch(t(`search.suggestions.${name}`))}
             style={styles.card}
           >
-            <Photo
-              illustration={illustration}
-              style={[styles.photo, { backgroundColor: TINTS[index] }]}
-            />
+            <Photo {...photo} style={styles.photo} />
             <Column fills>
               <Text variant="rowTitle">{t(`search.suggestions.${name}`)}</Text>
             </Column>

@@ -5,7 +5,7 @@ import { useWalkLabel } from '../../hooks/map/useWalkLabel';
 import { useFormatters } from '../../hooks/useFormatters';
 import { WEEKDAY_DATE_TIME_FORMAT } from '../../utils/dateFormats';
 import { getEventKindStyle } from '../../utils/events';
-import { PIN_TYPES } from '../../utils/pinTypes';
+import { getPlacePhoto, PIN_TYPES } from '../../utils/pinTypes';
 import { RowCard } from '../cards';
 import TimeLeftBadge from '../finds/TimeLeftBadge';
 import { Badge } from '../ui';
@@ -56,11 +56,11 @@ export function PlaceResultRow({ place }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const walkLabel = useWalkLabel(place.distanceM);
-  const { icon, illustration } = PIN_TYPES[place.placeType];
+  const { icon } = PIN_TYPES[place.placeType];
 
   return (
     <RowCard
-      photo={{ illustration, tintId: place.placeType }}
+      photo={getPlacePhoto(place.placeType)}
       badges={<Badge tone="neutral" icon={icon} label={t(`places.types.${place.placeType}`)} />}
       title={place.title}
       caption={walkLabel}

@@ -1,5 +1,6 @@
 import { Switch, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import MenuRow from './MenuRow';
 

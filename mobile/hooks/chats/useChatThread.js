@@ -8,6 +8,7 @@ import {
   useGetChatQuery,
   useListMessagesInfiniteQuery,
 } from '../../services/api/chats';
+import { getChatResourceKey } from '../../store/queuedMessages';
 import { createThreadRows } from '../../utils/threadRows';
 import { useQueuedItems } from '../sync/useQueuedItems';
 import { useMe } from '../useMe';
@@ -24,7 +25,9 @@ export function useChatThread(chatId) {
   const queryOptions = { pollingInterval: isFocused ? REFETCH_INTERVAL_MS : 0 };
   const chatQuery = useGetChatQuery(chatId, queryOptions);
   const messagesQuery = useListMessagesInfiniteQuery(chatId, queryOptions);
-  const queueItems = useQueuedItems(({ resourceKey }) => resourceKey === `chat:${chatId}`);
+  const queueItems = useQueuedItems(
+    ({ resourceKey }) => resourceKey === getChatResourceKey(chatId),
+  );
 
   // After a block the server says 404, and the cached copy must not be shown.
   const chat = chatQuery.error?.status === 404 ? undefined : chatQuery.currentData;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import * as z from 'zod';
 import { submitItem } from '../../store/offlineQueueThunks';
+import { getChatResourceKey } from '../../store/queuedMessages';
 import { useDraftForm } from '../forms/useDraftForm';
 import { usePhotoPicker } from '../forms/usePhotoPicker';
 
@@ -34,7 +35,7 @@ export function useMessageComposer({ chatId, listingId, draftKey, onSent }) {
       submitItem({
         id,
         endpointName: 'sendMessage',
-        resourceKey: `chat:${chatId}`,
+        resourceKey: getChatResourceKey(chatId),
         label: text || t('chats.photo'),
         payload: { id, chatId, listingId, body: text },
         photos: values.photos,

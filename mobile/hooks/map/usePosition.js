@@ -22,13 +22,13 @@ export function usePosition() {
   const isFocused = useIsFocused();
   const [position, setPosition] = useState(null);
   // Incremented whenever the permission may have changed.
-  const [watchCount, setWatchCount] = useState(0);
-  const restartWatch = () => setWatchCount((count) => count + 1);
+  const [restartCount, setRestartCount] = useState(0);
+  const restartWatch = () => setRestartCount((count) => count + 1);
 
   useAppForeground(restartWatch);
   useEffect(
     () => (isFocused ? location.watchPosition(setPosition) : undefined),
-    [location, isFocused, watchCount],
+    [location, isFocused, restartCount],
   );
 
   async function requestPosition() {
