@@ -14,6 +14,7 @@ import {
   waitForStoredBodies,
 } from '../support/chatActions';
 import { createParties, fetchListingStatus, launchInThread } from '../support/exchanges';
+import { waitForServerSocket } from '../support/serverState';
 import { setUpTestApp } from '../support/testApp';
 
 const LONG_NOTE = `${'I would put it to good use. '.repeat(17)}Thank you!`;
@@ -50,6 +51,7 @@ describe('acceptance check 6: request flow', () => {
     const pending = await createExchangeRequest(server, { terms: 'A loaf' });
     await launchInThread(phone, pending.requester, pending);
     await screen.findByRole('button', { name: 'Edit terms' });
+    await waitForServerSocket(server);
 
     await applyRequestAction(pending.owner, pending, 'accept');
 
@@ -73,6 +75,7 @@ describe('acceptance check 7: exchange done', () => {
     const exchange = await createAcceptedRequest(server, await createParties(server));
     await launchInThread(phone, exchange.requester, exchange);
     await screen.findByText('Accepted');
+    await waitForServerSocket(server);
 
     await applyRequestAction(exchange.owner, exchange, 'complete');
 

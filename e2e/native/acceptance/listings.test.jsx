@@ -53,8 +53,8 @@ describe('acceptance check 5: mutual like', () => {
 describe('acceptance check 10: bump limits', () => {
   it('refuses a second bump with its next allowed time', async () => {
     await openOwnListing();
-    // A Wednesday at 15:20 in the phone's time zone.
-    server.clock.freezeAt(new Date(2027, 0, 6, 15, 20));
+    // A past Wednesday at 15:20 in the phone's time zone.
+    server.clock.freezeAt(new Date(2025, 0, 8, 15, 20));
     await press('Bump');
     await screen.findByText('Bumped to the top.');
 

@@ -70,6 +70,7 @@ describe('a thread', () => {
   it('shows a message that arrives while it is open', async () => {
     const chat = await createUnreadChat(server);
     await openThread(phone, chat, chat.recipient);
+    await waitForServerSocket(server);
 
     await createMessage(chat, { body: 'I can come at 5' });
 

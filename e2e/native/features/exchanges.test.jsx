@@ -9,6 +9,7 @@ import { formatWallClock } from '@stoopside/domain/wallClock';
 import { screen } from '@testing-library/react-native';
 import { pickDateTime, press, typeText } from '../support/actions';
 import { createParties, fetchListingStatus, launchInThread } from '../support/exchanges';
+import { waitForServerSocket } from '../support/serverState';
 import { setUpTestApp } from '../support/testApp';
 
 const { server, phone } = setUpTestApp();
@@ -88,6 +89,7 @@ describe('a pickup', () => {
     await launchInThread(phone, exchange.owner, exchange);
     await press(/Plan the pickup/);
     await typeText('Meeting spot', 'The green gate');
+    await waitForServerSocket(server);
 
     await proposePickup(exchange.requester, exchange, { times: [getTomorrow()], spot: 'The deli' });
 

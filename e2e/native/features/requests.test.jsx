@@ -6,6 +6,7 @@ import {
 import { screen, waitFor } from '@testing-library/react-native';
 import { press, typeText } from '../support/actions';
 import { createParties, launchInThread } from '../support/exchanges';
+import { waitForServerSocket } from '../support/serverState';
 import { setUpTestApp } from '../support/testApp';
 
 const { server, phone } = setUpTestApp();
@@ -90,6 +91,7 @@ describe('a pending request', () => {
     const pending = await createExchangeRequest(server);
     await launchInThread(phone, pending.requester, pending);
     await screen.findByText('Pending');
+    await waitForServerSocket(server);
 
     await createAcceptedRequest(server, { listing: pending.listing });
 

@@ -71,7 +71,7 @@ describe('opening a vouch link', () => {
 
   it('says so when another member vouched first', async () => {
     const newMember = await createPendingProfile(server, { displayName: 'Theo' });
-    const member = await phone.launchAsNewMember(`vouch/${newMember.vouchToken}`);
+    await phone.launchAsNewMember(`vouch/${newMember.vouchToken}`);
     await screen.findByText('Vouch for Theo?');
     await createVouch(server, { newMember });
 
