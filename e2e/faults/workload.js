@@ -23,6 +23,10 @@ export async function createChatPair(server) {
 }
 
 async function sendMessage(socket, message) {
+  // As in the app: Socket.IO does not retry a handshake that failed on a dropped database connection.
+  if (!socket.active) {
+    socket.connect();
+  }
   if (!socket.connected) {
     return NO_RESPONSE;
   }

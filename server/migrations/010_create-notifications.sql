@@ -17,6 +17,7 @@ CREATE TABLE notifications (
 CREATE INDEX notifications_profile_index ON notifications (profile_id, created_at DESC, id DESC);
 CREATE UNIQUE INDEX notifications_one_per_chat_index ON notifications (profile_id, actor_id)
   WHERE message_id IS NOT NULL;
+CREATE INDEX notifications_path_index ON notifications (path);
 CREATE INDEX notifications_actor_index ON notifications (actor_id) WHERE actor_id IS NOT NULL;
 CREATE INDEX notifications_listing_index ON notifications (listing_id) WHERE listing_id IS NOT NULL;
 
