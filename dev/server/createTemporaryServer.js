@@ -9,7 +9,6 @@ import { reservePort } from './ports.js';
 // The Socket.IO adapter keeps one pooled connection for LISTEN.
 const LISTENER_CONNECTION_COUNT = 1;
 
-/** A handler keeps running after its client has disconnected, and would write into the next test. */
 async function waitUntilPoolIsIdle(pool) {
   while (pool.totalCount - pool.idleCount > LISTENER_CONNECTION_COUNT) {
     await setTimeout(1);
@@ -38,6 +37,7 @@ export async function createTemporaryServer({
   });
   const { pool, viewerCache } = server.context;
 
+  // A handler keeps running after its client has disconnected, and would write into the next test.
   async function drainRequests() {
     server.app.server.closeAllConnections();
     await waitUntilPoolIsIdle(pool);
@@ -45,6 +45,7 @@ export async function createTemporaryServer({
 
   return {
     ...server,
+    waitUntilIdle: () => waitUntilPoolIsIdle(pool),
 
     async listen() {
       await server.app.ready();

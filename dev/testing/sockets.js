@@ -3,6 +3,8 @@ import { openSocket } from './remoteClient.js';
 
 /** Resolves to a connected client socket, which closes when the test ends. */
 export async function connectSocket(server, { token }) {
+  // An event is delivered after its NOTIFY query ends, so an earlier one could reach this socket.
+  await server.waitUntilIdle?.();
   const socket = await openSocket(server.url, token);
   onTestFinished(() => socket.close());
   return socket;
