@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
+import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { exitOnError } from '@stoopside/server/errors';
@@ -14,6 +16,7 @@ const API_PORT = Number(process.env.PORT || 3000);
 const CONTROL_PORT = API_PORT + 1;
 const METRO_PORT = 8081;
 const PREVIEW_PORT = 8082;
+const POLL_INTERVAL_MS = 250;
 
 function getLanAddress() {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -67,17 +70,27 @@ function startBundlers() {
   ];
 }
 
+async function waitForBundler(port) {
+  while (!(await fetch(`http://127.0.0.1:${port}/status`).catch(() => null))) {
+    await setTimeout(POLL_INTERVAL_MS, null, { ref: false });
+  }
+}
+
 async function main() {
   const { values } = parseArgs({ options: { reset: { type: 'boolean' } } });
   const server = await startApi({ shouldReset: values.reset });
   const controlServer = await startControlServer(server, CONTROL_PORT);
   const bundlers = startBundlers();
-  await printInstructions(urls);
 
   // npm forwards Ctrl-C, so the signal can arrive twice.
-  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  const bundlerExits = bundlers.map((bundler) => once(bundler, 'exit'));
+  Promise.all([METRO_PORT, PREVIEW_PORT].map(waitForBundler)).then(() => printInstructions(urls));
+
+  await Promise.race([stopSignal, ...bundlerExits]);
+  process.exitCode = bundlers.some(({ exitCode }) => exitCode) ? 1 : 0;
   bundlers.forEach((bundler) => bundler.kill());
-  await Promise.all([controlServer.close(), server.close()]);
+  await Promise.all([controlServer.close(), server.close(), ...bundlerExits]);
 }
 
 main().catch(exitOnError);

@@ -3,6 +3,20 @@ import { meApi } from '../services/api/me';
 import { clearAccountData, setProfileId } from './accountSlice';
 import { expireSession } from './sessionThunks';
 
+// The server revokes the token before it answers these, and their callers then end the session.
+const SIGN_OUT_ENDPOINTS = ['deleteAccount', 'revokeToken', 'revokeAllTokens'];
+
+function isSigningOut({ api }) {
+  return Object.values(api.mutations).some(
+    ({ endpointName, status }) => SIGN_OUT_ENDPOINTS.includes(endpointName) && status === 'pending',
+  );
+}
+
+function hasSessionExpired(action, state) {
+  const isUnauthorized = isRejectedWithValue(action) && action.payload.status === 401;
+  return isUnauthorized && state.auth.token !== null && !isSigningOut(state);
+}
+
 export const sessionMiddleware =
   ({ dispatch, getState }) =>
   (next) =>
@@ -15,7 +29,7 @@ export const sessionMiddleware =
       dispatch(clearAccountData());
       dispatch(setProfileId(action.payload.id));
     }
-    if (isRejectedWithValue(action) && action.payload.status === 401 && getState().auth.token) {
+    if (hasSessionExpired(action, getState())) {
       dispatch(expireSession());
     }
     return next(action);
