@@ -5,6 +5,7 @@ import {
 import { applyModerationAction, suspendProfile } from '@stoopside/dev/testing/factories/safety';
 import { screen, waitFor } from '@testing-library/react-native';
 import { press } from '../support/actions';
+import { waitForServerSocket } from '../support/serverState';
 import { setUpTestApp } from '../support/testApp';
 
 const { server, phone } = setUpTestApp();
@@ -21,6 +22,15 @@ async function deleteAccount() {
   await press('Delete account');
   await press('Delete my account');
   await press('Delete for good');
+}
+
+/** Returns an array that receives the status code of each later response. */
+function recordStatusCodes() {
+  const statusCodes = [];
+  server.app.server.on('request', (request, response) =>
+    response.on('finish', () => statusCodes.push(response.statusCode)),
+  );
+  return statusCodes;
 }
 
 async function openHelpAsVisitor() {
@@ -57,10 +67,20 @@ describe('account deletion', () => {
     expect(await screen.findByRole('button', { name: 'Join' })).toBeOnTheScreen();
   });
 
-  it('is confirmed on Welcome', async () => {
+  it('is confirmed on Welcome when another request gets 401 first', async () => {
     await phone.launchAsNewMember('settings');
+    await waitForServerSocket(server);
+    const statusCodes = recordStatusCodes();
+    // The server revokes the token first. This lock then delays the erasure, and so the response.
+    const lockHolder = await server.context.pool.connect();
+    await lockHolder.query('BEGIN; LOCK TABLE uploads');
 
-    await deleteAccount();
+    try {
+      await deleteAccount();
+      await waitFor(() => expect(statusCodes).toContain(401));
+    } finally {
+      lockHolder.release(true);
+    }
 
     await screen.findByRole('button', { name: 'Join' });
     expect(await screen.findByText('Your account is deleted.')).toBeOnTheScreen();
