@@ -73,6 +73,9 @@ export default {
     createProject('android', androidPreset, ANDROID_TESTS),
   ],
   maxWorkers: TEST_WORKER_COUNT,
+  // A worker grows with each file, and freeing its heap takes longer than the default 500 ms.
+  workerIdleMemoryLimit: '800MB',
+  workerGracefulExitTimeout: 10_000,
   testSequencer: '<rootDir>/e2e/native/support/sequencer.mjs',
   globalSetup: '<rootDir>/e2e/native/support/globalSetup.mjs',
   globalTeardown: '<rootDir>/e2e/native/support/globalTeardown.mjs',
