@@ -69,7 +69,7 @@ describe('account deletion', () => {
 
   it('is confirmed on Welcome when another request gets 401 first', async () => {
     await phone.launchAsNewMember('settings');
-    await waitForServerSocket(server);
+    const socket = await waitForServerSocket(server);
     const statusCodes = recordStatusCodes();
     // The server revokes the token first. This lock then delays the erasure, and so the response.
     const lockHolder = await server.context.pool.connect();
@@ -77,6 +77,8 @@ describe('account deletion', () => {
 
     try {
       await deleteAccount();
+      await waitFor(() => expect(socket.connected).toBe(false));
+      await phone.openLink('stoopside://blocks');
       await waitFor(() => expect(statusCodes).toContain(401));
     } finally {
       lockHolder.release(true);
