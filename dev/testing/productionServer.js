@@ -5,8 +5,8 @@ import { fileURLToPath } from 'node:url';
 import { findFreePort } from '../server/ports.js';
 
 const PRODUCTION_ENTRY = fileURLToPath(new URL('../../server/src/main.js', import.meta.url));
-// As `npm start` does. A heap limit makes V8 collect garbage sooner.
-const HEAP_LIMIT_FLAG = '--max-old-space-size=512';
+// As `npm start` does. Heap limits make V8 collect garbage sooner.
+const HEAP_FLAGS = ['--max-old-space-size=512', '--max-semi-space-size=4'];
 const POLL_INTERVAL_MS = 50;
 
 const isRunning = (child) => child.exitCode === null && child.signalCode === null;
@@ -29,7 +29,7 @@ export async function startProductionServer(
 ) {
   const port = variables.PORT ?? (await findFreePort());
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, [HEAP_LIMIT_FLAG, entry], {
+  const child = spawn(process.execPath, [...HEAP_FLAGS, entry], {
     env: {
       PORT: port,
       PUBLIC_URL: 'https://stoopside.example.org',

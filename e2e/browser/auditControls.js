@@ -9,7 +9,8 @@ function listControlProblems(minTargetSize) {
     .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden=true]'))
     .flatMap((control) => {
       // Icon glyphs are private-use characters, which a screen reader cannot announce.
-      const label = control.ariaLabel || control.textContent.replace(/\p{Co}/gu, '').trim();
+      const { textContent } = control.labels?.[0] ?? control;
+      const label = control.ariaLabel || textContent.replace(/\p{Co}/gu, '').trim();
       const { offsetWidth: width, offsetHeight: height } = control;
       if (!label) {
         return [`A ${width} × ${height} control has no label`];

@@ -7,6 +7,9 @@ export function createSceneTools({ page, server, seed, previewUrl }) {
   const matchApiPath = (apiPath) => (url) =>
     url.origin === server.url && url.pathname.startsWith(apiPath);
 
+  // Chromium intercepts file choosers only some time after the first listener is added.
+  page.on('filechooser', () => {});
+
   async function press(name, role = 'button') {
     await page.getByRole(role, { name, exact: true }).last().click();
   }

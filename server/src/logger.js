@@ -1,4 +1,4 @@
-import { pino } from 'pino';
+import pino from 'pino';
 
 // The message of a database, SMTP or parser error can quote member data, so only frames are kept.
 function serializeError(error) {
@@ -12,7 +12,7 @@ function serializeError(error) {
 }
 
 /** At level `debug`, errors are logged whole, so the log can contain member data. */
-export function createLogger(level, destination) {
+export function createLogger(level, destination = pino.destination({ sync: false })) {
   return pino(
     { level, serializers: level === 'debug' ? {} : { err: serializeError } },
     destination,

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
 import { useStyles } from '../../hooks/useStyles';
 import { Badge, Button, Card, Row } from '../ui';
+import QrCode from './QrCode';
 
 export default function VouchLinkCard({ url }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export default function VouchLinkCard({ url }) {
   return (
     <Card style={styles.card}>
       <View accessible role="img" aria-label={t('vouches.wait.qrCode')} style={styles.code}>
-        <QRCode value={url} size={124} color={colors.onTint} backgroundColor={colors.onHeader} />
+        <QrCode value={url} size={124} color={colors.onTint} />
       </View>
       <Row wraps style={styles.status}>
         <Badge tone="accent" icon="clock-outline" label={t('vouches.waiting')} />

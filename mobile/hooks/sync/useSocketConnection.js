@@ -6,6 +6,9 @@ import { ALL_TAGS, api } from '../../services/api/api';
 import { selectIsOffline } from '../../store/connectionSlice';
 import { useSocketEvent } from './useSocketEvent';
 
+// At launch everything was just fetched, so only what another member can change for this one is refetched.
+const FIRST_CONNECTION_TAGS = ['Me', 'Chat', 'Message', 'Request', 'Notification'];
+
 /** Keeps the socket connected with the member's token while the app is online. */
 export function useSocketConnection() {
   const dispatch = useDispatch();
@@ -28,9 +31,7 @@ export function useSocketConnection() {
 
   useSocketEvent('connect', () => {
     // Events emitted while the socket was down are lost.
-    if (hasConnected.current) {
-      dispatch(api.util.invalidateTags(ALL_TAGS));
-    }
+    dispatch(api.util.invalidateTags(hasConnected.current ? ALL_TAGS : FIRST_CONNECTION_TAGS));
     hasConnected.current = true;
   });
 

@@ -1,6 +1,6 @@
-import helmet from '@fastify/helmet';
 import { MAX_PAYLOAD_BYTES } from '@stoopside/domain/limits';
 import { fastify, LogController } from 'fastify';
+import helmet from 'helmet';
 import { ApiError } from '../errors.js';
 import { authorizeToken } from '../modules/auth/access.js';
 import { createErrorResponse } from './errorResponse.js';
@@ -10,6 +10,14 @@ import { compileValidator } from './validation.js';
 
 // Long enough for the largest upload on a slow connection.
 const REQUEST_TIMEOUT_MS = 120_000;
+
+// Built once. @fastify/helmet would build it again for every request.
+const setSecurityHeaders = helmet({
+  // Link previews on other origins load our photos.
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+  // Pages load only from PUBLIC_URL, which can be http on loopback.
+  contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+});
 
 function sendError(error, request, reply) {
   const { statusCode, body } = createErrorResponse(error, {
@@ -69,6 +77,9 @@ export function createHttpApp(context) {
   app.setNotFoundHandler((request, reply) =>
     sendError(new ApiError(404, 'not_found'), request, reply),
   );
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done),
+  );
   app.addHook('onRequest', dropUnusedContentType);
   app.addHook('onResponse', logResponse);
   // Otherwise a connection whose request finishes during shutdown would idle for the full timeout.
@@ -76,12 +87,6 @@ export function createHttpApp(context) {
     app.server.keepAliveTimeout = 1;
   });
 
-  app.register(helmet, {
-    // Link previews on other origins load our photos.
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    // Pages load only from PUBLIC_URL, which can be http on loopback.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
   app.register(registerApi, { context });
   return app;
 }
