@@ -62,7 +62,7 @@ export default function PhotoField({ control, label, maxCount = MAX_PHOTO_COUNT,
           </Touchable>
         )}
       </Row>
-      <FieldError message={fieldState.error?.message} />
+      <FieldError message={fieldState.error && t('photos.required')} />
       <PhotoSourceSheet picker={picker} />
     </Column>
   );

@@ -11,7 +11,7 @@ const QUEUE_OPTIONS = {
   deleteAfterSeconds: 3600,
 };
 const WORKER_OPTIONS = {
-  batchSize: 8,
+  batchSize: 24,
   burstWhenBatchFull: true,
   perJobResults: true,
   // NOTIFY does not announce a delayed or retried job that has become due.

@@ -24,7 +24,10 @@ for (const locale of LOCALES) {
   }
 }
 
+// A clone shares the resources. It is quicker than getFixedT, which copies the options of each call.
+const instancesByLocale = new Map(LOCALES.map((lng) => [lng, i18n.cloneInstance({ lng })]));
+
 /** Returns i18next's `t` for a profile's locale or an Accept-Language header. */
 export function getTranslator(languageTag) {
-  return i18n.getFixedT(resolveLocale(languageTag));
+  return instancesByLocale.get(resolveLocale(languageTag)).t;
 }

@@ -1,4 +1,4 @@
-import sql, { empty } from 'sql-template-tag';
+import sql, { empty, raw } from 'sql-template-tag';
 import { isOlderThanCursor } from '../../db/pagination.js';
 import { isProfileVisibleTo } from '../profiles/fragments.js';
 import { selectNewestInArea } from './areaScan.js';
@@ -66,13 +66,14 @@ export function selectListing(db, viewer, listingId) {
     WHERE listing.id = ${listingId} AND ${isListingVisibleTo(viewer.id)}`);
 }
 
+/** The limit is a literal: as a parameter, the planner would assume that a tenth of all rows is read. */
 export function selectPreviewListings(db, limit) {
   return db.queryRows(sql`
     SELECT ${PUBLIC_LISTING_COLUMNS}
     FROM ${LISTINGS_WITH_OWNERS}
     WHERE ${isListingBrowsableBy(null)}
     ORDER BY listing.last_activity_at DESC
-    LIMIT ${limit}`);
+    LIMIT ${raw(String(limit))}`);
 }
 
 export function selectOwnListings(db, viewer, { kind, status, cursor, limit }) {
