@@ -25,9 +25,10 @@ for (const locale of LOCALES) {
 }
 
 // A clone shares the resources. It is quicker than getFixedT, which copies the options of each call.
-const instancesByLocale = new Map(LOCALES.map((lng) => [lng, i18n.cloneInstance({ lng })]));
+const createTranslator = (lng) => Object.assign(i18n.cloneInstance({ lng }).t, { lng });
+const translatorsByLocale = new Map(LOCALES.map((locale) => [locale, createTranslator(locale)]));
 
-/** Returns i18next's `t` for a profile's locale or an Accept-Language header. */
+/** Returns i18next's `t` for a profile's locale or an Accept-Language header. `t.lng` is its locale. */
 export function getTranslator(languageTag) {
-  return instancesByLocale.get(resolveLocale(languageTag)).t;
+  return translatorsByLocale.get(resolveLocale(languageTag));
 }
