@@ -6,15 +6,12 @@ import { ALL_TAGS, api } from '../../services/api/api';
 import { selectIsOffline } from '../../store/connectionSlice';
 import { useSocketEvent } from './useSocketEvent';
 
-// At launch everything was just fetched, so only what another member can change for this one is refetched.
-const FIRST_CONNECTION_TAGS = ['Me', 'Chat', 'Message', 'Request', 'Notification'];
-
 /** Keeps the socket connected with the member's token while the app is online. */
 export function useSocketConnection() {
   const dispatch = useDispatch();
   const socket = useSocket();
   const isOffline = useSelector(selectIsOffline);
-  const hasConnected = useRef(false);
+  const hasAttemptedBefore = useRef(false);
 
   useEffect(() => {
     if (isOffline) {
@@ -30,14 +27,19 @@ export function useSocketConnection() {
   }, [socket, isOffline]);
 
   useSocketEvent('connect', () => {
-    // Events emitted while the socket was down are lost.
-    dispatch(api.util.invalidateTags(hasConnected.current ? ALL_TAGS : FIRST_CONNECTION_TAGS));
-    hasConnected.current = true;
+    // Events emitted while the socket was down are lost. The first attempt coincides with the first fetch.
+    if (hasAttemptedBefore.current) {
+      dispatch(api.util.invalidateTags(ALL_TAGS));
+    }
+    hasAttemptedBefore.current = true;
   });
 
   // GET /me tells a revoked token, a suspension and an unreachable server apart.
   const refetchMe = () => dispatch(api.util.invalidateTags(['Me']));
   useSocketEvent('profile:update', refetchMe);
-  useSocketEvent('connect_error', refetchMe);
+  useSocketEvent('connect_error', () => {
+    hasAttemptedBefore.current = true;
+    refetchMe();
+  });
   useSocketEvent('disconnect', (reason) => reason !== 'io client disconnect' && refetchMe());
 }
