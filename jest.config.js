@@ -23,7 +23,7 @@ const TRANSFORMED_PACKAGES = [
   'kdbush',
 ];
 
-// The feature and unit tests run under one preset, which keeps `npm test` under 10 minutes.
+// The feature and unit tests run under one preset, which keeps `npm test` short.
 const IOS_TESTS = [
   '<rootDir>/e2e/native/{acceptance,offline,platform,features}/*.test.jsx',
   '<rootDir>/mobile/**/*.test.{js,jsx}',

@@ -53,7 +53,7 @@ export default function MessageList({ rows, query, otherProfile, onRequest }) {
               label={t('chats.showEarlier')}
               variant="text"
               isCompact
-              isLoading={query.isFetchingNextPage}
+              isLoading={query.isFetching}
               onPress={query.fetchNextPage}
             />
           ) : (

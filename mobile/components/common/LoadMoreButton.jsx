@@ -9,7 +9,7 @@ export default function LoadMoreButton({ query, ...props }) {
     <Button
       label={t('common.loadMore')}
       variant="text"
-      isLoading={query.isFetchingNextPage}
+      isLoading={query.isFetching}
       onPress={query.fetchNextPage}
       {...props}
     />
