@@ -10,10 +10,6 @@ import ProfileScreen from './ProfileScreen';
 
 const Tabs = createBottomTabNavigator();
 
-function createTabOptions(label, iconName, dotLabel) {
-  return { tabButton: { label, icon: `${iconName}-outline`, selectedIcon: iconName, dotLabel } };
-}
-
 export default function TabNavigator() {
   const { t } = useTranslation();
   const unreadCount = useUnreadChatCount();
@@ -28,22 +24,43 @@ export default function TabNavigator() {
       <Tabs.Screen
         name="Home"
         component={HomeScreen}
-        options={createTabOptions(t('common.tabs.home'), 'cards')}
+        options={{
+          tabButton: { label: t('common.tabs.home'), icon: 'cards-outline', selectedIcon: 'cards' },
+        }}
       />
       <Tabs.Screen
         name="Community"
         component={CommunityScreen}
-        options={createTabOptions(t('common.tabs.community'), 'home-city')}
+        options={{
+          tabButton: {
+            label: t('common.tabs.community'),
+            icon: 'home-city-outline',
+            selectedIcon: 'home-city',
+          },
+        }}
       />
       <Tabs.Screen
         name="Chats"
         component={ChatsScreen}
-        options={createTabOptions(t('common.tabs.chats'), 'chat', unreadLabel)}
+        options={{
+          tabButton: {
+            label: t('common.tabs.chats'),
+            icon: 'chat-outline',
+            selectedIcon: 'chat',
+            dotLabel: unreadLabel,
+          },
+        }}
       />
       <Tabs.Screen
         name="Profile"
         component={ProfileScreen}
-        options={createTabOptions(t('common.tabs.profile'), 'account-circle')}
+        options={{
+          tabButton: {
+            label: t('common.tabs.profile'),
+            icon: 'account-circle-outline',
+            selectedIcon: 'account-circle',
+          },
+        }}
       />
     </Tabs.Navigator>
   );
