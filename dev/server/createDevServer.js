@@ -5,6 +5,7 @@ import { createServer } from '@stoopside/server/createServer';
 import { migrateDatabase } from '@stoopside/server/db/migrate';
 import { connectPool } from '@stoopside/server/db/pool';
 import { JOBS } from '@stoopside/server/jobs/jobList';
+import { flushPushOutbox } from '@stoopside/server/modules/notifications/pushOutbox';
 import { publishProfileUpdate } from '@stoopside/server/modules/profiles/service';
 import { pino } from 'pino';
 import sql from 'sql-template-tag';
@@ -14,6 +15,7 @@ import { createMovableClock } from '../fakes/movableClock.js';
 import { createInjectClient } from './injectClient.js';
 
 async function runQueuedJobs(context) {
+  await flushPushOutbox(context, 'infinity');
   let handledCount = 0;
   for (const job of JOBS) {
     const batch = await context.jobQueue.fetch(job.name, {

@@ -4,6 +4,7 @@ import { startJobQueue, startJobWorkers } from './jobs/jobQueue.js';
 import { createLogger } from './logger.js';
 import { createViewerCache } from './modules/auth/viewerCache.js';
 import { updateMediaOrigin } from './modules/media/service.js';
+import { startPushOutboxPolling } from './modules/notifications/pushOutbox.js';
 import { attachSocketServer, createSocketServer } from './realtime/socketServer.js';
 
 /**
@@ -36,13 +37,18 @@ export async function createServer({
   const app = createHttpApp(context);
   attachSocketServer(app, context);
   await updateMediaOrigin(context);
+  let pushOutboxTimer;
 
   return {
     app,
     context,
     listen: () => app.listen({ host: config.host, port: config.port }),
-    startWorkers: () => startJobWorkers(context),
+    async startWorkers() {
+      await startJobWorkers(context);
+      pushOutboxTimer = startPushOutboxPolling(context);
+    },
     async close() {
+      clearInterval(pushOutboxTimer);
       await app.close();
       await context.jobQueue.stop();
     },

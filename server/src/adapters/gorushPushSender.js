@@ -3,9 +3,12 @@ import http from 'node:http';
 import https from 'node:https';
 import { text } from 'node:stream/consumers';
 import { ANDROID_CHANNEL_ID } from '@stoopside/domain/notificationTypes';
+import DataLoader from 'dataloader';
 
 const DEFAULT_PUSH_PATH = '/api/push';
-const MAX_CONNECTION_COUNT = 64;
+// The default of gorush's core.max_notification.
+const MAX_BATCH_SIZE = 100;
+const MAX_CONNECTION_COUNT = 4;
 // Includes the wait for a free connection.
 const REQUEST_TIMEOUT_MS = 60_000;
 const GORUSH_PLATFORMS = { ios: 1, android: 2 };
@@ -52,7 +55,7 @@ export function createGorushPushSender({ pushGatewayUrl, appId }) {
   const transport = url.protocol === 'https:' ? https : http;
   const agent = new transport.Agent({ keepAlive: true, maxSockets: MAX_CONNECTION_COUNT });
 
-  async function postNotification(notification) {
+  async function postNotifications(notifications) {
     const options = {
       agent,
       method: 'POST',
@@ -61,7 +64,7 @@ export function createGorushPushSender({ pushGatewayUrl, appId }) {
     };
     const response = await new Promise((resolve, reject) => {
       const request = transport.request(url, options, resolve).on('error', reject);
-      request.end(JSON.stringify({ notifications: [notification] }));
+      request.end(JSON.stringify({ notifications }));
     });
     const responseText = await text(response);
     if (response.statusCode !== 200) {
@@ -70,10 +73,22 @@ export function createGorushPushSender({ pushGatewayUrl, appId }) {
     return JSON.parse(responseText);
   }
 
+  /** Resolves to the failure log entry of each notification, or undefined for one that was sent. */
+  async function sendBatch(notifications) {
+    const { logs } = await postNotifications(
+      notifications.map((notification, index) => ({ ...notification, notif_id: String(index) })),
+    );
+    return notifications.map((_, index) =>
+      logs?.find((entry) => entry.type === 'failed-push' && entry.notif_id === String(index)),
+    );
+  }
+  // Pushes that are sent in the same turn of the event loop share a request.
+  const batcher = new DataLoader(sendBatch, { cache: false, maxBatchSize: MAX_BATCH_SIZE });
+
   return {
     /** Resolves to `{ isTokenDead }`. Rejects if the push should be retried. */
     async send(token, payload) {
-      const { logs } = await postNotification({
+      const failure = await batcher.load({
         tokens: [token],
         platform: GORUSH_PLATFORMS[payload.platform],
         priority: 'high',
@@ -81,7 +96,6 @@ export function createGorushPushSender({ pushGatewayUrl, appId }) {
           ? createIosFields(payload, appId)
           : createAndroidFields(payload)),
       });
-      const failure = logs?.find(({ type }) => type === 'failed-push');
       if (failure && !DEAD_TOKEN_ERROR.test(failure.error)) {
         throw new Error(`The push gateway reported "${failure.error}"`);
       }

@@ -1,7 +1,7 @@
 import sql, { raw } from 'sql-template-tag';
 import { decodeCursor } from '../../db/pagination.js';
 import { isListingVisibleTo, LISTINGS_WITH_OWNERS } from '../listings/fragments.js';
-import { upsertMessageNotification } from '../notifications/fragments.js';
+import { STORE_MESSAGE_NOTIFICATION } from '../notifications/fragments.js';
 import { isChatReadOnly, isChatVisibleTo, joinOtherMember, MESSAGE_COLUMNS } from './fragments.js';
 
 /**
@@ -57,8 +57,9 @@ export function insertTextMessage(db, message, { maxCount, resetsAt }, now) {
       WHERE quota.sent_count < ${maxCount} OR quota.resets_at <= ${now}
       RETURNING profile_id
     ), ${appendMessage(message, now, sql`EXISTS (SELECT FROM consumed_quota)`)},
-    notification AS (${upsertMessageNotification('message')})
-    SELECT ${MESSAGE_COLUMNS}, row_to_json(notification) AS notification
+    ${STORE_MESSAGE_NOTIFICATION}
+    SELECT ${MESSAGE_COLUMNS}, message.recipient_id AS "recipientId",
+      notification.message_count = 1 AS "isFirstUnread"
     FROM message, notification`);
 }
 

@@ -4,7 +4,6 @@ import { createPage } from '../../db/pagination.js';
 import { ApiError } from '../../errors.js';
 import { emitToProfiles } from '../../realtime/events.js';
 import { assertOwnUploads } from '../media/service.js';
-import { publishMessageNotification } from '../notifications/service.js';
 import * as queries from './messageQueries.js';
 import { getChat } from './service.js';
 
@@ -25,11 +24,11 @@ async function getAttachableListingId({ db }, viewer, input) {
 
 /** For a message that was not inserted: returns the stored one on a replay, or throws the reason. */
 async function getReplayedMessage(context, viewer, { id, chatId }) {
-  const chat = await getChat(context, viewer, chatId);
   const storedMessage = await queries.selectMessage(context.db, id);
   if (storedMessage?.senderId === viewer.id && storedMessage.chatId === chatId) {
     return storedMessage;
   }
+  const chat = await getChat(context, viewer, chatId);
   if (storedMessage) {
     throw new ApiError(409, 'id_conflict');
   }
@@ -64,9 +63,12 @@ export async function sendMessage(context, viewer, input) {
     return getReplayedMessage(context, viewer, newMessage);
   }
 
-  const { notification, ...message } = inserted;
-  emitToProfiles(context, [viewer.id, notification.profileId], 'message:new', message);
-  await publishMessageNotification(context, notification);
+  const { recipientId, isFirstUnread, ...message } = inserted;
+  emitToProfiles(context, [viewer.id, recipientId], 'message:new', message);
+  if (isFirstUnread) {
+    const notification = { type: 'message', path: `chats/${message.chatId}` };
+    emitToProfiles(context, [recipientId], 'notification:new', notification);
+  }
   return message;
 }
 

@@ -9,20 +9,21 @@ const NOTIFICATIONS_PER_JOB = 250;
 // The delay doubles from 2 seconds, so the last attempt comes about 34 minutes after the first.
 const MAX_ATTEMPT_COUNT = 11;
 
-/** With `messageId`, the push is dropped once a newer message has replaced that one. */
-export async function enqueuePushes(context, notifications, { messageId, delaySeconds } = {}) {
+/**
+ * `messageIds` is given for message notifications, in the order of `notificationIds`. Such a push
+ * is dropped once a newer message has replaced its message.
+ */
+export async function enqueuePushes(context, notificationIds, messageIds) {
   if (!context.pushSender) {
     return;
   }
-  const ids = notifications.filter(({ hasDevice }) => hasDevice).map(({ id }) => id);
-  for (let offset = 0; offset < ids.length; offset += NOTIFICATIONS_PER_JOB) {
-    const notificationIds = ids.slice(offset, offset + NOTIFICATIONS_PER_JOB);
-    await enqueueJob(
-      context,
-      SEND_PUSHES_JOB,
-      { notificationIds, messageId, attemptNumber: 1 },
-      { startAfter: delaySeconds },
-    );
+  for (let start = 0; start < notificationIds.length; start += NOTIFICATIONS_PER_JOB) {
+    const end = start + NOTIFICATIONS_PER_JOB;
+    await enqueueJob(context, SEND_PUSHES_JOB, {
+      notificationIds: notificationIds.slice(start, end),
+      messageIds: messageIds?.slice(start, end),
+      attemptNumber: 1,
+    });
   }
 }
 
@@ -57,7 +58,7 @@ async function enqueueRetry(context, job, failures) {
   }
 }
 
-/** `job` is `{ notificationIds, attemptNumber, messageId?, tokens? }`. */
+/** `job` is `{ notificationIds, attemptNumber, messageIds?, tokens? }`. */
 export async function sendPushes(context, job) {
   const { db, pushSender } = context;
   // PUSH_GATEWAY_URL was removed after the job was enqueued.

@@ -3,6 +3,8 @@ import { createBlock } from '@stoopside/dev/testing/factories/safety';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { runInTransaction } from '../../db/transaction.js';
+import { flushPushOutbox } from './pushOutbox.js';
+import { SEND_PUSHES_JOB } from './pushService.js';
 import { createNotifications } from './service.js';
 
 const server = setUpTestServer();
@@ -80,6 +82,37 @@ describe('a push', () => {
     await createFindAlert({ ...server.context, pushSender: null }, recipient);
 
     expect(await deliverPushes()).toEqual([]);
+  });
+});
+
+describe('flushPushOutbox', () => {
+  const fetchPushJobs = () => server.context.jobQueue.fetch(SEND_PUSHES_JOB, { batchSize: 10 });
+
+  it('enqueues one job for the messages of several chats', async () => {
+    const chat = await createChatWithDevice();
+    await createMessage(chat);
+    await createMessage(await createChat(server, { recipient: chat.recipient }));
+
+    await flushPushOutbox(server.context, 'infinity');
+
+    expect(await fetchPushJobs()).toHaveLength(1);
+  });
+
+  it('enqueues no job for a message that is not older than createdBefore', async () => {
+    await createMessage(await createChatWithDevice());
+
+    await flushPushOutbox(server.context, server.clock.now());
+
+    expect(await fetchPushJobs()).toEqual([]);
+  });
+
+  it('keeps the push for the next flush if its job cannot be enqueued', async () => {
+    await createMessage(await createChatWithDevice());
+    vi.spyOn(server.context.jobQueue, 'send').mockRejectedValueOnce(new Error('Connection lost'));
+
+    await flushPushOutbox(server.context, 'infinity').catch(() => {});
+
+    expect(await deliverPushes()).toHaveLength(1);
   });
 });
 

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { isOlderThanCursor } from '../../db/pagination.js';
 import { isListingVisibleTo, LISTINGS_WITH_OWNERS } from '../listings/fragments.js';
 import { isProfileVisibleTo, selectProfileSummary } from '../profiles/fragments.js';
-import { STORED_NOTIFICATION_COLUMNS } from './fragments.js';
+import { HAS_RECIPIENT_DEVICE } from './fragments.js';
 
 const NOTIFICATIONS_WITH_SOURCES = sql`
   notifications notification
@@ -39,7 +39,7 @@ export function insertNotifications(db, notification, now) {
     WHERE recipient.id = ANY(${recipientIds}::uuid[])
       AND ${isProfileVisibleTo('recipient', actorId)}
       AND ${isListingIdVisibleTo(listingId, sql`recipient.id`)}
-    RETURNING ${STORED_NOTIFICATION_COLUMNS}`);
+    RETURNING id, profile_id AS "profileId", ${HAS_RECIPIENT_DEVICE} AS "hasDevice"`);
 }
 
 export function selectNotifications(db, viewerId, { cursor, limit }) {
@@ -63,7 +63,7 @@ export function selectUnreadCount(db, viewerId, maxCount) {
 }
 
 /** One row for each device that should still receive one of the notifications. */
-export function selectPushTargets(db, { notificationIds, messageId, tokens }) {
+export function selectPushTargets(db, { notificationIds, messageIds, tokens }) {
   return db.queryRows(sql`
     SELECT device.token, device.platform, recipient.locale,
       recipient.muted_categories AS "mutedCategories", ${TEXT_SOURCE_COLUMNS}
@@ -71,9 +71,15 @@ export function selectPushTargets(db, { notificationIds, messageId, tokens }) {
     JOIN profiles recipient ON recipient.id = notification.profile_id
     JOIN device_tokens device ON device.profile_id = recipient.id
     WHERE notification.id = ANY(${notificationIds}::uuid[]) AND notification.read_at IS NULL
-      AND notification.message_id IS NOT DISTINCT FROM ${messageId}
+      AND (${messageIds}::uuid[] IS NULL OR notification.message_id = ANY(${messageIds}::uuid[]))
       AND (${tokens}::text[] IS NULL OR device.token = ANY(${tokens}::text[]))
       AND recipient.suspended_at IS NULL AND ${isNotificationVisibleTo(sql`recipient.id`)}`);
+}
+
+export function deleteOutboxRows(db, createdBefore) {
+  return db.queryRows(sql`
+    DELETE FROM message_push_outbox WHERE created_at < ${createdBefore}
+    RETURNING notification_id AS "notificationId", message_id AS "messageId"`);
 }
 
 export function markAllRead(db, { profileId, now }) {

@@ -8,8 +8,6 @@ import * as queries from './queries.js';
 
 const MAX_UNREAD_COUNT = 99;
 const RETENTION_MS = 90 * DAY_MS;
-// An open thread marks the message read within this time, and a read notification is not pushed.
-const MESSAGE_PUSH_DELAY_SECONDS = 1;
 
 /**
  * `notification` is `{ type, recipientIds, path, params?, actorId?, listingId? }`. Skips each
@@ -21,19 +19,8 @@ export async function createNotifications(transaction, notification) {
   const rows = await queries.insertNotifications(db, notification, clock.now());
   const profileIds = rows.map(({ profileId }) => profileId);
   emitToProfiles(transaction, profileIds, 'notification:new', { type, path });
-  await enqueuePushes(transaction, rows);
-}
-
-/** `notification` is the row that upsertMessageNotification returned. */
-export async function publishMessageNotification(context, notification) {
-  const { profileId, path, messageId, messageCount } = notification;
-  if (messageCount === 1) {
-    emitToProfiles(context, [profileId], 'notification:new', { type: 'message', path });
-  }
-  await enqueuePushes(context, [notification], {
-    messageId,
-    delaySeconds: MESSAGE_PUSH_DELAY_SECONDS,
-  });
+  const pushableIds = rows.filter(({ hasDevice }) => hasDevice).map(({ id }) => id);
+  await enqueuePushes(transaction, pushableIds);
 }
 
 export async function listNotifications({ db }, viewer, query) {
@@ -54,7 +41,7 @@ export async function markNotificationsReadByPath({ db, clock }, profileId, path
   await queries.markPathRead(db, { profileId, path, now: clock.now() });
 }
 
-/** Deletes them for every member. It scans the whole table, so it is only for rare actions. */
+/** Deletes them for every member. */
 export async function deleteNotificationsByPath({ db }, path) {
   await queries.deleteNotificationsByPath(db, path);
 }
