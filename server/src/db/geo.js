@@ -25,20 +25,17 @@ export function selectDistanceM(tableAlias, origin) {
   return sql`get_distance_m(${origin.lat}, ${origin.lng}, ${table}.lat, ${table}.lng)::integer`;
 }
 
+/** Lets an index on the two columns skip distant rows. Longitude has no single range at the antimeridian. */
+export function isInsideBoundingBox(latColumn, lngColumn, area) {
+  const { minLat, maxLat, minLng, maxLng } = getBoundingBox(area, area.radiusM);
+  const [westLng, eastLng] = minLng < -180 || maxLng > 180 ? [-180, 180] : [minLng, maxLng];
+  return sql`${raw(latColumn)} BETWEEN ${minLat} AND ${maxLat}
+    AND ${raw(lngColumn)} BETWEEN ${westLng} AND ${eastLng}`;
+}
+
 /** The indexable condition that a row with `grid_cell`, `lat` and `lng` lies inside `area`. */
 export function isInsideArea(tableAlias, area) {
   return sql`(${raw(tableAlias)}.grid_cell = ANY(${listGridCells(area)}::integer[])
+    AND ${isInsideBoundingBox(`${tableAlias}.lat`, `${tableAlias}.lng`, area)}
     AND ${selectDistanceM(tableAlias, area)} <= ${area.radiusM})`;
-}
-
-// Subqueries hide the bounds from the planner, so that it reuses one plan for every area.
-function isBetween(column, min, max) {
-  return sql`${raw(column)} BETWEEN (SELECT ${min}::float8) AND (SELECT ${max}::float8)`;
-}
-
-/** Lets an index on `lat` and `lng` skip distant rows. Longitude has no single range at the antimeridian. */
-export function isInsideBoundingBox(tableAlias, area) {
-  const { minLat, maxLat, minLng, maxLng } = getBoundingBox(area, area.radiusM);
-  const lngRange = minLng < -180 || maxLng > 180 ? [-180, 180] : [minLng, maxLng];
-  return sql`${isBetween(`${tableAlias}.lat`, minLat, maxLat)} AND ${isBetween(`${tableAlias}.lng`, ...lngRange)}`;
 }

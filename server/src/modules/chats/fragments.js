@@ -21,10 +21,12 @@ export function isChatVisibleTo(viewerId) {
     AND other.id NOT IN (${selectBlockedProfileIds(viewerId)}))`;
 }
 
+export const OPEN_CHAT_REQUESTS = sql`
+  requests WHERE chat_id = chat.id AND status IN ('pending', 'accepted')`;
+
 export function isChatReadOnly(now) {
   return sql`(other.deleted_at IS NOT NULL
-    OR (coalesce(chat.closes_at <= ${now}, false) AND NOT EXISTS (
-      SELECT FROM requests WHERE chat_id = chat.id AND status IN ('pending', 'accepted'))))`;
+    OR (coalesce(chat.closes_at <= ${now}, false) AND NOT EXISTS (SELECT FROM ${OPEN_CHAT_REQUESTS})))`;
 }
 
 export const IS_CHAT_UNREAD = sql`

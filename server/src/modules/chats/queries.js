@@ -8,6 +8,7 @@ import {
   joinChatRead,
   joinOtherMember,
   MESSAGE_COLUMNS,
+  OPEN_CHAT_REQUESTS,
 } from './fragments.js';
 
 /** The columns of chatSchema. */
@@ -26,7 +27,7 @@ function selectChatColumns(viewerId, now) {
       WHEN bool_or(status = 'pending' AND owner_id = ${viewerId}) THEN 'received'
       WHEN bool_or(status = 'accepted') THEN 'accepted'
       WHEN bool_or(status = 'pending') THEN 'sent'
-    END FROM requests WHERE chat_id = chat.id) AS "requestState"`;
+    END FROM ${OPEN_CHAT_REQUESTS}) AS "requestState"`;
 }
 
 export function selectChats(db, viewerId, { cursor, limit }, now) {

@@ -5,5 +5,5 @@ import sql from 'sql-template-tag';
  * Expects the alias `event`. A past or cancelled event is still visible.
  */
 export const IS_EVENT_VISIBLE = sql`(event.removed_at IS NULL
-  AND (SELECT removed_at FROM organizations WHERE id = event.org_id) IS NULL
-  AND (SELECT suspended_at FROM profiles WHERE id = event.host_id) IS NULL)`;
+  AND NOT EXISTS (SELECT FROM organizations WHERE id = event.org_id AND removed_at IS NOT NULL)
+  AND NOT EXISTS (SELECT FROM profiles WHERE id = event.host_id AND suspended_at IS NOT NULL))`;

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { isInsideArea, selectDistanceM } from '../../db/geo.js';
 import { isOrganizationOf, selectOrgRole } from '../organizations/fragments.js';
-import { isProfileVisibleTo } from '../profiles/fragments.js';
+import { isProfileIdVisibleTo } from '../profiles/fragments.js';
 import { IS_EVENT_VISIBLE } from './fragments.js';
 
 function selectEventColumns(viewer, now) {
@@ -9,13 +9,12 @@ function selectEventColumns(viewer, now) {
     time_zone AS "timeZone", place_text AS "placeText", lat, lng, flyer_url AS "flyerUrl",
     org_id AS "orgId", ends_at <= ${now} AS "isPast", cancelled_at IS NOT NULL AS "isCancelled",
     ${selectDistanceM('event', { lat: viewer.homeLat, lng: viewer.homeLng })} AS "distanceM",
-    (SELECT id FROM profiles host
-      WHERE id = event.host_id AND ${isProfileVisibleTo('host', viewer.id)}) AS "hostId",
+    CASE WHEN ${isProfileIdVisibleTo('event.host_id', viewer.id)} THEN host_id END AS "hostId",
     coalesce((SELECT name FROM organizations WHERE id = event.org_id), host_name) AS "hostName",
     (SELECT logo_url FROM organizations WHERE id = event.org_id) AS "orgLogoUrl",
     coalesce(${selectOrgRole('event.org_id', viewer.id)} = 'steward', false) AS "canManage",
-    (SELECT count(*)::integer FROM event_attendees JOIN profiles profile ON profile.id = profile_id
-      WHERE event_id = event.id AND ${isProfileVisibleTo('profile', viewer.id)}) AS "goingCount",
+    (SELECT count(*)::integer FROM event_attendees
+      WHERE event_id = event.id AND ${isProfileIdVisibleTo('profile_id', viewer.id)}) AS "goingCount",
     EXISTS (SELECT FROM event_attendees
       WHERE event_id = event.id AND profile_id = ${viewer.id}) AS "isGoing"`;
 }

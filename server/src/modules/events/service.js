@@ -18,9 +18,10 @@ function getSortKey({ isPast, startsAt, endsAt, id }) {
 
 function addWallClockTimes(event) {
   return {
-    ...event,
     startsAtLocal: convertToWallClock(event.startsAt, event.timeZone),
     endsAtLocal: convertToWallClock(event.endsAt, event.timeZone),
+    // Last, because V8 takes several times as long to add fields after a leading spread.
+    ...event,
   };
 }
 
@@ -37,7 +38,11 @@ export async function listEvents({ db, clock }, viewer, { orgId, cursor, limit }
 
   const rows = after?.isPast ? [] : await queries.selectUpcomingEvents(db, viewer, options);
   if (rows.length <= limit) {
-    const pastOptions = { ...options, after: after?.isPast ? after : null };
+    const pastOptions = {
+      ...options,
+      after: after?.isPast ? after : null,
+      rowCount: options.rowCount - rows.length,
+    };
     rows.push(...(await queries.selectPastEvents(db, viewer, pastOptions)));
   }
   const { items, nextCursor } = createPage(rows, limit, getSortKey);

@@ -1,11 +1,11 @@
 // These fragments expect the find to be aliased as `find`. A block does not hide finds, since that
 // would reveal who posted them.
 import sql from 'sql-template-tag';
+import { isProfileIdDeactivated } from '../profiles/fragments.js';
 
 function isFindCurrent(now) {
-  return sql`(find.expires_at > ${now} AND find.removed_at IS NULL AND (
-    SELECT poster.suspended_at IS NULL AND poster.deleted_at IS NULL
-    FROM profiles poster WHERE poster.id = find.poster_id))`;
+  return sql`(find.expires_at > ${now} AND find.removed_at IS NULL
+    AND NOT ${isProfileIdDeactivated('find.poster_id')})`;
 }
 
 export function isFindLive(now) {

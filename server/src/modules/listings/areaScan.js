@@ -12,7 +12,7 @@ export function selectNewestInArea(viewer, area, { columns, condition, rowCount 
 
   const selectCellPage = (cellCondition) => sql`
     SELECT ${columns} FROM ${LISTINGS_WITH_OWNERS}
-    WHERE ${cellCondition} AND ${isInsideBoundingBox('listing', area)}
+    WHERE ${cellCondition} AND ${isInsideBoundingBox('listing.lat', 'listing.lng', area)}
       AND ${selectDistanceM('listing', area)} <= ${area.radiusM}
       AND ${isListingBrowsableBy(viewer.id)} AND ${condition}
     ORDER BY listing.last_activity_at DESC, listing.id DESC

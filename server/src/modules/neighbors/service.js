@@ -6,8 +6,8 @@ import { selectSimilarProfiles } from './queries.js';
 export async function listSimilarProfiles({ db }, viewer, query) {
   const rows = await selectSimilarProfiles(db, viewer, getBrowseArea(viewer), query);
   const profiles = rows.map((row) => ({
-    ...row,
     sharedInterests: listSharedInterests(row.interests, viewer.interests),
+    ...row,
   }));
   return createPage(profiles, query.limit, ({ sharedCount, distanceM, id }) => [
     sharedCount,

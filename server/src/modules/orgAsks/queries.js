@@ -6,7 +6,11 @@ import {
   isOrganizationOf,
   selectOrgRole,
 } from '../organizations/fragments.js';
-import { isProfileVisibleTo, selectProfileSummary } from '../profiles/fragments.js';
+import {
+  isProfileIdVisibleTo,
+  isProfileVisibleTo,
+  selectProfileSummary,
+} from '../profiles/fragments.js';
 
 const GOING_PREVIEW_SIZE = 3;
 
@@ -24,8 +28,8 @@ function selectOrgAskColumns(viewer, now) {
     to_char(org_ask.week_of, 'YYYY-MM-DD') AS "weekOf", org_ask.starts_at AS "startsAt",
     org_ask.ends_at AS "endsAt", org_ask.created_at AS "createdAt",
     NOT ${isOpen(now)} AS "isPast", ${isSteward} AS "canManage",
-    (SELECT count(*)::integer FROM ${RESPONSES_WITH_PROFILES}
-      WHERE org_ask_id = org_ask.id AND ${isProfileVisibleTo('profile', viewer.id)}) AS "goingCount",
+    (SELECT count(*)::integer FROM org_ask_responses
+      WHERE org_ask_id = org_ask.id AND ${isProfileIdVisibleTo('profile_id', viewer.id)}) AS "goingCount",
     EXISTS (SELECT FROM org_ask_responses
       WHERE org_ask_id = org_ask.id AND profile_id = ${viewer.id}) AS "isGoing",
     to_json(ARRAY(

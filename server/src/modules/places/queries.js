@@ -1,4 +1,3 @@
-import { getBoundingBox } from '@stoopside/domain/geo';
 import sql from 'sql-template-tag';
 import { isFartherThanCursor } from '../../db/distancePagination.js';
 import { isInsideArea, selectDistanceM } from '../../db/geo.js';
@@ -17,15 +16,14 @@ export function selectPlace(db, viewer, placeId) {
 
 /** The inner query reads only places_grid_cell_index, so that only one page of rows is fetched. */
 export function selectNearbyPlaces(db, area, { types, cursor, limit }) {
-  const { minLat, maxLat } = getBoundingBox(area, area.radiusM);
   return db.queryRows(sql`
     SELECT ${selectPlaceColumns(area)}
     FROM places place
     WHERE place.id = ANY(ARRAY(
       SELECT place.id
       FROM places place
-      WHERE ${isInsideArea('place', area)} AND place.lat BETWEEN ${minLat} AND ${maxLat}
-        AND place.type = ANY(${types}::text[]) AND ${isFartherThanCursor('place', area, cursor)}
+      WHERE ${isInsideArea('place', area)} AND place.type = ANY(${types}::text[])
+        AND ${isFartherThanCursor('place', area, cursor)}
       ORDER BY ${selectDistanceM('place', area)}, place.id
       LIMIT ${limit + 1}
     ))

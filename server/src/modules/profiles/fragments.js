@@ -1,6 +1,5 @@
-import { getBoundingBox } from '@stoopside/domain/geo';
 import sql, { raw } from 'sql-template-tag';
-import { listGridCells } from '../../db/geo.js';
+import { isInsideBoundingBox, listGridCells } from '../../db/geo.js';
 
 /** The JSON object that matches profileSummarySchema, for the profiles row named `tableAlias`. */
 export function selectProfileSummary(tableAlias) {
@@ -19,11 +18,26 @@ export function selectBlockedProfileIds(viewerId) {
     SELECT blocker_id FROM profile_blocks WHERE blocked_id = ${viewerId}`;
 }
 
+function isProfileDeactivated(tableAlias) {
+  return raw(`(${tableAlias}.suspended_at IS NOT NULL OR ${tableAlias}.deleted_at IS NOT NULL)`);
+}
+
+/** Suspended or deleted. It reads only profiles_deactivated_index, so it costs less than a join. */
+export function isProfileIdDeactivated(idColumn) {
+  return sql`EXISTS (SELECT FROM profiles deactivated
+    WHERE deactivated.id = ${raw(idColumn)} AND ${isProfileDeactivated('deactivated')})`;
+}
+
 /** `viewerId` is an id, null for a visitor, or an `sql` fragment that names a column. */
 export function isProfileVisibleTo(tableAlias, viewerId) {
-  const profile = raw(tableAlias);
-  return sql`(${profile}.suspended_at IS NULL AND ${profile}.deleted_at IS NULL
-    AND ${profile}.id NOT IN (${selectBlockedProfileIds(viewerId)}))`;
+  return sql`(NOT ${isProfileDeactivated(tableAlias)}
+    AND ${raw(tableAlias)}.id NOT IN (${selectBlockedProfileIds(viewerId)}))`;
+}
+
+/** isProfileVisibleTo, for a query that needs no column of the profile. */
+export function isProfileIdVisibleTo(idColumn, viewerId) {
+  return sql`(NOT ${isProfileIdDeactivated(idColumn)}
+    AND ${raw(idColumn)} NOT IN (${selectBlockedProfileIds(viewerId)}))`;
 }
 
 /** For the row aliased as `profile`. Measured to the center of its privacy cell, never to the home. */
@@ -40,7 +54,6 @@ export function selectProfileColumns(viewer) {
 
 /** An indexable superset of the profiles inside `area`. The caller still compares the distance. */
 export function isProfileNearArea(area) {
-  const { minLat, maxLat } = getBoundingBox(area, area.radiusM);
   return sql`(profile.grid_cell = ANY(${listGridCells(area)}::integer[])
-    AND profile.public_lat BETWEEN ${minLat} AND ${maxLat})`;
+    AND ${isInsideBoundingBox('profile.public_lat', 'profile.public_lng', area)})`;
 }

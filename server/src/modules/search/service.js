@@ -22,9 +22,9 @@ async function searchListings(db, viewer, search) {
       ? await listingQueries.selectRareMatches(db, viewer, search)
       : await listingQueries.selectCommonMatches(db, viewer, search);
   return listings.map((listing) => ({
-    ...listing,
     type: 'listing',
     sortValue: listing.lastActivityAt.getTime(),
+    ...listing,
   }));
 }
 
@@ -33,7 +33,7 @@ async function searchOtherTypes(db, viewer, search) {
     return [];
   }
   const rows = await queries.selectNearestMatches(db, search);
-  return rows.map((row) => ({ ...row, ...row.details, sortValue: row.distanceM }));
+  return rows.map((row) => ({ sortValue: row.distanceM, ...row, ...row.details }));
 }
 
 /** Results come in this order. A stage runs only while the page is not full. */
@@ -64,7 +64,7 @@ async function runStages(db, viewer, search, cursor) {
     }
     const { matchType, listResults } = STAGES[stageIndex];
     const stageResults = await listResults(db, viewer, { ...search, matchType, after, limit });
-    results.push(...stageResults.map((result) => ({ ...result, stageIndex })));
+    results.push(...stageResults.map((result) => ({ stageIndex, ...result })));
   }
   return results;
 }
