@@ -1,12 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { findFreePort } from '../server/ports.js';
 
 const PRODUCTION_ENTRY = fileURLToPath(new URL('../../server/src/main.js', import.meta.url));
-// As `npm start` does. Heap limits make V8 collect garbage sooner.
-const HEAP_FLAGS = ['--max-old-space-size=512', '--max-semi-space-size=4'];
+const { scripts } = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url)));
+// The heap limits of `npm start`, which make V8 collect garbage sooner.
+const NODE_FLAGS = scripts.start.split(' ').filter((word) => word.startsWith('--'));
 const POLL_INTERVAL_MS = 50;
 
 const isRunning = (child) => child.exitCode === null && child.signalCode === null;
@@ -29,7 +31,7 @@ export async function startProductionServer(
 ) {
   const port = variables.PORT ?? (await findFreePort());
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, [...HEAP_FLAGS, entry], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, entry], {
     env: {
       PORT: port,
       PUBLIC_URL: 'https://stoopside.example.org',
