@@ -3,6 +3,7 @@ import { eventJobs } from '../modules/events/jobs.js';
 import { findJobs } from '../modules/finds/jobs.js';
 import { listingJobs } from '../modules/listings/jobs.js';
 import { matchJobs } from '../modules/matches/jobs.js';
+import { mediaJobs } from '../modules/media/jobs.js';
 import { notificationJobs } from '../modules/notifications/jobs.js';
 import { orgAskJobs } from '../modules/orgAsks/jobs.js';
 import { pickupJobs } from '../modules/pickups/jobs.js';
@@ -19,6 +20,7 @@ export const JOBS = [
   ...findJobs,
   ...listingJobs,
   ...matchJobs,
+  ...mediaJobs,
   ...notificationJobs,
   ...orgAskJobs,
   ...pickupJobs,

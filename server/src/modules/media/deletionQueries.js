@@ -24,9 +24,11 @@ export function lockUnattachedUploads(db, mediaColumns, createdBefore) {
 export function deleteUnattachedUploads(db, mediaColumns, urls) {
   return db.queryRows(sql`
     DELETE FROM uploads upload WHERE url = ANY(${urls}) AND ${isUploadUnattached(mediaColumns)}
-    RETURNING url`);
+    RETURNING url, quarantine_url AS "quarantineUrl"`);
 }
 
 export function deleteOwnerUploads(db, ownerId) {
-  return db.queryRows(sql`DELETE FROM uploads WHERE owner_id = ${ownerId} RETURNING url`);
+  return db.queryRows(sql`
+    DELETE FROM uploads WHERE owner_id = ${ownerId}
+    RETURNING url, quarantine_url AS "quarantineUrl"`);
 }

@@ -1,9 +1,8 @@
-import { basename } from 'node:path';
 import { addDuration, DAY_MS } from '@stoopside/domain/durations';
-import { getThumbnailUrl } from '@stoopside/domain/media';
 import { disableStatementTimeout, runInTransaction } from '../../db/transaction.js';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import * as queries from './deletionQueries.js';
+import { deletePhotoFiles } from './files.js';
 import { selectMediaColumns } from './queries.js';
 
 export const DELETE_MEDIA_FILES_JOB = 'delete-media-files';
@@ -11,21 +10,17 @@ export const DELETE_MEDIA_FILES_JOB = 'delete-media-files';
 // Long enough for a phone that uploaded a photo and went offline before it sent the listing.
 const UNATTACHED_UPLOAD_LIFETIME_MS = 7 * DAY_MS;
 
-const getUrls = (uploads) => uploads.map(({ url }) => url);
-
 // A job deletes the files, so that a rollback keeps them and a storage failure is retried.
 async function enqueueFileDeletion(transaction, uploads) {
-  if (uploads.length > 0) {
-    await enqueueJob(transaction, DELETE_MEDIA_FILES_JOB, { urls: getUrls(uploads) });
+  const urls = uploads.flatMap(({ url, quarantineUrl }) => [url, quarantineUrl]).filter(Boolean);
+  if (urls.length > 0) {
+    await enqueueJob(transaction, DELETE_MEDIA_FILES_JOB, { urls });
   }
 }
 
 export async function deleteMediaFiles({ mediaStore }, { urls }) {
   for (const url of urls) {
-    await Promise.all([
-      mediaStore.deleteFile(basename(url)),
-      mediaStore.deleteFile(basename(getThumbnailUrl(url))),
-    ]);
+    await deletePhotoFiles(mediaStore, url);
   }
 }
 
@@ -44,8 +39,9 @@ export function deleteUnattachedUploads(context) {
     await disableStatementTimeout(transaction);
     const mediaColumns = await selectMediaColumns(db);
     const candidates = await queries.lockUnattachedUploads(db, mediaColumns, createdBefore);
+    const candidateUrls = candidates.map(({ url }) => url);
     // The second statement sees an attachment that committed while the first one ran.
-    const uploads = await queries.deleteUnattachedUploads(db, mediaColumns, getUrls(candidates));
+    const uploads = await queries.deleteUnattachedUploads(db, mediaColumns, candidateUrls);
     await enqueueFileDeletion(transaction, uploads);
   });
 }

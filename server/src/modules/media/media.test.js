@@ -85,6 +85,16 @@ describe('POST /media', () => {
   });
 });
 
+describe('GET /media/:fileName', () => {
+  it('allows only a private cache, for one hour', async () => {
+    const url = await createUpload(await createActiveProfile(server));
+
+    const { headers } = await server.visitorApi.get(url);
+
+    expect(headers['cache-control']).toBe('private, max-age=3600');
+  });
+});
+
 describe('updateMediaOrigin', () => {
   it('rewrites stored photo URLs after PUBLIC_URL changes', async () => {
     const owner = await createActiveProfile(server);

@@ -6,6 +6,8 @@ import { receiveUpload } from './receiveUpload.js';
 import { storePhoto } from './service.js';
 
 const FILE_NAME_PATTERN = /^[0-9a-f-]{36}\.(jpg|thumb\.webp)$/;
+// A shared cache would keep serving a photo after its quarantine or deletion.
+const CACHE_CONTROL = 'private, max-age=3600';
 
 // A plugin of its own, so that the multipart hooks do not run for other routes.
 async function registerUploadRoute(app, { context }) {
@@ -38,7 +40,7 @@ export function registerMediaRoutes(app, context) {
       const stream = requireFound(await context.mediaStore.openFile(fileName));
       return reply
         .type(fileName.endsWith('.jpg') ? 'image/jpeg' : 'image/webp')
-        .header('cache-control', 'public, max-age=31536000, immutable')
+        .header('cache-control', CACHE_CONTROL)
         .send(stream);
     },
   });

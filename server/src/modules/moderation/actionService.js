@@ -2,6 +2,7 @@
 import { runInTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors.js';
 import { disconnectRoom, getProfileRoom } from '../../realtime/events.js';
+import { syncPhotoQuarantine } from '../media/quarantineService.js';
 import { createNotifications, deleteNotificationsByPath } from '../notifications/service.js';
 import { publishProfileUpdate } from '../profiles/service.js';
 import { cancelOpenRequests } from '../requests/closureService.js';
@@ -68,21 +69,20 @@ const EFFECT_BY_ACTION_TYPE = {
 };
 
 /** Applies the action, resolves every open report on the same target, and writes the audit log. */
-export function applyModerationAction(context, viewer, { reportId, type, note }) {
-  return runInTransaction(context, async (transaction) => {
-    const { db, clock } = transaction;
-    const report = await getReport(transaction, viewer, reportId);
-    const isChanged = await EFFECT_BY_ACTION_TYPE[type](transaction, report);
+async function recordAction(transaction, viewer, { reportId, type, note }) {
+  const { db, clock } = transaction;
+  const report = await getReport(transaction, viewer, reportId);
+  const isChanged = await EFFECT_BY_ACTION_TYPE[type](transaction, report);
+  const resolvedReports = await queries.resolveOpenReports(db, report, clock.now());
 
-    const resolvedReports = await queries.resolveOpenReports(db, report, clock.now());
-    const loggedReports = isChanged ? [report, ...resolvedReports] : resolvedReports;
-    const loggedReportIds = loggedReports.map(({ id }) => id);
-    await queries.insertActions(
-      db,
-      loggedReportIds,
-      { moderatorId: viewer.id, type, note },
-      clock.now(),
-    );
-    return getReport(transaction, viewer, reportId);
-  });
+  const loggedReports = isChanged ? [report, ...resolvedReports] : resolvedReports;
+  const loggedReportIds = loggedReports.map(({ id }) => id);
+  const action = { moderatorId: viewer.id, type, note };
+  await queries.insertActions(db, loggedReportIds, action, clock.now());
+}
+
+export async function applyModerationAction(context, viewer, action) {
+  await runInTransaction(context, (transaction) => recordAction(transaction, viewer, action));
+  await syncPhotoQuarantine(context);
+  return getReport(context, viewer, action.reportId);
 }

@@ -11,11 +11,17 @@ const selectProfile = (idColumn) =>
 // A report about a moderator is hidden from that moderator, who would otherwise learn who sent it.
 const isReportVisibleTo = (moderatorId) => sql`report.author_id IS DISTINCT FROM ${moderatorId}`;
 
+const SNAPSHOT_PHOTO_URLS = sql`ARRAY(
+  SELECT CASE WHEN is_quarantined THEN quarantine_url ELSE url END
+  FROM unnest(report.snapshot_photo_urls) WITH ORDINALITY AS photo (url, photo_index)
+  LEFT JOIN uploads USING (url)
+  ORDER BY photo_index)`;
+
 const REPORT_COLUMNS = sql`
   report.id, report.target_type AS "targetType", report.target_id AS "targetId",
   report.reason, report.note, report.created_at AS "createdAt", report.resolved_at AS "resolvedAt",
   json_build_object('title', report.snapshot_title, 'text', report.snapshot_text,
-    'photoUrls', report.snapshot_photo_urls) AS snapshot,
+    'photoUrls', ${SNAPSHOT_PHOTO_URLS}) AS snapshot,
   ${selectProfile(sql`report.reporter_id`)} AS reporter,
   ${selectProfile(sql`report.author_id`)} AS author,
   (SELECT type FROM moderation_actions WHERE report_id = report.id
