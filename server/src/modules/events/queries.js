@@ -35,6 +35,14 @@ export function selectEvent(db, viewer, eventId, now) {
     WHERE id = ${eventId} AND ${IS_EVENT_VISIBLE}`);
 }
 
+/** Includes an event that is not visible, so that a late replay of its create still succeeds. */
+export function selectHostedEvent(db, viewer, eventId, now) {
+  return db.queryRow(sql`
+    SELECT ${selectEventColumns(viewer, now)}
+    FROM events event
+    WHERE id = ${eventId} AND host_id = ${viewer.id}`);
+}
+
 /** Soonest start first. `after` is the `{ time, id }` of the previous page's last event. */
 export function selectUpcomingEvents(db, viewer, { scope, now, after, skipsCancelled, rowCount }) {
   return db.queryRows(sql`

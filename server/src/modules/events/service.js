@@ -16,7 +16,7 @@ function getSortKey({ isPast, startsAt, endsAt, id }) {
   return { isPast, time: isPast ? endsAt : startsAt, id };
 }
 
-function addWallClockTimes(event) {
+export function addWallClockTimes(event) {
   return {
     startsAtLocal: convertToWallClock(event.startsAt, event.timeZone),
     endsAtLocal: convertToWallClock(event.endsAt, event.timeZone),

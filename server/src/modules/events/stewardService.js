@@ -2,40 +2,36 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@stoopside/domain/durations';
 import { consumeRateLimit } from '../../db/rateLimits.js';
 import { runInTransaction } from '../../db/transaction.js';
-import { ApiError } from '../../errors.js';
+import { runIdempotentCreate } from '../../idempotentCreate.js';
 import { assertOwnUploads } from '../media/service.js';
 import { assertSteward, lockOrganizationAsSteward } from '../organizations/access.js';
 import { notifyAttendees } from './attendeeService.js';
 import * as queries from './queries.js';
 import { assertEndsInFuture, assertEventOpen, resolveEventTimes } from './rules.js';
-import { getEvent } from './service.js';
+import { addWallClockTimes, getEvent } from './service.js';
 
 const EVENT_LIMIT = { code: 'event_limit', max: 100, windowMs: DAY_MS };
 
-/** A replay of the same `input.id` returns the stored event and has no other effect. */
-export function createEvent(context, viewer, input) {
+async function storeEvent(transaction, viewer, input) {
+  const now = transaction.clock.now();
+  const { timeZone, lat, lng } = await lockOrganizationAsSteward(transaction, viewer, input.orgId);
+  const fields = { timeZone, lat, lng, ...input, hostId: viewer.id };
+  const times = resolveEventTimes(fields);
+  if ((await queries.insertEvent(transaction.db, { ...fields, ...times }, now)) > 0) {
+    assertEndsInFuture(times, now);
+    await assertOwnUploads(transaction, viewer, input.flyerUrl ? [input.flyerUrl] : []);
+    await consumeRateLimit(transaction, EVENT_LIMIT, viewer.id);
+  }
+}
+
+export async function createEvent(context, viewer, input) {
   const id = input.id ?? randomUUID();
-  const now = context.clock.now();
 
-  return runInTransaction(context, async (transaction) => {
-    const { db } = transaction;
-    const { timeZone, lat, lng } = await lockOrganizationAsSteward(
-      transaction,
-      viewer,
-      input.orgId,
-    );
-    const fields = { timeZone, lat, lng, ...input, id, hostId: viewer.id };
-    const times = resolveEventTimes(fields);
-
-    if ((await queries.insertEvent(db, { ...fields, ...times }, now)) > 0) {
-      assertEndsInFuture(times, now);
-      await assertOwnUploads(transaction, viewer, input.flyerUrl ? [input.flyerUrl] : []);
-      await consumeRateLimit(transaction, EVENT_LIMIT, viewer.id);
-    } else if ((await queries.selectEvent(db, viewer, id, now))?.orgId !== input.orgId) {
-      throw new ApiError(409, 'id_conflict');
-    }
-    return getEvent(transaction, viewer, id);
+  const event = await runIdempotentCreate(context, {
+    selectOwnRow: ({ db, clock }) => queries.selectHostedEvent(db, viewer, id, clock.now()),
+    insertRow: (transaction) => storeEvent(transaction, viewer, { ...input, id }),
   });
+  return addWallClockTimes(event);
 }
 
 /** Resolves to the event as it is once its organization is locked. */

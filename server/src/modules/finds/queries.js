@@ -28,7 +28,7 @@ export function lockFind(db, viewer, findId, now) {
   return db.queryRow(sql`${createFindStatement(viewer, findId, now)} FOR NO KEY UPDATE`);
 }
 
-/** Includes an expired find, so that a late replay of a stored find still succeeds. */
+/** Includes an expired or removed find, so that a late replay of its create still succeeds. */
 export function selectOwnFind(db, viewer, findId) {
   return db.queryRow(sql`
     SELECT ${selectFindColumns(viewer, { lat: viewer.homeLat, lng: viewer.homeLng })}

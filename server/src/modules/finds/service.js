@@ -4,8 +4,8 @@ import { FIND_LIFETIME_MS, isFindLive } from '@stoopside/domain/finds';
 import { min as getEarliestDate } from 'date-fns/min';
 import { createDistancePage } from '../../db/distancePagination.js';
 import { consumeRateLimit } from '../../db/rateLimits.js';
-import { runInTransaction } from '../../db/transaction.js';
 import { ApiError, requireFound } from '../../errors.js';
+import { runIdempotentCreate } from '../../idempotentCreate.js';
 import { enqueueFindMatching } from '../matches/enqueueMatching.js';
 import { assertOwnUploads } from '../media/service.js';
 import { getQueryArea, getStraightLineDirections } from '../places/geography.js';
@@ -15,33 +15,32 @@ import { emitFindEvent } from './rooms.js';
 
 const FIND_LIMIT = { code: 'find_limit', max: 20, windowMs: DAY_MS };
 
-/** A replay of the same `input.id` returns the stored find and has no other effect. */
-export function createFind(context, viewer, input) {
-  const now = context.clock.now();
+async function storeFind(transaction, viewer, input) {
+  const { db, clock } = transaction;
+  const now = clock.now();
   const spottedAt = getEarliestDate([input.spottedAt ?? now, now]);
-  const newFind = {
-    ...input,
-    id: input.id ?? randomUUID(),
-    posterId: viewer.id,
-    spottedAt,
-    expiresAt: addDuration(spottedAt, FIND_LIFETIME_MS),
-  };
+  const expiresAt = addDuration(spottedAt, FIND_LIFETIME_MS);
+  const find = { ...input, posterId: viewer.id, spottedAt, expiresAt };
+  if (!isFindLive(find, now)) {
+    throw new ApiError(400, 'find_expired');
+  }
 
-  return runInTransaction(context, async (transaction) => {
-    const isLive = isFindLive(newFind, now);
-    const insertedCount = isLive ? await queries.insertFind(transaction.db, newFind, now) : 0;
-    const find = await queries.selectOwnFind(transaction.db, viewer, newFind.id);
-    if (!find) {
-      throw isLive ? new ApiError(409, 'id_conflict') : new ApiError(400, 'find_expired');
-    }
-    if (insertedCount > 0) {
-      await assertOwnUploads(transaction, viewer, input.photoUrls);
-      await consumeRateLimit(transaction, FIND_LIMIT, viewer.id);
-      await enqueueFindAlerts(transaction, find.id);
-      await enqueueFindMatching(transaction, find.id);
-      emitFindEvent(transaction, 'find:new', find);
-    }
-    return find;
+  const insertedCount = await queries.insertFind(db, find, now);
+  if (insertedCount > 0) {
+    await assertOwnUploads(transaction, viewer, find.photoUrls);
+    await consumeRateLimit(transaction, FIND_LIMIT, viewer.id);
+    await enqueueFindAlerts(transaction, find.id);
+    await enqueueFindMatching(transaction, find.id);
+    emitFindEvent(transaction, 'find:new', await queries.selectOwnFind(db, viewer, find.id));
+  }
+}
+
+export function createFind(context, viewer, input) {
+  const id = input.id ?? randomUUID();
+
+  return runIdempotentCreate(context, {
+    selectOwnRow: ({ db }) => queries.selectOwnFind(db, viewer, id),
+    insertRow: (transaction) => storeFind(transaction, viewer, { ...input, id }),
   });
 }
 

@@ -66,6 +66,14 @@ export function selectListing(db, viewer, listingId) {
     WHERE listing.id = ${listingId} AND ${isListingVisibleTo(viewer.id)}`);
 }
 
+/** Includes a hidden or removed listing, so that a late replay of its create still succeeds. */
+export function selectOwnListing(db, viewer, listingId) {
+  return db.queryRow(sql`
+    SELECT ${selectDetailColumns(viewer)}
+    FROM ${LISTINGS_WITH_OWNERS}
+    WHERE listing.id = ${listingId} AND listing.owner_id = ${viewer.id}`);
+}
+
 /** The limit is a literal: as a parameter, the planner would assume that a tenth of all rows is read. */
 export function selectPreviewListings(db, limit) {
   return db.queryRows(sql`

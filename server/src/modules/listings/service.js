@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@stoopside/domain/durations';
 import { createPage } from '../../db/pagination.js';
 import { consumeRateLimit } from '../../db/rateLimits.js';
-import { runInTransaction } from '../../db/transaction.js';
-import { ApiError, requireFound } from '../../errors.js';
+import { requireFound } from '../../errors.js';
+import { runIdempotentCreate } from '../../idempotentCreate.js';
 import { enqueueListingMatching } from '../matches/enqueueMatching.js';
 import { assertOwnUploads } from '../media/service.js';
 import { assertOrgMember } from '../organizations/access.js';
@@ -18,31 +18,26 @@ export function createListingPage(rows, limit) {
   return createPage(rows, limit, (listing) => [listing.lastActivityAt, listing.id]);
 }
 
-/** A replay of the same `input.id` returns the stored listing and has no other effect. */
-export function createListing(context, viewer, input) {
+async function storeListing(transaction, viewer, listing) {
+  const { db, clock } = transaction;
   assertHasHome(viewer);
-  const newListing = { ...input, id: input.id ?? randomUUID(), ownerId: viewer.id };
+  if (listing.orgId) {
+    await assertOrgMember(transaction, viewer, listing.orgId);
+  }
+  const insertedCount = await queries.insertListing(db, listing, clock.now());
+  if (insertedCount > 0) {
+    await assertOwnUploads(transaction, viewer, listing.photoUrls);
+    await consumeRateLimit(transaction, LISTING_LIMIT, viewer.id);
+    await enqueueListingMatching(transaction, listing.id);
+  }
+}
 
-  return runInTransaction(context, async (transaction) => {
-    if (input.orgId) {
-      await assertOrgMember(transaction, viewer, input.orgId);
-    }
-    const insertedCount = await queries.insertListing(
-      transaction.db,
-      newListing,
-      context.clock.now(),
-    );
-    if (insertedCount > 0) {
-      await assertOwnUploads(transaction, viewer, input.photoUrls);
-      await consumeRateLimit(transaction, LISTING_LIMIT, viewer.id);
-      await enqueueListingMatching(transaction, newListing.id);
-    }
+export function createListing(context, viewer, input) {
+  const listing = { ...input, id: input.id ?? randomUUID(), ownerId: viewer.id };
 
-    const listing = await queries.selectListing(transaction.db, viewer, newListing.id);
-    if (listing?.ownerId !== viewer.id) {
-      throw new ApiError(409, 'id_conflict');
-    }
-    return listing;
+  return runIdempotentCreate(context, {
+    selectOwnRow: ({ db }) => queries.selectOwnListing(db, viewer, listing.id),
+    insertRow: (transaction) => storeListing(transaction, viewer, listing),
   });
 }
 

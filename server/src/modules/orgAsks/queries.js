@@ -55,6 +55,18 @@ export function selectOrgAsk(db, viewer, orgAskId, now) {
     WHERE org_ask.id = ${orgAskId}`);
 }
 
+/**
+ * Includes the ask of an inactive organization. An ask records no author, so a former steward's
+ * replay is recognized by its title.
+ */
+export function selectReplayedOrgAsk(db, viewer, { id, orgId, title }, now) {
+  return db.queryRow(sql`
+    SELECT ${selectOrgAskColumns(viewer, now)}
+    FROM org_asks org_ask JOIN organizations organization ON organization.id = org_ask.org_id
+    WHERE org_ask.id = ${id} AND org_ask.org_id = ${orgId}
+      AND (${selectOrgRole('org_ask.org_id', viewer.id)} = 'steward' OR org_ask.title = ${title})`);
+}
+
 /** With `orgId`, its open asks. Otherwise this week's, in `area` and of the viewer's organizations. */
 export function selectOrgAsks(db, viewer, { orgId, area, now, cursor, limit }) {
   const isInScope = orgId

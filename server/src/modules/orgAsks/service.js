@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_PAGE_SIZE } from '@stoopside/domain/limits';
 import { createPage } from '../../db/pagination.js';
-import { runInTransaction } from '../../db/transaction.js';
 import { ApiError, requireFound } from '../../errors.js';
+import { runIdempotentCreate } from '../../idempotentCreate.js';
 import { assertSteward, lockOrganizationAsSteward } from '../organizations/access.js';
 import { getBrowseArea } from '../profiles/browseArea.js';
 import * as queries from './queries.js';
@@ -21,23 +21,22 @@ async function assertNewAskAllowed({ db, clock }, { orgId, endsAt }) {
   }
 }
 
-/** A replay of the same `input.id` returns the stored ask and has no other effect. */
+async function storeOrgAsk(transaction, viewer, input) {
+  const now = transaction.clock.now();
+  const { timeZone } = await lockOrganizationAsSteward(transaction, viewer, input.orgId);
+  const week = input.weekOf ? getWeekOfDate(input.weekOf, timeZone) : getWeekAt(now, timeZone);
+  const orgAsk = { ...input, ...week };
+  if ((await queries.insertOrgAsk(transaction.db, orgAsk, now)) > 0) {
+    await assertNewAskAllowed(transaction, orgAsk);
+  }
+}
+
 export function createOrgAsk(context, viewer, input) {
-  const now = context.clock.now();
+  const orgAsk = { ...input, id: input.id ?? randomUUID() };
 
-  return runInTransaction(context, async (transaction) => {
-    const { timeZone } = await lockOrganizationAsSteward(transaction, viewer, input.orgId);
-    const week = input.weekOf ? getWeekOfDate(input.weekOf, timeZone) : getWeekAt(now, timeZone);
-    const newAsk = { ...input, ...week, id: input.id ?? randomUUID() };
-    if ((await queries.insertOrgAsk(transaction.db, newAsk, now)) > 0) {
-      await assertNewAskAllowed(transaction, newAsk);
-    }
-
-    const orgAsk = await queries.selectOrgAsk(transaction.db, viewer, newAsk.id, now);
-    if (orgAsk?.orgId !== input.orgId) {
-      throw new ApiError(409, 'id_conflict');
-    }
-    return orgAsk;
+  return runIdempotentCreate(context, {
+    selectOwnRow: ({ db, clock }) => queries.selectReplayedOrgAsk(db, viewer, orgAsk, clock.now()),
+    insertRow: (transaction) => storeOrgAsk(transaction, viewer, orgAsk),
   });
 }
 

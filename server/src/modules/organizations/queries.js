@@ -38,13 +38,23 @@ export function lockOrganization(db, orgId) {
     FOR NO KEY UPDATE`);
 }
 
-export function selectOrganization(db, viewer, orgId) {
+function selectOrganizationDetail(db, viewer, condition) {
   return db.queryRow(sql`
     SELECT ${selectOrganizationColumns(viewer)},
       (SELECT count(*)::integer FROM org_memberships
         WHERE org_id = organization.id AND role = 'steward') AS "stewardCount"
     FROM organizations organization
-    WHERE id = ${orgId} AND ${IS_ORGANIZATION_ACTIVE}`);
+    WHERE ${condition}`);
+}
+
+export function selectOrganization(db, viewer, orgId) {
+  return selectOrganizationDetail(db, viewer, sql`id = ${orgId} AND ${IS_ORGANIZATION_ACTIVE}`);
+}
+
+/** Includes a removed organization, so that a late replay of its create still succeeds. */
+export function selectOwnOrganization(db, viewer, orgId) {
+  const condition = sql`id = ${orgId} AND ${isOrganizationOf('organization.id', viewer.id)}`;
+  return selectOrganizationDetail(db, viewer, condition);
 }
 
 export function selectNearbyOrganizations(db, viewer, area, { cursor, limit }) {

@@ -4,36 +4,44 @@ import { getPrivacyCellCenter } from '@stoopside/domain/geo';
 import { createDistancePage } from '../../db/distancePagination.js';
 import { consumeRateLimit } from '../../db/rateLimits.js';
 import { runInTransaction } from '../../db/transaction.js';
-import { ApiError, requireFound } from '../../errors.js';
+import { requireFound } from '../../errors.js';
+import { runIdempotentCreate } from '../../idempotentCreate.js';
 import { assertOwnUploads } from '../media/service.js';
 import { moveOrgAsksToTimeZone } from '../orgAsks/scheduleService.js';
 import { getWeekAt } from '../orgAsks/weeks.js';
 import { getBrowseArea } from '../profiles/browseArea.js';
 import { lockOrganizationAsSteward } from './access.js';
-import { insertMembership, selectMembership } from './memberQueries.js';
+import { insertMembership } from './memberQueries.js';
 import * as queries from './queries.js';
 
 const ORGANIZATION_LIMIT = { code: 'organization_limit', max: 20, windowMs: DAY_MS };
 
-/** A replay of the same `input.id` returns the stored organization and has no other effect. */
-export function createOrganization(context, viewer, input) {
+function addCurrentWeek(organization, now) {
+  return { ...organization, currentWeekOf: getWeekAt(now, organization.timeZone).weekOf };
+}
+
+async function storeOrganization(transaction, viewer, input) {
+  const { db, clock } = transaction;
+  const now = clock.now();
   const { lat, lng } =
     input.lat === undefined ? getPrivacyCellCenter(getBrowseArea(viewer)) : input;
-  const id = input.id ?? randomUUID();
-  const now = context.clock.now();
 
-  return runInTransaction(context, async (transaction) => {
-    const { db } = transaction;
-    const insertedCount = await queries.insertOrganization(db, { ...input, id, lat, lng }, now);
-    if (insertedCount > 0) {
-      await assertOwnUploads(transaction, viewer, input.logoUrl ? [input.logoUrl] : []);
-      await consumeRateLimit(transaction, ORGANIZATION_LIMIT, viewer.id);
-      await insertMembership(db, { orgId: id, profileId: viewer.id, role: 'steward', now });
-    } else if (!(await selectMembership(db, id, viewer.id))) {
-      throw new ApiError(409, 'id_conflict');
-    }
-    return getOrganization(transaction, viewer, id);
+  const insertedCount = await queries.insertOrganization(db, { ...input, lat, lng }, now);
+  if (insertedCount > 0) {
+    await assertOwnUploads(transaction, viewer, input.logoUrl ? [input.logoUrl] : []);
+    await consumeRateLimit(transaction, ORGANIZATION_LIMIT, viewer.id);
+    await insertMembership(db, { orgId: input.id, profileId: viewer.id, role: 'steward', now });
+  }
+}
+
+export async function createOrganization(context, viewer, input) {
+  const id = input.id ?? randomUUID();
+
+  const organization = await runIdempotentCreate(context, {
+    selectOwnRow: ({ db }) => queries.selectOwnOrganization(db, viewer, id),
+    insertRow: (transaction) => storeOrganization(transaction, viewer, { ...input, id }),
   });
+  return addCurrentWeek(organization, context.clock.now());
 }
 
 export function updateOrganization(context, viewer, orgId, changes) {
@@ -53,7 +61,7 @@ export function updateOrganization(context, viewer, orgId, changes) {
 
 export async function getOrganization({ db, clock }, viewer, orgId) {
   const organization = requireFound(await queries.selectOrganization(db, viewer, orgId));
-  return { ...organization, currentWeekOf: getWeekAt(clock.now(), organization.timeZone).weekOf };
+  return addCurrentWeek(organization, clock.now());
 }
 
 export async function listNearbyOrganizations({ db }, viewer, query) {

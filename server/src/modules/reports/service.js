@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@stoopside/domain/durations';
 import { consumeRateLimit } from '../../db/rateLimits.js';
-import { runInTransaction } from '../../db/transaction.js';
 import { ApiError, requireFound } from '../../errors.js';
+import { runIdempotentCreate } from '../../idempotentCreate.js';
 import { createNotifications } from '../notifications/service.js';
 import * as queries from './queries.js';
 import { selectSnapshot } from './snapshotQueries.js';
@@ -35,16 +35,8 @@ async function storeReport(transaction, report) {
 export function createReport(context, viewer, input) {
   const report = { ...input, id: input.id ?? randomUUID(), reporterId: viewer.id };
 
-  return runInTransaction(context, async (transaction) => {
-    const existingReport = await queries.selectMatchingReport(transaction.db, report);
-    if (existingReport) {
-      return existingReport;
-    }
-    await storeReport(transaction, report);
-    const storedReport = await queries.selectMatchingReport(transaction.db, report);
-    if (!storedReport) {
-      throw new ApiError(409, 'id_conflict');
-    }
-    return storedReport;
+  return runIdempotentCreate(context, {
+    selectOwnRow: ({ db }) => queries.selectMatchingReport(db, report),
+    insertRow: (transaction) => storeReport(transaction, report),
   });
 }

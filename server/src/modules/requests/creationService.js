@@ -4,7 +4,8 @@ import { runInTransaction } from '../../db/transaction.js';
 import { ApiError, requireFound } from '../../errors.js';
 import { lockChatWith, setChatClosesAt } from '../chats/service.js';
 import { lockProfilesShared } from '../profiles/locks.js';
-import { selectRequestDetail } from './detailQueries.js';
+import { redactProfile } from '../profiles/redactProfile.js';
+import { selectSentRequestDetail } from './detailQueries.js';
 import { publishRequestEvent } from './events.js';
 import {
   consumeRequestLimit,
@@ -46,28 +47,42 @@ async function assertOfferable({ db }, viewer, offeredListing, recipientId) {
   }
 }
 
+function redactHiddenOwner(exchangeRequest) {
+  if (exchangeRequest.isVisible) {
+    return exchangeRequest;
+  }
+  return { ...exchangeRequest, owner: redactProfile(exchangeRequest.owner), thankYou: null };
+}
+
+/** Resolves to `{ listing, offeredListing }`, each undefined if it does not exist. */
+async function lockPartiesAndListings(transaction, viewer, input) {
+  const access = await selectListingAccess(transaction.db, input.listingId, viewer.id);
+  // Orders this request against cancelOpenRequests for either party.
+  await lockProfilesShared(transaction, [viewer.id, access?.ownerId]);
+  const listings = await lockListings(transaction.db, getListingIds(input));
+  return {
+    listing: listings.find(({ id }) => id === input.listingId),
+    offeredListing: listings.find(({ id }) => id === input.offeredListingId),
+  };
+}
+
 /** A replay of the same `input.id` returns the stored request and has no other effect. */
 export function createExchangeRequest(context, viewer, { id = randomUUID(), ...input }) {
   return runInTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
-    const { ownerId } = requireFound(await selectListingAccess(db, input.listingId, viewer.id));
-    // Orders this request against cancelOpenRequests for either party.
-    await lockProfilesShared(transaction, [viewer.id, ownerId]);
-    const listings = await lockListings(db, getListingIds(input));
-    const listing = listings.find((row) => row.id === input.listingId);
-    const offeredListing = listings.find((row) => row.id === input.offeredListingId);
-
-    const storedRequest = await selectRequestDetail(db, viewer, id);
-    if (storedRequest?.requesterId === viewer.id) {
-      return storedRequest;
+    const { listing, offeredListing } = await lockPartiesAndListings(transaction, viewer, input);
+    const storedRequest = await selectSentRequestDetail(db, viewer, id);
+    if (storedRequest) {
+      return redactHiddenOwner(storedRequest);
     }
+
     await assertRequestable(transaction, viewer, requireFound(listing));
     if (input.offeredListingId) {
-      await assertOfferable(transaction, viewer, offeredListing, ownerId);
+      await assertOfferable(transaction, viewer, offeredListing, listing.ownerId);
     }
     const returnDueAt = parseReturnDueAt(listing, input.returnDueAt, clock.now());
 
-    const chat = await lockChatWith(transaction, viewer, ownerId);
+    const chat = await lockChatWith(transaction, viewer, listing.ownerId);
     const newRequest = {
       ...input,
       id,

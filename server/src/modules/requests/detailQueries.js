@@ -53,6 +53,14 @@ export function selectRequestDetail(db, viewer, requestId) {
     WHERE request.id = ${requestId} AND ${isRequestVisibleTo(viewer.id)}`);
 }
 
+/** Includes a request that a block or a suspension hides, for which `isVisible` is false. */
+export function selectSentRequestDetail(db, viewer, requestId) {
+  return db.queryRow(sql`
+    SELECT ${selectDetailColumns(viewer.id)}, ${isRequestVisibleTo(viewer.id)} AS "isVisible"
+    FROM requests request
+    WHERE request.id = ${requestId} AND request.requester_id = ${viewer.id}`);
+}
+
 function isNewerThanCursor(cursor) {
   const [createdAt, id] = decodeCursor(cursor);
   return sql`(request.created_at, request.id) > (${createdAt}, ${id})`;

@@ -13,10 +13,12 @@ export function selectProfileByVouchToken(db, viewer, token) {
     WHERE profile.vouch_token = ${token} AND ${isProfileVisibleTo('profile', viewer.id)}`);
 }
 
-export function selectVouch(db, { voucherId, newMemberId }) {
+/** The voucher's vouch for the owner of `token`. Account deletion erases the token, so then `id` decides. */
+export function selectMatchingVouch(db, voucherId, { id, token }) {
   return db.queryRow(sql`
-    SELECT ${VOUCH_COLUMNS} FROM vouches
-    WHERE new_member_id = ${newMemberId} AND voucher_id = ${voucherId}`);
+    SELECT ${VOUCH_COLUMNS} FROM vouches vouch
+    WHERE voucher_id = ${voucherId} AND (
+      SELECT coalesce(vouch_token = ${token}, vouch.id = ${id}) FROM profiles WHERE id = new_member_id)`);
 }
 
 export function countVouchesSince(db, voucherId, windowStart) {

@@ -67,8 +67,11 @@ export function createVouch(context, viewer, { id = randomUUID(), token }) {
     const { db } = transaction;
     // Lock the voucher row so that concurrent requests cannot exceed MAX_VOUCHES_PER_WINDOW.
     await lockProfile(transaction, viewer.id);
+    const storedVouch = await queries.selectMatchingVouch(db, viewer.id, { id, token });
+    if (storedVouch) {
+      return storedVouch;
+    }
     const newMember = requireFound(await queries.selectProfileByVouchToken(db, viewer, token));
-    const newVouch = { id, voucherId: viewer.id, newMemberId: newMember.id };
-    return (await queries.selectVouch(db, newVouch)) ?? applyVouch(transaction, newVouch);
+    return applyVouch(transaction, { id, voucherId: viewer.id, newMemberId: newMember.id });
   });
 }
