@@ -1,4 +1,5 @@
 import { useChatSync } from '../hooks/chats/useChatSync';
+import { usePhotoRecovery } from '../hooks/forms/usePhotoRecovery';
 import { useNotificationSync } from '../hooks/notifications/useNotificationSync';
 import { useLocaleSync } from '../hooks/session/useLocaleSync';
 import { useQueueReplay } from '../hooks/sync/useQueueReplay';
@@ -11,5 +12,6 @@ export default function MemberSession() {
   useChatSync();
   useNotificationSync();
   useLocaleSync();
+  usePhotoRecovery();
   return null;
 }

@@ -22,6 +22,7 @@ export const photoPicker = {
   takePhoto: async () =>
     isPermissionDenied('camera') ? { isDenied: true, images: [] } : chooseFiles(1),
   pickFromLibrary: chooseFiles,
+  takeInterruptedPick: async () => null,
 };
 
 const getUri = (fileName) => sessionStorage.getItem(KEY_PREFIX + fileName);

@@ -1,6 +1,5 @@
 import { MAX_PHOTO_COUNT } from '@stoopside/domain/limits';
 import { Image } from 'expo-image';
-import { useEffect, useEffectEvent } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,15 +22,9 @@ export default function PhotoField({ control, label, maxCount = MAX_PHOTO_COUNT,
   const { value: photos, onChange } = field;
   const picker = usePhotoPicker({
     maxCount: maxCount - photos.length,
+    opensCamera: opensCamera && photos.length === 0,
     onPick: (newPhotos) => onChange([...photos, ...newPhotos]),
   });
-
-  const handleMount = useEffectEvent(() => {
-    if (opensCamera && photos.length === 0) {
-      picker.takePhoto();
-    }
-  });
-  useEffect(() => handleMount(), []);
 
   return (
     <Column gap="sm">

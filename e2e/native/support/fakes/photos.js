@@ -8,6 +8,7 @@ export function createFakePhotoPicker() {
   return {
     takePhoto: jest.fn().mockResolvedValue(PICKER_RESULT),
     pickFromLibrary: jest.fn().mockResolvedValue(PICKER_RESULT),
+    takeInterruptedPick: jest.fn().mockResolvedValue(null),
   };
 }
 
