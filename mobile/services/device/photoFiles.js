@@ -2,36 +2,41 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
+const DIRECTORY_NAME = 'photos';
 const MAX_SIDE_PX = 1600;
 const JPEG_QUALITY = 0.8;
 
 // Under the document directory, because the system may empty the cache while a post is queued.
 function ensurePhotoDirectory() {
-  const directory = new Directory(Paths.document, 'photos');
+  const directory = new Directory(Paths.document, DIRECTORY_NAME);
   directory.create({ idempotent: true });
   return directory;
 }
 
-async function resizeToJpeg({ uri, width, height }) {
-  const manipulation = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > MAX_SIDE_PX) {
-    manipulation.resize(width > height ? { width: MAX_SIDE_PX } : { height: MAX_SIDE_PX });
-  }
+// The load options downsample while decoding. A 50-megapixel photo would take 200 MB at full size.
+async function resizeToJpeg(uri) {
+  const manipulation = ImageManipulator.manipulate(uri, {
+    maxWidth: MAX_SIDE_PX,
+    maxHeight: MAX_SIDE_PX,
+  });
   const image = await manipulation.renderAsync();
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  manipulation.release();
+  image.release();
+  return new File(result.uri);
 }
 
-const getUri = (fileName) => new File(Paths.document, 'photos', fileName).uri;
+const getUri = (fileName) => new File(Paths.document, DIRECTORY_NAME, fileName).uri;
 
 /** Photos of drafts and queued posts. Only names are stored: an iOS update changes the full path. */
 export const photoFiles = {
   getUri,
 
   /** Resizes a picked image, stores it and resolves to its file name. */
-  async saveImage(image) {
-    const { uri } = await resizeToJpeg(image);
+  async saveImage({ uri }) {
+    const jpegFile = await resizeToJpeg(uri);
     const fileName = `${randomUUID()}.jpg`;
-    await new File(uri).move(new File(ensurePhotoDirectory(), fileName));
+    await jpegFile.move(new File(ensurePhotoDirectory(), fileName));
     return fileName;
   },
 
