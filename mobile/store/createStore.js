@@ -9,6 +9,7 @@ import { linkSlice } from './linkSlice';
 import { offlineQueueSlice } from './offlineQueueSlice';
 import { createPersistenceEnhancer } from './persistence';
 import { preferencesSlice } from './preferencesSlice';
+import { readCacheMiddleware } from './readCacheMiddleware';
 import { sessionMiddleware } from './sessionMiddleware';
 
 const rootReducer = combineSlices(
@@ -34,7 +35,7 @@ export function createStore({ deviceServices, socket }) {
         serializableCheck: false,
       })
         .prepend(createListenerMiddleware().middleware)
-        .concat(sessionMiddleware, api.middleware),
+        .concat(sessionMiddleware, readCacheMiddleware, api.middleware),
     enhancers: (getDefaultEnhancers) =>
       getDefaultEnhancers().concat(createPersistenceEnhancer(deviceServices.storage)),
   });

@@ -1,3 +1,4 @@
+import { createAction } from '@reduxjs/toolkit';
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { DAY_MS, SECOND_MS } from '@stoopside/domain/durations';
 import { REMEMBER_REHYDRATED } from 'redux-remember';
@@ -25,6 +26,16 @@ export const ALL_TAGS = [
   'Vouch',
 ];
 
+/** Merges its payload, a result of createReadCache, into the cache. */
+export const restoreReadCache = createAction('readCache/restoreReadCache');
+
+function extractRehydrationInfo(action) {
+  if (action.type === REMEMBER_REHYDRATED) {
+    return action.payload.api;
+  }
+  return restoreReadCache.match(action) ? action.payload : undefined;
+}
+
 /** Each resource's file adds its endpoints with `api.injectEndpoints`. */
 export const api = createApi({
   baseQuery: sendRequest,
@@ -32,8 +43,7 @@ export const api = createApi({
   // Cached data shows at once and is refreshed behind it. It also feeds the offline read cache.
   keepUnusedDataFor: DAY_MS / SECOND_MS,
   refetchOnMountOrArgChange: true,
-  extractRehydrationInfo: (action) =>
-    action.type === REMEMBER_REHYDRATED ? action.payload.api : undefined,
+  extractRehydrationInfo,
   endpoints: () => ({}),
 });
 
