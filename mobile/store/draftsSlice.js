@@ -15,8 +15,8 @@ export const draftsSlice = createSlice({
     restoreRefusedDraft(state, { payload: { item, message } }) {
       const { key, values, route } = item.draft;
       // The member may have started another draft in the same composer.
-      const freeKey = key in state ? `${key}:${item.id}` : key;
-      state[freeKey] = { values, refusal: { label: item.label, message, route } };
+      const unusedKey = key in state ? `${key}:${item.id}` : key;
+      state[unusedKey] = { values, refusal: { label: item.label, message, route } };
     },
     deleteDraft(state, { payload: key }) {
       delete state[key];
@@ -28,3 +28,9 @@ export const draftsSlice = createSlice({
 });
 
 export const { saveDraft, restoreRefusedDraft, deleteDraft } = draftsSlice.actions;
+
+/** Whether `draft`, which may be undefined, has the text or a photo of a listing or a find. */
+export function hasPostContent(draft) {
+  const { title, description, photos = [] } = draft?.values ?? {};
+  return Boolean(title || description) || photos.length > 0;
+}

@@ -4,74 +4,52 @@ import { findFormSchema } from '@stoopside/domain/schemas/finds';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import { useToast } from '../../context/ToastContext';
-import { submitItem } from '../../store/offlineQueueThunks';
+import { hasPostContent } from '../../store/draftsSlice';
 import { playSuccessHaptic } from '../../utils/haptics';
-import { useDraftForm } from '../forms/useDraftForm';
-import { useQueuedUploadProgress } from '../sync/useQueuedUploadProgress';
+import { useQueuedComposer } from '../forms/useQueuedComposer';
 import { useFindCapture } from './useFindCapture';
+
+function getDefaultValues(linkedCoordinates) {
+  const corner = linkedCoordinates ? { ...linkedCoordinates, label: '' } : null;
+  return { photos: [], title: '', corner, spottedAt: null };
+}
 
 /** The form of a new find. With `linkedCoordinates` it starts at that corner, in a draft of its own. */
 export function useFindComposer({ linkedCoordinates, draftKey }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
   const showToast = useToast();
-  const [findId] = useState(() => randomUUID());
-  const resourceKey = `find:${findId}`;
-  const uploadProgress = useQueuedUploadProgress(resourceKey);
-  const key = draftKey ?? (linkedCoordinates ? createCornerPath(linkedCoordinates) : 'find');
-  const defaultValues = {
-    photos: [],
-    title: '',
-    corner: linkedCoordinates ? { ...linkedCoordinates, label: '' } : null,
-    spottedAt: null,
-  };
-  const { form, restoredDraft, getDraftValues, discardDraft } = useDraftForm(
-    findFormSchema,
-    defaultValues,
-    key,
-  );
-  const draftValues = restoredDraft?.values;
-  const hasNewPhoto = useFindCapture(form, linkedCoordinates ? null : draftValues?.corner);
-  const hasDraftContent = Boolean(draftValues?.title || draftValues?.photos.length);
+  const [findId] = useState(randomUUID);
 
-  async function submitFind({ title, corner, spottedAt }) {
-    const { lat, lng, label: cornerLabel } = corner;
-    const values = getDraftValues();
-    const { status } = await dispatch(
-      submitItem({
-        id: findId,
-        endpointName: 'createFind',
-        payload: { id: findId, title, lat, lng, cornerLabel, spottedAt },
-        resourceKey,
-        label: title,
-        photos: values.photos,
-        draft: { key, values, route: { name: 'ComposeFind' } },
-      }),
-    );
-    if (!navigation.isFocused()) {
-      return;
-    }
-    // After a refusal the form stays open, and the queue shows the reason.
-    if (status === 'sent') {
-      playSuccessHaptic();
-      showToast(t('finds.compose.posted'));
-      navigation.replace('FindDetail', { findId });
-    } else if (status === 'waiting') {
-      showToast(t('finds.compose.waiting'), 'info');
-      navigation.goBack();
-    }
+  function createItem({ title, corner: { lat, lng, label: cornerLabel }, spottedAt }) {
+    const payload = { id: findId, title, lat, lng, cornerLabel, spottedAt };
+    return { id: findId, endpointName: 'createFind', payload };
   }
 
+  function handleSent() {
+    playSuccessHaptic();
+    showToast(t('finds.compose.posted'));
+    navigation.replace('FindDetail', { findId });
+  }
+
+  const { restoredDraft, ...composer } = useQueuedComposer({
+    schema: findFormSchema,
+    defaultValues: getDefaultValues(linkedCoordinates),
+    draftKey: draftKey ?? (linkedCoordinates ? createCornerPath(linkedCoordinates) : 'find'),
+    resourceKey: `find:${findId}`,
+    route: { name: 'ComposeFind' },
+    createItem,
+    waitingMessage: t('finds.compose.waiting'),
+    onSent: handleSent,
+  });
+  const draftCorner = linkedCoordinates ? null : restoredDraft?.values.corner;
+  const hasNewPhoto = useFindCapture(composer.form, draftCorner);
+
   return {
-    form,
+    ...composer,
     findId,
-    uploadProgress,
     hasNewPhoto,
-    restoredDraft: hasDraftContent ? restoredDraft : undefined,
-    discardDraft,
-    submitForm: form.handleSubmit(submitFind),
+    restoredDraft: hasPostContent(restoredDraft) ? restoredDraft : undefined,
   };
 }

@@ -32,9 +32,7 @@ export function useDirectComposer({
     { id: newId, ...initialValues },
     draftKey,
   );
-  const { uploadPhotoOnce, uploadProgress } = usePhotoUpload((photo) =>
-    form.setValue('photos', [photo]),
-  );
+  const { uploadPhotoOnce, uploadProgress } = usePhotoUpload();
 
   function showInvalidToast() {
     showToast(t('common.form.invalid'), 'error');

@@ -2,23 +2,23 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { uploadPhoto } from '../../services/api/media';
 
-/**
- * Uploads the only photo of a form. `onUpload` receives the photo with its `url`, to store in the
- * form so that a retry does not upload it again. `uploadProgress` is null outside an upload.
- */
-export function usePhotoUpload(onUpload) {
+/** Uploads the only photo of a form. `uploadProgress` is from 0 to 1, and null outside an upload. */
+export function usePhotoUpload() {
   const dispatch = useDispatch();
   const [uploadProgress, setUploadProgress] = useState(null);
+  // Not part of the draft, which can outlive an upload that the server deletes as unused.
+  const [urlByFileName, setUrlByFileName] = useState({});
 
   /** Resolves to the URL of `photo`, or rejects with an API error. */
   async function uploadPhotoOnce(photo) {
-    if (photo.url) {
-      return photo.url;
+    const knownUrl = photo.url ?? urlByFileName[photo.fileName];
+    if (knownUrl) {
+      return knownUrl;
     }
     setUploadProgress(0);
     const upload = dispatch(uploadPhoto(photo.fileName, setUploadProgress));
     const url = await upload.finally(() => setUploadProgress(null));
-    onUpload({ ...photo, url });
+    setUrlByFileName({ [photo.fileName]: url });
     return url;
   }
 

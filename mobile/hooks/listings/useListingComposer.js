@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { createListingSchema } from '@stoopside/domain/schemas/listings';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector, useStore } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { useToast } from '../../context/ToastContext';
-import { deleteDraft } from '../../store/draftsSlice';
-import { submitItem } from '../../store/offlineQueueThunks';
 import { getListingResourceKey, selectLatestListingItem } from '../../store/queuedListings';
 import { playSuccessHaptic } from '../../utils/haptics';
-import { useDraftForm } from '../forms/useDraftForm';
-import { useQueuedUploadProgress } from '../sync/useQueuedUploadProgress';
+import { useQueuedComposer } from '../forms/useQueuedComposer';
 
 /** The argument is the listing to edit, or the route params that prefill a new one. */
 function getDefaultValues({
@@ -32,77 +29,41 @@ function getDraftKey({ draftKey, listingId, orgId, title }) {
   return draftKey ?? ['listing', listingId, orgId, title].filter(Boolean).join(':');
 }
 
-const isBlank = ({ title, description, photos }) => !title && !description && photos.length === 0;
-
 /** The form of a new listing, or of the edit of `listing`. `params` are those of ComposeListing. */
 export function useListingComposer(params, listing) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const store = useStore();
   const showToast = useToast();
   const [listingId] = useState(() => listing?.id ?? randomUUID());
-  const resourceKey = getListingResourceKey(listingId);
-  const uploadProgress = useQueuedUploadProgress(resourceKey);
-  const draftKey = getDraftKey(params);
   // A second offline edit continues from the first.
   const queuedValues = useSelector(
     (state) => selectLatestListingItem(state, listingId)?.draft.values,
   );
-  const { form, restoredDraft, getDraftValues, discardDraft } = useDraftForm(
-    createListingSchema,
-    queuedValues ? structuredClone(queuedValues) : getDefaultValues(listing ?? params),
-    draftKey,
-  );
 
-  useEffect(
-    () => () => {
-      const draft = store.getState().drafts[draftKey];
-      if (draft && isBlank(draft.values)) {
-        store.dispatch(deleteDraft(draftKey));
-      }
-    },
-    [store, draftKey],
-  );
-
-  function leaveComposer(isSent) {
-    if (!isSent) {
-      showToast(t('listings.compose.waiting'), 'info');
-      navigation.goBack();
-    } else if (listing) {
-      showToast(t('listings.compose.updated'));
-      navigation.goBack();
-    } else {
-      playSuccessHaptic();
-      showToast(t('listings.compose.posted'));
-      navigation.replace('ListingDetail', { listingId });
-    }
+  function handleCreated() {
+    playSuccessHaptic();
+    showToast(t('listings.compose.posted'));
+    navigation.replace('ListingDetail', { listingId });
   }
 
-  async function submitListing(fields) {
-    const values = getDraftValues();
-    const { status } = await store.dispatch(
-      submitItem({
-        endpointName: listing ? 'updateListing' : 'createListing',
-        payload: { ...fields, id: listingId },
-        resourceKey,
-        label: fields.title,
-        photos: values.photos,
-        draft: { key: draftKey, values, route: { name: 'ComposeListing', params } },
-      }),
-    );
-    // After a refusal the form stays open, and the queue shows the reason.
-    if ((status === 'sent' || status === 'waiting') && navigation.isFocused()) {
-      // The keyboard can commit a correction after the submit, which saves the draft again.
-      store.dispatch(deleteDraft(draftKey));
-      leaveComposer(status === 'sent');
-    }
+  function handleUpdated() {
+    showToast(t('listings.compose.updated'));
+    navigation.goBack();
   }
 
-  return {
-    form,
-    uploadProgress,
-    restoredDraft,
-    discardDraft,
-    submitForm: form.handleSubmit(submitListing),
-  };
+  return useQueuedComposer({
+    schema: createListingSchema,
+    defaultValues: queuedValues
+      ? structuredClone(queuedValues)
+      : getDefaultValues(listing ?? params),
+    draftKey: getDraftKey(params),
+    resourceKey: getListingResourceKey(listingId),
+    route: { name: 'ComposeListing', params },
+    createItem: (fields) => ({
+      endpointName: listing ? 'updateListing' : 'createListing',
+      payload: { ...fields, id: listingId },
+    }),
+    waitingMessage: t('listings.compose.waiting'),
+    onSent: listing ? handleUpdated : handleCreated,
+  });
 }

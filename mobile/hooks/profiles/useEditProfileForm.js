@@ -42,9 +42,7 @@ export function useEditProfileForm() {
   });
   const { isDirty } = useFormState({ control: form.control });
   const { saveProfile, reportInvalidFields } = useProfileSave(form);
-  const { uploadPhotoOnce, uploadProgress } = usePhotoUpload((photo) =>
-    form.setValue('avatar', photo),
-  );
+  const { uploadPhotoOnce, uploadProgress } = usePhotoUpload();
   const [isSaved, setIsSaved] = useState(false);
 
   useDiscardPrompt(isDirty && !isSaved);
