@@ -1,31 +1,31 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CODE_LENGTH, CodeInput } from '../../components/auth';
 import { HeroMessage, HeroScreen } from '../../components/common';
 import { Button, FieldError, Text } from '../../components/ui';
 import { useToast } from '../../context/ToastContext';
 import { useCodeCheck } from '../../hooks/session/useCodeCheck';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 
 export default function CodeCheckScreen({ navigation, route }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const showToast = useToast();
   const { email } = route.params;
-  const [code, setCode] = useState('');
   const {
+    code,
     errorMessage,
     isVerifying,
     isResending,
     secondsUntilResend,
+    changeCode,
     submitCode,
     resendCode,
-    clearError,
   } = useCodeCheck(email);
 
   function handleChange(newCode) {
-    setCode(newCode);
-    clearError();
+    changeCode(newCode);
     if (newCode.length === CODE_LENGTH && newCode !== code) {
       submitCode(newCode);
     }
@@ -33,7 +33,6 @@ export default function CodeCheckScreen({ navigation, route }) {
 
   async function handleResend() {
     if (await resendCode()) {
-      setCode('');
       showToast(t('auth.code.resent'));
     }
   }
@@ -46,7 +45,12 @@ export default function CodeCheckScreen({ navigation, route }) {
           title={t('auth.code.title')}
           message={t('auth.code.message')}
         >
-          <Text variant="rowTitle" color="onHeader" isCentered style={styles.email}>
+          <Text
+            variant={isLargeText ? 'badge' : 'rowTitle'}
+            color="onHeader"
+            isCentered
+            style={styles.email}
+          >
             {email}
           </Text>
         </HeroMessage>

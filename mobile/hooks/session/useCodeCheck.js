@@ -1,40 +1,31 @@
-import { SECOND_MS } from '@stoopside/domain/durations';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useSendCodeMutation, useVerifyCodeMutation } from '../../services/api/auth';
+import { isRetryableError } from '../../services/api/errors';
 import { startSession } from '../../store/sessionThunks';
-
-const RESEND_DELAY_SECONDS = 30;
-
-// Measured against the clock, because timers pause while the member is in their mail app.
-function useResendCountdown() {
-  const [sentAt, setSentAt] = useState(Date.now);
-  const [now, setNow] = useState(sentAt);
-
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), SECOND_MS);
-    return () => clearInterval(timer);
-  }, []);
-
-  const elapsedSeconds = Math.max(0, Math.floor((now - sentAt) / SECOND_MS));
-  return {
-    secondsUntilResend: Math.max(0, RESEND_DELAY_SECONDS - elapsedSeconds),
-    restartCountdown: () => setSentAt(Date.now()),
-  };
-}
+import { useResendCountdown } from './useResendCountdown';
 
 export function useCodeCheck(email) {
   const dispatch = useDispatch();
   const [verifyCode, { isLoading: isVerifying }] = useVerifyCodeMutation();
   const [sendCode, { isLoading: isResending }] = useSendCodeMutation();
+  const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState(null);
   const { secondsUntilResend, restartCountdown } = useResendCountdown();
 
-  async function submitCode(code) {
-    const { data, error } = await verifyCode({ email, code });
+  function changeCode(newCode) {
+    setCode(newCode);
+    setErrorMessage(null);
+  }
+
+  async function submitCode(completeCode) {
+    const { data, error } = await verifyCode({ email, code: completeCode });
     setErrorMessage(error?.message);
     if (data) {
       await dispatch(startSession(data.token));
+    } else if (!isRetryableError(error)) {
+      // A full field would ignore the next code that is typed, pasted or autofilled.
+      setCode('');
     }
   }
 
@@ -43,18 +34,20 @@ export function useCodeCheck(email) {
     const { error } = await sendCode({ email });
     setErrorMessage(error?.message);
     if (!error) {
+      setCode('');
       restartCountdown();
     }
     return !error;
   }
 
   return {
+    code,
     errorMessage,
     isVerifying,
     isResending,
     secondsUntilResend,
+    changeCode,
     submitCode,
     resendCode,
-    clearError: () => setErrorMessage(null),
   };
 }
