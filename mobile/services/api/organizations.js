@@ -1,7 +1,7 @@
 import { api, CURSOR_PAGINATION } from './api';
 
-// An organization's name, logo and the member's role in it show in all of these.
-const ORGANIZATION_CONTENT_TAGS = ['Organization', 'OrgAsk', 'Event', 'Listing', 'Deck', 'Save'];
+/** The tags that a change to an organization, or to the member's role in it, invalidates. */
+export const ORGANIZATION_TAGS = ['Organization', 'OrgAsk', 'Event', 'Listing'];
 
 const organizationsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -24,7 +24,7 @@ const organizationsApi = api.injectEndpoints({
     }),
     updateOrganization: build.mutation({
       query: ({ id, ...data }) => ({ method: 'PATCH', url: `/organizations/${id}`, data }),
-      invalidatesTags: ORGANIZATION_CONTENT_TAGS,
+      invalidatesTags: ORGANIZATION_TAGS,
     }),
     searchTimeZones: build.query({
       query: (searchText) => ({ url: '/time-zones', params: { q: searchText } }),
@@ -61,14 +61,14 @@ const organizationsApi = api.injectEndpoints({
         url: `/organizations/${orgId}/members/${profileId}`,
         data: { role },
       }),
-      invalidatesTags: ORGANIZATION_CONTENT_TAGS,
+      invalidatesTags: ORGANIZATION_TAGS,
     }),
     removeOrgMember: build.mutation({
       query: ({ orgId, profileId }) => ({
         method: 'DELETE',
         url: `/organizations/${orgId}/members/${profileId}`,
       }),
-      invalidatesTags: ORGANIZATION_CONTENT_TAGS,
+      invalidatesTags: ORGANIZATION_TAGS,
     }),
 
     listOrgListings: build.infiniteQuery({
@@ -84,7 +84,7 @@ const organizationsApi = api.injectEndpoints({
         method: 'POST',
         url: `/listings/${listingId}/${isHidden ? 'hide' : 'unhide'}`,
       }),
-      invalidatesTags: ['Listing', 'Deck', 'Save'],
+      invalidatesTags: ['Listing'],
     }),
   }),
 });
