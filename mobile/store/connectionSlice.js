@@ -1,5 +1,6 @@
 import { createSlice, isFulfilled, isRejectedWithValue } from '@reduxjs/toolkit';
 import { NETWORK_ERROR_STATUS } from '../services/api/errors';
+import { systemApi } from '../services/api/system';
 
 // A socket mutation also fails while the socket is merely reconnecting, so only queries count.
 const isRejectedQuery = (action) => isRejectedWithValue(action) && action.meta.arg.type === 'query';
@@ -17,6 +18,9 @@ export const connectionSlice = createSlice({
     builder
       .addMatcher(isFulfilled, (state) => {
         state.isServerReachable = true;
+      })
+      .addMatcher(systemApi.endpoints.getHealth.matchFulfilled, (state) => {
+        state.hasNetwork = true;
       })
       .addMatcher(isRejectedQuery, (state, { payload: error }) => {
         state.isServerReachable = error.status !== NETWORK_ERROR_STATUS;

@@ -59,6 +59,7 @@ export async function createPhone(server) {
     storedValues,
     killApp,
     launchApp,
+    setAppState,
 
     /** Launches the app as a new active member with `profileFields`, and resolves to that member. */
     async launchAsNewMember(path, profileFields) {

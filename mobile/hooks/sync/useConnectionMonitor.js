@@ -32,5 +32,13 @@ export function useConnectionMonitor() {
     }
     wasOffline.current = isOffline;
   }, [dispatch, isOffline]);
-  useAppForeground(() => dispatch(api.util.invalidateTags(ALL_TAGS)));
+
+  useAppForeground(() => {
+    // On iOS, NetInfo can miss a network that returned while the app was in the background.
+    if (isOffline) {
+      dispatch(api.util.prefetch('getHealth', undefined, { force: true }));
+    } else {
+      dispatch(api.util.invalidateTags(ALL_TAGS));
+    }
+  });
 }

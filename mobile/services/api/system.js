@@ -1,6 +1,6 @@
 import { api } from './api';
 
-const systemApi = api.injectEndpoints({
+export const systemApi = api.injectEndpoints({
   endpoints: (build) => ({
     getHealth: build.query({ query: () => '/health' }),
     getConfig: build.query({ query: () => '/config', providesTags: ['Config'] }),
