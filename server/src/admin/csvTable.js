@@ -53,6 +53,17 @@ function findHeader(text, columns) {
   return header;
 }
 
+function assertColumnsAreUnique(header, indexes) {
+  const cellNames = header.cells.map(normalizeName);
+  const repeatedNames = cellNames.filter(
+    (name, index) => indexes.includes(index) && cellNames.lastIndexOf(name) > index,
+  );
+  if (repeatedNames.length > 0) {
+    const names = repeatedNames.join(', ');
+    throw new OperatorError(`The CSV header row has these columns more than once: ${names}`);
+  }
+}
+
 function parseRecords(text, delimiter) {
   try {
     return parse(text, { ...PARSE_OPTIONS, delimiter });
@@ -75,6 +86,7 @@ function describeExtraCells(cells, header) {
 export function parseCsvTable(text, columns) {
   const header = findHeader(text, columns);
   const indexes = findColumnIndexes(header.cells, columns);
+  assertColumnsAreUnique(header, indexes);
 
   return parseRecords(text, header.delimiter)
     .map((cells, rowIndex) => ({ rowIndex, cells: cells.map((cell) => cell.trim()) }))

@@ -31,7 +31,7 @@ const CELL_PARTS = new RegExp(
 );
 
 // Outside the ISO form, 10:00-12:00 is more likely a range than a time with an offset.
-const TIME_RANGE = /(?:^| )\d{1,2}(?::\d\d)? ?(?:[ap]m ?)?-\d\d(?::\d\d)?$/i;
+const TIME_RANGE = /(?:^|\s)\d{1,2}(?:[:h.]\d\d)?\s?(?:[ap]\.?\s?m\.?\s?)?-\d\d(?::\d\d)?$/i;
 
 const UNREADABLE = { error: 'Must be a date with its year and a time, such as 2027-03-14 18:30.' };
 

@@ -48,6 +48,8 @@ describe('parseDateTimeCell', () => {
     '2027-03-14 10:00 EST',
     '2027-03-14 10:00-12:00',
     '2027-03-14 10am-12',
+    '2027-03-14 9:30 a.m.-11:00',
+    '2027-03-14 9h30-11',
     '1927-03-14 10:00',
   ])('refuses %j', (cell) => {
     expect(parseDateTimeCell(cell).error).toMatch(/^Must be a date/);

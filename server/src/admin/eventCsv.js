@@ -2,13 +2,17 @@ import { MAX_TITLE_LENGTH } from '@stoopside/domain/limits';
 import { createTextSchema } from '@stoopside/domain/schemas/common';
 import { EVENT_KINDS, eventFieldsSchema } from '@stoopside/domain/schemas/events';
 import { timeZoneSchema } from '@stoopside/domain/schemas/time';
-import { getWallClockDate } from '@stoopside/domain/wallClock';
 import { isDeepStrictEqual } from 'node:util';
 import * as z from 'zod';
-import { convertToInstant } from '../modules/organizations/timeZones.js';
 import { normalizeName, parseCsvTable } from './csvTable.js';
-import { parseDateTimeCell } from './dateTimeCell.js';
-import { latCellSchema, lngCellSchema, validateRows } from './importRows.js';
+import { readEventTimes } from './eventTimes.js';
+import {
+  assertNoRowErrors,
+  latCellSchema,
+  lngCellSchema,
+  nonZeroCoordinatesCheck,
+  validateRows,
+} from './importRows.js';
 
 const MAX_UID_LENGTH = 200;
 
@@ -59,34 +63,9 @@ const cellsSchema = z.looseObject({
   uid: createTextSchema({ max: MAX_UID_LENGTH }),
 });
 
-// A header such as "Start" matches both the date column and the time column.
-const joinCells = (dateCell, timeCell) => [...new Set([dateCell, timeCell])].join(' ').trim();
-
-/** Returns `{ instant?, isoText?, error? }`. Without a valid `timeZone` it checks only the spelling. */
-function readInstant(cell, timeZone, options) {
-  const { isoText, error } = parseDateTimeCell(cell, options);
-  if (error || !timeZone) {
-    return { isoText, error };
-  }
-  const instant = convertToInstant(isoText, timeZone);
-  return instant
-    ? { isoText, instant }
-    : { isoText, error: `Daylight saving time skips ${isoText} in ${timeZone}.` };
-}
-
 function readTimes(cells, dateOrder) {
   const timeZone = cellsSchema.shape.time_zone.safeParse(cells.time_zone).data;
-  const start = readInstant(joinCells(cells.starts_at, cells.start_time), timeZone, { dateOrder });
-  // Any date serves to check an end time while the start is unreadable.
-  const defaultDate = getWallClockDate(start.isoText ?? '2000-01-01');
-  const end = readInstant(joinCells(cells.ends_at, cells.end_time), timeZone, {
-    dateOrder,
-    defaultDate,
-  });
-  if (start.instant && end.instant && end.instant <= start.instant) {
-    end.error = 'The end must be after the start. Give the end its date, or AM or PM.';
-  }
-  return { starts_at: start, ends_at: end };
+  return readEventTimes(cells, { timeZone, dateOrder });
 }
 
 const instantSchema = z.any().transform(({ instant, error }, context) => {
@@ -121,17 +100,21 @@ function createEvent(cells) {
 
 /** Keeps one of several identical rows, and refuses rows that describe one event differently. */
 function removeDuplicates(events, rows) {
-  const firstIndexByKey = new Map();
-  const checkedRows = events.map((event, index) => {
-    const firstIndex = firstIndexByKey.get(event.importKey) ?? index;
-    firstIndexByKey.set(event.importKey, firstIndex);
-    const error =
-      !isDeepStrictEqual(event, events[firstIndex]) &&
-      `Has the uid, or the title, starts_at and place_text, of ${rows[firstIndex].label}, but other values.`;
-    return { ...rows[index], error };
-  });
-  validateRows(checkedRows, z.any());
-  return [...firstIndexByKey.values()].map((index) => events[index]);
+  const firstByKey = new Map();
+  const errors = [];
+  for (const [index, event] of events.entries()) {
+    const { label } = rows[index];
+    const first = firstByKey.get(event.importKey);
+    if (!first) {
+      firstByKey.set(event.importKey, { event, label });
+    } else if (!isDeepStrictEqual(event, first.event)) {
+      errors.push(
+        `${label}: Has the uid, or the title, starts_at and place_text, of ${first.label}, but other values.`,
+      );
+    }
+  }
+  assertNoRowErrors(errors);
+  return Array.from(firstByKey.values(), ({ event }) => event);
 }
 
 /** Returns the events of a CSV file, or throws an OperatorError that lists every error in it. */
@@ -139,7 +122,9 @@ export function parseEventCsv(text, dateOrder) {
   const rows = parseCsvTable(text, COLUMNS);
   const rowSchema = z.preprocess(
     (cells) => ({ ...cells, ...readTimes(cells, dateOrder) }),
-    cellsSchema.extend({ starts_at: instantSchema, ends_at: instantSchema }),
+    cellsSchema
+      .extend({ starts_at: instantSchema, ends_at: instantSchema })
+      .check(nonZeroCoordinatesCheck),
   );
   return removeDuplicates(validateRows(rows, rowSchema).map(createEvent), rows);
 }

@@ -76,6 +76,27 @@ describe('parseEventCsv', () => {
     );
   });
 
+  it('refuses a start that can be AM or PM before an end that says PM', () => {
+    const text = createCsv({ starts_at: '2027-03-14 6:30', ends_at: '8 PM' });
+
+    expect(() => parseEventCsv(text)).toThrow('The time is ambiguous');
+  });
+
+  it.each([
+    ['10:00', '1 PM'],
+    ['06:30', '8 PM'],
+    ['6:30 AM', '8 PM'],
+    ['6:30', '20:00'],
+  ])('accepts the start %s before the end %s', (startTime, endTime) => {
+    const text = createCsv({ starts_at: `2027-03-14 ${startTime}`, ends_at: endTime });
+
+    expect(parseEventCsv(text)).toHaveLength(1);
+  });
+
+  it('refuses the coordinates 0, 0', () => {
+    expect(() => parseEventCsv(createCsv({ lat: '0', lng: '0' }))).toThrow('Row 2, column lat');
+  });
+
   it('keeps one of two identical rows', () => {
     expect(parseEventCsv(createCsv({}, {}))).toHaveLength(1);
   });

@@ -40,12 +40,17 @@ function getCenter(geometry) {
   };
 }
 
+/** Null and a nested object have no text. */
+function formatProperty(value) {
+  return typeof value === 'object' && !Array.isArray(value) ? '' : String(value).trim();
+}
+
 function readProperties(feature, columns) {
   // Some OpenStreetMap converters nest the tags.
   const properties = { ...feature?.properties, ...feature?.properties?.tags };
   const valueByName = new Map(
     Object.entries({ ...properties, ...(feature?.id && { id: feature.id }) }).map(
-      ([name, value]) => [normalizeName(name), String(value ?? '').trim()],
+      ([name, value]) => [normalizeName(name), formatProperty(value)],
     ),
   );
   return Object.fromEntries(

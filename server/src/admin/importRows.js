@@ -30,6 +30,19 @@ function createDegreesSchema(limit) {
 export const latCellSchema = createDegreesSchema(90);
 export const lngCellSchema = createDegreesSchema(180);
 
+export const nonZeroCoordinatesCheck = z.refine(({ lat, lng }) => lat !== 0 || lng !== 0, {
+  path: ['lat'],
+  error: 'Must not be 0, 0, which geocoders write for an unknown address.',
+});
+
+export function assertNoRowErrors(errors) {
+  if (errors.length > 0) {
+    throw new OperatorError(
+      [...errors, `Nothing was imported. Errors: ${errors.length}.`].join('\n'),
+    );
+  }
+}
+
 function describeIssue({ label, values }, { path: [column], message }) {
   const value = String(values[column] ?? '').slice(0, MAX_REPORTED_VALUE_LENGTH);
   return `${label}, column ${column}, value ${JSON.stringify(value)}: ${message}`;
@@ -47,10 +60,6 @@ export function validateRows(rows, schema) {
       ? [`${row.label}: ${row.error}`]
       : (results[index].error?.issues ?? []).map((issue) => describeIssue(row, issue)),
   );
-  if (errors.length > 0) {
-    throw new OperatorError(
-      [...errors, `Nothing was imported. Errors: ${errors.length}.`].join('\n'),
-    );
-  }
+  assertNoRowErrors(errors);
   return results.map(({ data }) => data);
 }

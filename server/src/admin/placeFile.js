@@ -3,7 +3,12 @@ import { createTextSchema, descriptionSchema } from '@stoopside/domain/schemas/c
 import * as z from 'zod';
 import { normalizeName, parseCsvTable } from './csvTable.js';
 import { parseGeoJsonRows } from './geoJsonRows.js';
-import { latCellSchema, lngCellSchema, validateRows } from './importRows.js';
+import {
+  latCellSchema,
+  lngCellSchema,
+  nonZeroCoordinatesCheck,
+  validateRows,
+} from './importRows.js';
 
 const MAX_NAME_LENGTH = 200;
 const OPENSTREETMAP_ID = /^(node|way|relation)\/\d{1,20}$/;
@@ -46,14 +51,16 @@ const TYPE_BY_SPELLING = new Map(
 // The name is part of the import key, so names that look the same must be stored the same.
 const normalizeText = (text) => text.normalize().replace(/\s+/g, ' ');
 
-const placeRowSchema = z.object({
-  name: createTextSchema({ min: 1, max: MAX_NAME_LENGTH }).overwrite(normalizeText),
-  type: z.enum(PLACE_TYPES),
-  lat: latCellSchema,
-  lng: lngCellSchema,
-  notes: descriptionSchema,
-  openStreetMapId: z.string().optional(),
-});
+const placeRowSchema = z
+  .object({
+    name: createTextSchema({ min: 1, max: MAX_NAME_LENGTH }).overwrite(normalizeText),
+    type: z.enum(PLACE_TYPES),
+    lat: latCellSchema,
+    lng: lngCellSchema,
+    notes: descriptionSchema,
+    openStreetMapId: z.string().optional(),
+  })
+  .check(nonZeroCoordinatesCheck);
 
 /** Returns null for an OpenStreetMap feature of another kind, such as a bench. */
 function resolvePlaceValues({ id, amenity, gardenType, openingHours, ...values }) {

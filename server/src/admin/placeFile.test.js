@@ -52,6 +52,14 @@ describe('a CSV file of places', () => {
     );
   });
 
+  it('refuses the coordinates 0, 0', () => {
+    expect(() => parsePlaceFile(`${HEADER}\nOak,shelf,0,0,`)).toThrow('Row 2, column lat');
+  });
+
+  it('names a column that the header repeats', () => {
+    expect(() => parsePlaceFile(`${HEADER},Lat\n${ROW},40.7`)).toThrow(/more than once: lat$/);
+  });
+
   it('names a missing column', () => {
     expect(() => parsePlaceFile('name,type,lat\nOak,shelf,41.8')).toThrow(/columns: lng$/);
   });
@@ -93,6 +101,12 @@ describe('a GeoJSON file of places', () => {
     });
 
     expect(places).toMatchObject([{ lat: 50.5, lng: 11 }]);
+  });
+
+  it('does not read an object as a name', () => {
+    const properties = { ...PLACE, name: { en: 'Elm Library' } };
+
+    expect(() => parseFeature({ properties })).toThrow('Feature 1, column name');
   });
 
   it('names a feature without a geometry', () => {
