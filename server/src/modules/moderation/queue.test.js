@@ -1,4 +1,4 @@
-import { createPendingProfile } from '@stoopside/dev/testing/factories/profiles';
+import { signIn } from '@stoopside/dev/testing/factories/profiles';
 import { requireSuccess } from '@stoopside/dev/testing/factories/responses';
 import {
   applyModerationAction,
@@ -6,6 +6,7 @@ import {
   createModeratorProfile,
   createReport,
 } from '@stoopside/dev/testing/factories/safety';
+import { createVouch } from '@stoopside/dev/testing/factories/vouches';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { describe, expect, it } from 'vitest';
 
@@ -13,12 +14,6 @@ const server = setUpTestServer();
 
 async function listItems(moderator, path) {
   return (await moderator.api.get(`/moderation/${path}`)).body.items;
-}
-
-async function createVouchedProfile(voucher) {
-  const profile = await createPendingProfile(server);
-  await requireSuccess(voucher.api.post('/vouches', { token: profile.vouchToken }));
-  return profile;
 }
 
 describe('the report queue', () => {
@@ -77,8 +72,8 @@ describe('the report queue', () => {
 describe('GET /moderation/reports/:id', () => {
   it('lists the vouch chain from the author to the first member', async () => {
     const moderator = await createModeratorProfile(server);
-    const voucher = await createVouchedProfile(moderator);
-    const author = await createVouchedProfile(voucher);
+    const { newMember: voucher } = await createVouch(server, { voucher: moderator });
+    const { newMember: author } = await createVouch(server, { voucher });
     const report = await createReport(server, { targetType: 'profile', target: author });
 
     const { body } = await moderator.api.get(`/moderation/reports/${report.id}`);
@@ -96,6 +91,17 @@ describe('GET /moderation/reports/:id', () => {
     const report = await applyModerationAction(moderator, await createReport(server), 'remove');
 
     expect(report.availableActions).toEqual(['restore', 'suspend']);
+  });
+
+  it('offers suspend for a member who has no username', async () => {
+    const moderator = await createModeratorProfile(server);
+    const { api } = await signIn(server, 'newcomer@example.org');
+    const target = await requireSuccess(api.get('/me'));
+    const report = await createReport(server, { targetType: 'profile', target });
+
+    const { body } = await moderator.api.get(`/moderation/reports/${report.id}`);
+
+    expect(body.availableActions).toEqual(['suspend', 'dismiss']);
   });
 
   it('offers only dismiss after the author deletes their account', async () => {

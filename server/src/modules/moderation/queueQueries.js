@@ -64,7 +64,7 @@ export function selectVouchChain(db, moderatorId, profileId) {
       WHERE depth < ${MAX_VOUCH_CHAIN_LENGTH}
     )
     SELECT ${selectProfileSummary('profile')} AS profile, profile.created_at AS "joinedAt",
-      profile.suspended_at IS NOT NULL AS "isSuspended",
+      profile.suspended_at IS NOT NULL AS "isSuspended", profile.deleted_at IS NOT NULL AS "isDeleted",
       (SELECT count(*)::integer FROM reports report
         WHERE report.author_id = profile.id AND ${isReportVisibleTo(moderatorId)}) AS "reportCount"
     FROM chain JOIN profiles profile USING (id)

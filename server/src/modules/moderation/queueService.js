@@ -15,7 +15,7 @@ export async function listReports({ db }, viewer, query) {
 }
 
 async function listAvailableActions(db, report, authorState) {
-  const isAuthorDeleted = report.author?.username === null;
+  const isAuthorDeleted = authorState?.isDeleted;
   // Suspension is what hides a profile, and account deletion has already emptied a message.
   const hasRemovableContent =
     report.targetType !== 'profile' && !(report.targetType === 'message' && isAuthorDeleted);

@@ -32,9 +32,9 @@ const SNAPSHOT_QUERY_BY_TARGET_TYPE = {
     FROM organizations organization WHERE id = ${targetId} AND ${IS_ORGANIZATION_ACTIVE}`,
 
   profile: (targetId) => sql`
-    SELECT id, coalesce(display_name, username),
+    SELECT id, coalesce(display_name, username, ''),
       concat_ws(chr(10), '@' || username, introduction), ARRAY[avatar_url]
-    FROM profiles WHERE id = ${targetId} AND username IS NOT NULL`,
+    FROM profiles WHERE id = ${targetId} AND deleted_at IS NULL`,
 };
 
 /** Resolves to `{ authorId, title, text, photoUrls }`, or undefined if the viewer may not see the target. */

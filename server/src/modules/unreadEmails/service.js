@@ -35,9 +35,10 @@ export async function sendUnreadEmail({ db, config, mailer }, { chatId, profileI
   const chatUrl = `${config.publicUrl}/l/chats/${chatId}`;
   const unsubscribeUrl = `${config.publicUrl}/unsubscribe/${token}`;
   const t = getTranslator(unread.locale);
+  const name = unread.senderName?.replace(/\s+/g, ' ') ?? t('notifications.unnamedActor');
   const subject = unread.hasRequest
-    ? t('emails.unread.requestSubject', { name: unread.senderName })
-    : t('emails.unread.messageSubject', { name: unread.senderName });
+    ? t('emails.unread.requestSubject', { name })
+    : t('emails.unread.messageSubject', { name });
 
   await mailer.send({
     to: unread.email,

@@ -1,6 +1,8 @@
 import { createMessage, createUnreadChat } from '@stoopside/dev/testing/factories/chats';
+import { createActiveProfile, signIn } from '@stoopside/dev/testing/factories/profiles';
 import { createExchangeRequest } from '@stoopside/dev/testing/factories/requests';
 import { createBlock } from '@stoopside/dev/testing/factories/safety';
+import { createVouch } from '@stoopside/dev/testing/factories/vouches';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { MINUTE_MS } from '@stoopside/domain/durations';
 import { describe, expect, it, vi } from 'vitest';
@@ -101,6 +103,25 @@ describe('the unread email', () => {
     await runEmailJobAfter(31);
 
     expect(listUnreadEmails()).toEqual([]);
+  });
+
+  it("keeps a sender's name on one line", async () => {
+    const sender = await createActiveProfile(server, { displayName: 'Ana\r\n\r\nR.' });
+    await createUnreadChat(server, { sender });
+
+    await runEmailJobAfter(31);
+
+    expect(listUnreadEmails()[0].text).toMatch(/^Ana R\. sent you/);
+  });
+
+  it('calls a sender without a username "A neighbor"', async () => {
+    const sender = await signIn(server, 'newcomer@example.org');
+    await createVouch(server, { newMember: (await sender.api.get('/me')).body });
+    await createUnreadChat(server, { sender });
+
+    await runEmailJobAfter(31);
+
+    expect(listUnreadEmails()[0].subject).toBe('A neighbor sent you a message on Stoopside');
   });
 
   it("is written in the recipient's language", async () => {
