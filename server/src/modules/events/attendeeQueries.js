@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { isOlderThanCursor } from '../../db/pagination.js';
 import { isProfileVisibleTo } from '../profiles/fragments.js';
+import { IS_EVENT_VISIBLE } from './fragments.js';
 
 /** Orders a new attendee against an edit or cancellation, so that every attendee is notified. */
 export function lockEventAgainstChanges(db, eventId) {
@@ -19,10 +20,11 @@ export function deleteAttendee(db, eventId, profileId) {
     DELETE FROM event_attendees WHERE event_id = ${eventId} AND profile_id = ${profileId}`);
 }
 
+/** Empty for an event that is not visible, whose title a notification must not quote. */
 export function selectAttendeeIds(db, eventId) {
-  return db.queryRows(
-    sql`SELECT profile_id AS id FROM event_attendees WHERE event_id = ${eventId}`,
-  );
+  return db.queryRows(sql`
+    SELECT profile_id AS id FROM event_attendees JOIN events event ON event.id = event_id
+    WHERE event_id = ${eventId} AND ${IS_EVENT_VISIBLE}`);
 }
 
 export function selectAttendees(db, viewer, eventId, { cursor, limit }) {

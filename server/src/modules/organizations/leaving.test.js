@@ -5,12 +5,10 @@ import {
   createOrgMember,
 } from '@stoopside/dev/testing/factories/organizations';
 import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
+import { moderateTarget, suspendProfile } from '@stoopside/dev/testing/factories/safety';
 import { listStoredNotifications } from '@stoopside/dev/testing/notifications';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
-import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
-import { runInTransaction } from '../../db/transaction.js';
-import { leaveAllOrganizations } from './roleService.js';
 
 const server = setUpTestServer();
 
@@ -87,27 +85,33 @@ describe('steward succession', () => {
     expect(await getRole(organization, member)).toBe('steward');
   });
 
+  it('does not notify the successor in an organization that a moderator removed', async () => {
+    const organization = await createOrganization(server);
+    const member = await createOrgMember(server, organization);
+    await moderateTarget(server, 'remove', 'organization', organization);
+
+    await removeMember(organization, organization.steward);
+
+    expect(await listStoredNotifications(server, member)).toEqual([]);
+  });
+
   it('skips a suspended member', async () => {
     const organization = await createOrganization(server);
     const earlierMember = await createOrgMember(server, organization);
     const laterMember = await createOrgMember(server, organization);
-    await server.db.execute(
-      sql`UPDATE profiles SET suspended_at = created_at WHERE id = ${earlierMember.id}`,
-    );
+    await suspendProfile(server, earlierMember);
 
     await removeMember(organization, organization.steward);
 
     expect(await getRole(organization, laterMember)).toBe('steward');
   });
 
-  it('runs for every organization in leaveAllOrganizations', async () => {
+  it('runs for every organization of a steward who deletes their account', async () => {
     const member = await createActiveProfile(server);
     const { steward } = await createOrganization(server, { members: [member] });
     await createOrganization(server, { steward, members: [member] });
 
-    await runInTransaction(server.context, (transaction) =>
-      leaveAllOrganizations(transaction, steward.id),
-    );
+    await steward.api.delete('/me');
 
     const { body } = await member.api.get('/me/organizations');
     expect(body.items).toMatchObject([{ role: 'steward' }, { role: 'steward' }]);
@@ -133,6 +137,17 @@ describe('the last member leaving', () => {
     expect(await listStoredNotifications(server, attendee)).toMatchObject([
       { type: 'event_cancelled' },
     ]);
+  });
+
+  it('does not notify the attendees of an event that a moderator removed', async () => {
+    const event = await createEvent(server);
+    const attendee = await createActiveProfile(server);
+    await addEventAttendee(event, attendee);
+    await moderateTarget(server, 'remove', 'event', event);
+
+    await removeMember(event.organization, event.steward);
+
+    expect(await listStoredNotifications(server, attendee)).toEqual([]);
   });
 
   it('succeeds when repeated', async () => {

@@ -11,12 +11,14 @@ import { lockOrganization } from './queries.js';
 
 async function promoteToSteward(transaction, organization, profileId) {
   await queries.updateRole(transaction.db, { orgId: organization.id, profileId, role: 'steward' });
-  await createNotifications(transaction, {
-    type: 'org_steward_assigned',
-    recipientIds: [profileId],
-    path: `organizations/${organization.id}`,
-    params: { title: organization.name },
-  });
+  if (organization.isActive) {
+    await createNotifications(transaction, {
+      type: 'org_steward_assigned',
+      recipientIds: [profileId],
+      path: `organizations/${organization.id}`,
+      params: { title: organization.name },
+    });
+  }
 }
 
 export function setOrgMemberRole(context, viewer, { orgId, profileId, role }) {
