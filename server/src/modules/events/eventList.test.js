@@ -9,9 +9,9 @@ import {
   offsetFromHome,
 } from '@stoopside/dev/testing/factories/profiles';
 import { requireSuccess } from '@stoopside/dev/testing/factories/responses';
+import { moderateTarget, suspendProfile } from '@stoopside/dev/testing/factories/safety';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { DAY_MS } from '@stoopside/domain/durations';
-import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 
 const server = setUpTestServer();
@@ -84,12 +84,14 @@ describe('GET /events', () => {
   });
 
   it.each([
-    ['it is removed', sql`UPDATE events SET removed_at = created_at`],
-    ['its organization is removed', sql`UPDATE organizations SET removed_at = created_at`],
-    ['its host is suspended', sql`UPDATE profiles SET suspended_at = created_at`],
-  ])('leaves out an event once %s', async (_, statement) => {
-    await createEvent(server);
-    await server.db.execute(statement);
+    ['it is removed', (event) => moderateTarget(server, 'remove', 'event', event)],
+    [
+      'its organization is removed',
+      ({ organization }) => moderateTarget(server, 'remove', 'organization', organization),
+    ],
+    ['its host is suspended', ({ steward }) => suspendProfile(server, steward)],
+  ])('leaves out an event once %s', async (_, moderateEvent) => {
+    await moderateEvent(await createEvent(server));
     const { api } = await createActiveProfile(server);
 
     expect((await api.get('/events')).body.items).toEqual([]);
@@ -101,12 +103,12 @@ describe('/events/:id/attendees', () => {
     const event = await createEvent(server);
     const neighbor = await createActiveProfile(server);
 
-    const replies = await Promise.all([
+    const responses = await Promise.all([
       addEventAttendee(event, neighbor),
       addEventAttendee(event, neighbor),
     ]);
 
-    expect(replies).toMatchObject([{ goingCount: 1 }, { goingCount: 1 }]);
+    expect(responses).toMatchObject([{ goingCount: 1 }, { goingCount: 1 }]);
   });
 
   it('withdraws an attendee', async () => {

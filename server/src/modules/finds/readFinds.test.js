@@ -6,9 +6,9 @@ import {
   offsetFromHome,
 } from '@stoopside/dev/testing/factories/profiles';
 import { requireSuccess } from '@stoopside/dev/testing/factories/responses';
+import { moderateTarget, suspendProfile } from '@stoopside/dev/testing/factories/safety';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { DAY_MS } from '@stoopside/domain/durations';
-import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 
 const server = setUpTestServer();
@@ -63,17 +63,17 @@ describe('GET /finds', () => {
   });
 
   it('omits a find that a moderator removed', async () => {
-    const { poster } = await createFind(server);
+    const find = await createFind(server);
 
-    await server.db.execute(sql`UPDATE finds SET removed_at = ${server.clock.now()}`);
+    await moderateTarget(server, 'remove', 'find', find);
 
-    expect(await listTitles(poster)).toEqual([]);
+    expect(await listTitles(find.poster)).toEqual([]);
   });
 
   it("omits a suspended member's find", async () => {
-    await createFind(server);
+    const { poster } = await createFind(server);
 
-    await server.db.execute(sql`UPDATE profiles SET suspended_at = ${server.clock.now()}`);
+    await suspendProfile(server, poster);
 
     expect(await listTitles(await createActiveProfile(server))).toEqual([]);
   });

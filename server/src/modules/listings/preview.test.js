@@ -3,7 +3,7 @@ import {
   createListing,
   createOrderedListings,
 } from '@stoopside/dev/testing/factories/listings';
-import { createOrganization } from '@stoopside/dev/testing/factories/organizations';
+import { createMembersOnlyListing } from '@stoopside/dev/testing/factories/orgListings';
 import { listTitles } from '@stoopside/dev/testing/listTitles';
 import { setUpTestServer } from '@stoopside/dev/testing/testServer';
 import { describe, expect, it } from 'vitest';
@@ -43,8 +43,7 @@ describe('GET /preview', () => {
   });
 
   it('omits a members-only listing', async () => {
-    const { id: orgId, steward } = await createOrganization(server);
-    await createListing(server, { owner: steward, orgId, visibility: 'members_only' });
+    await createMembersOnlyListing(server);
 
     expect(await listPreviewTitles()).toEqual([]);
   });

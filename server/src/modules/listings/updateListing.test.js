@@ -1,5 +1,6 @@
 import { createListing } from '@stoopside/dev/testing/factories/listings';
 import { createUpload } from '@stoopside/dev/testing/factories/media';
+import { createStewardListing } from '@stoopside/dev/testing/factories/orgListings';
 import { createOrganization } from '@stoopside/dev/testing/factories/organizations';
 import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
 import { createExchangeRequest } from '@stoopside/dev/testing/factories/requests';
@@ -74,9 +75,8 @@ describe('PATCH /listings/:id', () => {
   });
 
   it('refuses a hidden listing', async () => {
-    const { id: orgId, steward } = await createOrganization(server);
-    const listing = await createListing(server, { owner: steward, orgId });
-    await steward.api.post(`/listings/${listing.id}/hide`);
+    const listing = await createStewardListing(server);
+    await listing.owner.api.post(`/listings/${listing.id}/hide`);
 
     const { body } = await patchListing(listing, { orgId: null });
 

@@ -1,6 +1,6 @@
 import { createFind } from '@stoopside/dev/testing/factories/finds';
 import { createListing } from '@stoopside/dev/testing/factories/listings';
-import { createOrganization } from '@stoopside/dev/testing/factories/organizations';
+import { createMembersOnlyListing } from '@stoopside/dev/testing/factories/orgListings';
 import { createActiveProfile, offsetFromHome } from '@stoopside/dev/testing/factories/profiles';
 import { requireSuccess } from '@stoopside/dev/testing/factories/responses';
 import { createBlock } from '@stoopside/dev/testing/factories/safety';
@@ -103,9 +103,8 @@ describe.each([
 
   it("is not sent for another organization's members-only Give", async () => {
     const recipient = await createRecipient();
-    const { id: orgId, steward: owner } = await createOrganization(server);
 
-    await createListing(server, { owner, orgId, visibility: 'members_only' });
+    await createMembersOnlyListing(server);
 
     expect(await listAlerts(recipient)).toEqual([]);
   });

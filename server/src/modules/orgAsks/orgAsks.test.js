@@ -86,12 +86,12 @@ describe('/org-asks/:id/responses', () => {
     const orgAsk = await createOrgAsk(server);
     const neighbor = await createActiveProfile(server);
 
-    const replies = await Promise.all([
+    const responses = await Promise.all([
       createOrgAskResponse(orgAsk, neighbor),
       createOrgAskResponse(orgAsk, neighbor),
     ]);
 
-    expect(replies).toMatchObject([{ goingCount: 1 }, { goingCount: 1 }]);
+    expect(responses).toMatchObject([{ goingCount: 1 }, { goingCount: 1 }]);
   });
 
   it('withdraws a response', async () => {

@@ -15,7 +15,7 @@ import {
   listOwnOrganizations,
   updateOrganization,
 } from './service.js';
-import { searchTimeZones } from './timeZones.js';
+import { searchTimeZones } from './timeZoneSearch.js';
 
 export function registerOrganizationRoutes(app, context) {
   app.get('/organizations', {

@@ -2,12 +2,9 @@ import { tzOffset } from '@date-fns/tz';
 import { addDuration, DAY_MS, MINUTE_MS } from '@stoopside/domain/durations';
 import { formatWallClock, parseWallClock } from '@stoopside/domain/wallClock';
 
-const MAX_RESULT_COUNT = 8;
 const TIME_WITH_OFFSET = /T.*[Z+-]/;
 
 const getOffsetMs = (timeZone, instant) => tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
-
-const extractLetters = (text) => text.normalize('NFD').toLowerCase().replace(/\P{L}/gu, '');
 
 /** Returns what a clock in `timeZone` shows at `instant`, as 'YYYY-MM-DDTHH:mm'. */
 export function convertToWallClock(instant, timeZone) {
@@ -29,13 +26,4 @@ export function convertToInstant(isoText, timeZone) {
     .map((offsetMs) => addDuration(fields, -offsetMs));
   const wallClock = formatWallClock(fields);
   return candidates.find((instant) => convertToWallClock(instant, timeZone) === wallClock) ?? null;
-}
-
-export function searchTimeZones(searchText) {
-  const letters = extractLetters(searchText);
-  const items = Intl.supportedValuesOf('timeZone')
-    .filter((timeZone) => letters !== '' && extractLetters(timeZone).includes(letters))
-    .slice(0, MAX_RESULT_COUNT)
-    .map((id) => ({ id }));
-  return { items, nextCursor: null };
 }

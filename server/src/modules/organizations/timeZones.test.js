@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { convertToInstant, convertToWallClock, searchTimeZones } from './timeZones.js';
+import { convertToInstant, convertToWallClock } from './timeZones.js';
+import { searchTimeZones } from './timeZoneSearch.js';
 
 describe('convertToInstant', () => {
   it.each([

@@ -2,6 +2,7 @@ import { createUnreadChat } from '@stoopside/dev/testing/factories/chats';
 import { createEvent } from '@stoopside/dev/testing/factories/events';
 import { createFind } from '@stoopside/dev/testing/factories/finds';
 import { createListing } from '@stoopside/dev/testing/factories/listings';
+import { createMembersOnlyListing } from '@stoopside/dev/testing/factories/orgListings';
 import { createOrganization } from '@stoopside/dev/testing/factories/organizations';
 import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
 import {
@@ -82,8 +83,7 @@ describe('POST /reports', () => {
   });
 
   it("returns 404 for another organization's members-only listing", async () => {
-    const { id: orgId, steward: owner } = await createOrganization(server);
-    const listing = await createListing(server, { owner, orgId, visibility: 'members_only' });
+    const listing = await createMembersOnlyListing(server);
 
     const { status } = await postReport(await createActiveProfile(server), 'listing', listing);
 

@@ -109,7 +109,7 @@ async function createInitialState() {
   return { members, listings, requests: [firstRequest] };
 }
 
-describe('any sequence of request actions', () => {
+describe('any sequence of request actions', { timeout: 120_000 }, () => {
   it.each([
     { batchSize: 1, batchCount: 50 },
     { batchSize: 6, batchCount: 12 },

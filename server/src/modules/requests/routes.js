@@ -9,12 +9,12 @@ import { createPageSchema } from '../../http/serialization.js';
 import { createExchangeRequest } from './creationService.js';
 import { exchangeRequestSchema } from './schemas.js';
 import { getExchangeRequest, listListingRequests } from './service.js';
+import { updateRequestTerms } from './termsService.js';
 import {
   acceptExchangeRequest,
   cancelExchangeRequest,
   completeExchangeRequest,
   declineExchangeRequest,
-  updateRequestTerms,
 } from './transitionService.js';
 
 export function registerRequestRoutes(app, context) {

@@ -11,13 +11,7 @@ import { runInTransaction } from '../../db/transaction.js';
 import { ApiError } from '../../errors.js';
 import { setChatClosesAt } from '../chats/service.js';
 import { publishCancellation, publishRequestEvent } from './events.js';
-import {
-  assertActionAllowed,
-  consumeRequestLimit,
-  isListingAvailable,
-  isRepeatedAction,
-  parseReturnDueAt,
-} from './guards.js';
+import { assertActionAllowed, isListingAvailable, isRepeatedAction } from './guards.js';
 import { getListingIds, lockExchangeRequest } from './locks.js';
 import * as queries from './queries.js';
 import { getExchangeRequest } from './service.js';
@@ -36,30 +30,6 @@ function runTransition(context, { viewer, requestId, action }, applyAction) {
     if (!isRepeatedAction(exchangeRequest, viewer, resolvedAction)) {
       assertActionAllowed(exchangeRequest, viewer, resolvedAction);
       await applyAction(transaction, lockedRows);
-    }
-    return getExchangeRequest(transaction, viewer, requestId);
-  });
-}
-
-/** An omitted `input.returnDueAt` keeps the stored one. Unchanged terms have no effect. */
-export function updateRequestTerms(context, viewer, requestId, input) {
-  return runInTransaction(context, async (transaction) => {
-    const { exchangeRequest, listing } = await lockExchangeRequest(transaction, viewer, requestId);
-    assertActionAllowed(exchangeRequest, viewer, 'editTerms');
-
-    const returnDueAt = input.returnDueAt ?? exchangeRequest.returnDueAt;
-    const updatedRequest = await queries.updateTerms(transaction.db, requestId, {
-      terms: input.terms,
-      returnDueAt: parseReturnDueAt(listing, returnDueAt, context.clock.now()),
-      isGift: isGiftExchange(listing, { ...exchangeRequest, terms: input.terms }),
-    });
-    if (updatedRequest) {
-      await consumeRequestLimit(transaction, viewer, updatedRequest);
-      await publishRequestEvent(transaction, updatedRequest, {
-        kind: 'request_terms_changed',
-        actorId: viewer.id,
-        text: input.terms,
-      });
     }
     return getExchangeRequest(transaction, viewer, requestId);
   });

@@ -1,6 +1,10 @@
 import { createEvent } from '@stoopside/dev/testing/factories/events';
 import { createFind } from '@stoopside/dev/testing/factories/finds';
-import { createListing } from '@stoopside/dev/testing/factories/listings';
+import { createClosedListing, createListing } from '@stoopside/dev/testing/factories/listings';
+import {
+  createMembersOnlyListing,
+  createStewardListing,
+} from '@stoopside/dev/testing/factories/orgListings';
 import { createOrganization } from '@stoopside/dev/testing/factories/organizations';
 import { createPlace } from '@stoopside/dev/testing/factories/places';
 import { createActiveProfile, offsetFromHome } from '@stoopside/dev/testing/factories/profiles';
@@ -17,36 +21,29 @@ async function searchAsNewMember(query) {
   return listSearchTitles(await createActiveProfile(server), query);
 }
 
-async function createOrgListing(fields) {
-  const { id: orgId, steward: owner } = await createOrganization(server);
-  return createListing(server, { owner, orgId, ...fields });
-}
-
 describe.each(['ladder', 'laddre'])('a search for "%s"', (query) => {
   it('omits a closed listing', async () => {
-    const { id, owner } = await createListing(server);
-    await requireSuccess(owner.api.post(`/listings/${id}/close`));
+    await createClosedListing(server);
 
     expect(await searchAsNewMember(query)).toEqual([]);
   });
 
   it('returns a relisted listing', async () => {
-    const { id, owner, title } = await createListing(server);
-    await requireSuccess(owner.api.post(`/listings/${id}/close`));
+    const { id, owner, title } = await createClosedListing(server);
     await requireSuccess(owner.api.post(`/listings/${id}/relist`));
 
     expect(await searchAsNewMember(query)).toEqual([title]);
   });
 
   it('omits a hidden listing', async () => {
-    const { id, owner } = await createOrgListing();
+    const { id, owner } = await createStewardListing(server);
     await requireSuccess(owner.api.post(`/listings/${id}/hide`));
 
     expect(await searchAsNewMember(query)).toEqual([]);
   });
 
   it("omits another organization's members-only listing", async () => {
-    await createOrgListing({ visibility: 'members_only' });
+    await createMembersOnlyListing(server);
     const { steward } = await createOrganization(server, { name: 'Another group' });
 
     expect(await listSearchTitles(steward, query)).toEqual([]);
