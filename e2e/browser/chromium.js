@@ -24,17 +24,3 @@ export function launchChromium() {
     args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
   });
 }
-
-/** Opens a page with the size, safe areas and locale of a phone in New York. */
-export async function openPhonePage(browser) {
-  const page = await browser.newPage({
-    viewport: { width: 390, height: 844 },
-    locale: 'en-US',
-    timezoneId: 'America/New_York',
-    reducedMotion: 'reduce',
-    permissions: ['clipboard-read', 'clipboard-write'],
-  });
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 24 } });
-  return page;
-}

@@ -1,9 +1,11 @@
+import { t } from '../browser/i18n.js';
+
 async function openCodeCheck({ openApp, press, typeText, waitForText }) {
   await openApp();
-  await press('Sign in');
-  await typeText('Email', 'rosa_m@example.org');
-  await press('Send my code');
-  await waitForText('Check your email');
+  await press(t('auth.signIn'));
+  await typeText(t('auth.email.label'), 'rosa_m@example.org');
+  await press(t('auth.email.submit'));
+  await waitForText(t('auth.code.title'));
 }
 
 export const SCENES = {
@@ -32,26 +34,33 @@ export const SCENES = {
   async 'join-prompt'({ openApp, press }) {
     await openApp();
     await press(/guitar lessons/);
-    await press('Request');
+    await press(t('auth.welcome.request'));
   },
 
   async email({ openApp, press }) {
     await openApp();
-    await press('Join');
+    await press(t('auth.join'));
   },
 
   async 'email-unreachable'({ openApp, press, typeText, goOffline }) {
     await openApp();
-    await press('Sign in');
-    await typeText('Email', 'rosa_m@example.org');
+    await press(t('auth.signIn'));
+    await typeText(t('auth.email.label'), 'rosa_m@example.org');
     await goOffline();
-    await press('Send my code');
+    await press(t('auth.email.submit'));
   },
 
   code: openCodeCheck,
 
   async 'code-refused'(tools) {
     await openCodeCheck(tools);
-    await tools.typeText('6-digit code', '482913');
+    await tools.typeText(t('auth.code.label'), '482913');
+  },
+
+  async 'email-invalid'({ openApp, press, typeText }) {
+    await openApp();
+    await press(t('auth.join'));
+    await typeText(t('auth.email.label'), 'rosa');
+    await press(t('auth.email.submit'));
   },
 };

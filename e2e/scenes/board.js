@@ -1,11 +1,15 @@
 import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
+import { t } from '../browser/i18n.js';
+import { createNetworkScenes } from '../browser/networkScenes.js';
 
 const path = 'community/board';
 const REMOTE_HOME = { lat: 41.7, lng: -73.92 };
 
-async function openBoardAt(sectionTitle, { openApp, scrollToText, seed }) {
-  await openApp({ member: seed.members.rosa, path });
-  await scrollToText(sectionTitle);
+const openBoard = ({ openApp, seed }) => openApp({ member: seed.members.rosa, path });
+
+async function openBoardAt(sectionTitle, tools) {
+  await openBoard(tools);
+  await tools.scrollToText(sectionTitle);
 }
 
 async function openEmptyBoard({ openApp, server }) {
@@ -13,31 +17,17 @@ async function openEmptyBoard({ openApp, server }) {
 }
 
 export const SCENES = {
-  top: ({ openApp, seed }) => openApp({ member: seed.members.rosa, path }),
-  asks: (tools) => openBoardAt("This week's asks", tools),
-  neighbors: (tools) => openBoardAt('Neighbors like you', tools),
-  organizations: (tools) => openBoardAt('Organizations', tools),
+  top: openBoard,
+  asks: (tools) => openBoardAt(t('board.orgAsks'), tools),
+  neighbors: (tools) => openBoardAt(t('board.neighbors'), tools),
+  organizations: (tools) => openBoardAt(t('board.organizations'), tools),
 
   empty: openEmptyBoard,
 
   async 'empty-organizations'(tools) {
     await openEmptyBoard(tools);
-    await tools.scrollToText('Organizations');
+    await tools.scrollToText(t('board.organizations'));
   },
 
-  async loading({ openApp, holdRequests, seed }) {
-    await holdRequests('/board');
-    await openApp({ member: seed.members.rosa, path });
-  },
-
-  async error({ openApp, failRequests, seed }) {
-    await failRequests('/board');
-    await openApp({ member: seed.members.rosa, path });
-  },
-
-  async offline({ openApp, waitForText, goOffline, seed }) {
-    await openApp({ member: seed.members.rosa, path });
-    await waitForText('Around the block');
-    await goOffline();
-  },
+  ...createNetworkScenes('top', ['/board'], openBoard),
 };

@@ -3,6 +3,8 @@ import { setClockToPast } from '@stoopside/dev/seed/time';
 import { createChat, createMessage } from '@stoopside/dev/testing/factories/chats';
 import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
 import { DAY_MS } from '@stoopside/domain/durations';
+import { t } from '../browser/i18n.js';
+import { createNetworkScenes } from '../browser/networkScenes.js';
 
 const openChatList = ({ openApp, seed }) => openApp({ member: seed.members.rosa, path: 'chats' });
 
@@ -34,6 +36,17 @@ async function openConversation(tools) {
   await openThreadWith(tools, (await createConversation(tools)).sender);
 }
 
+/** Opens a thread of 50 messages, whose first page ends at the 21st. */
+async function openLongThread(tools) {
+  const chat = await createChat(tools.server, { recipient: tools.seed.members.rosa });
+  for (let number = 1; number <= 50; number += 1) {
+    const sender = number % 3 === 0 ? chat.recipient : chat.sender;
+    await createMessage(chat, { sender, body: `Box ${number} is packed` });
+  }
+  await openThreadWith(tools, chat.sender);
+  await tools.waitForText('Box 21 is packed');
+}
+
 export const SCENES = {
   list: openChatList,
 
@@ -43,29 +56,20 @@ export const SCENES = {
 
   'list-pending': ({ openApp, seed }) => openApp({ member: seed.members.theo, path: 'chats' }),
 
-  async 'list-loading'(tools) {
-    await tools.holdRequests('/chats');
-    await openChatList(tools);
-  },
-
-  async 'list-error'(tools) {
-    await tools.failRequests('/chats');
-    await openChatList(tools);
-  },
+  ...createNetworkScenes('list', ['/chats'], openChatList),
 
   thread: openConversation,
 
   async 'thread-earlier-page'(tools) {
-    const chat = await createChat(tools.server, { recipient: tools.seed.members.rosa });
-    for (let number = 1; number <= 50; number += 1) {
-      const sender = number % 3 === 0 ? chat.recipient : chat.sender;
-      await createMessage(chat, { sender, body: `Box ${number} is packed` });
-    }
-    await openThreadWith(tools, chat.sender);
-    await tools.waitForText('Box 21 is packed');
-    await tools.page.mouse.move(200, 400);
-    await tools.page.mouse.wheel(0, -3000);
+    await openLongThread(tools);
+    await tools.scrollToText('Box 21 is packed');
     await tools.waitForText('Box 20 is packed');
+  },
+
+  async 'thread-earlier-page-loading'(tools) {
+    await openLongThread(tools);
+    await tools.holdRequests('/chats');
+    await tools.scrollToText(t('chats.showEarlier'));
   },
 
   'thread-empty': async (tools) =>
@@ -73,10 +77,10 @@ export const SCENES = {
 
   async 'thread-not-sent'(tools) {
     await openSeededThread(tools, 'marcus');
-    await tools.waitForText('Proposed terms');
+
     await tools.goOffline();
-    await tools.typeText('Message', 'Perfect. The back brake squeaks, by the way.');
-    await tools.press('Send');
+    await tools.typeText(t('chats.composer.label'), 'Perfect. The back brake squeaks, by the way.');
+    await tools.press(t('chats.composer.send'));
   },
 
   'thread-mutual-like': (tools) => openSeededThread(tools, 'dev'),
@@ -85,21 +89,21 @@ export const SCENES = {
     const { rosa, maximiliana } = seed.members;
     const { id } = await createChat(server, { sender: rosa, recipient: maximiliana });
     await openApp({ member: rosa, path: `chats/${id}?listingId=${seed.listings.long.id}` });
-    await press('Add a photo');
+    await press(t('photos.add'));
     await choosePhoto();
-    await typeText('Message', 'I have a dolly and straps, if that helps.');
+    await typeText(t('chats.composer.label'), 'I have a dolly and straps, if that helps.');
   },
 
   'thread-read-only': (tools) => openSeededThread(tools, 'june'),
 
   async 'thread-listing-picker'(tools) {
     await openSeededThread(tools, 'june');
-    await tools.press('Request');
+    await tools.press(t('chats.request.action'));
   },
 
   async 'thread-menu'(tools) {
     await openSeededThread(tools, 'lena');
-    await tools.press('More options');
+    await tools.press(t('common.more'));
   },
 
   async 'thread-message-options'(tools) {
@@ -119,13 +123,5 @@ export const SCENES = {
     await tools.openApp({ member: chat.recipient, path: `chats/${chat.id}` });
   },
 
-  async 'thread-loading'(tools) {
-    await tools.holdRequests('/chats');
-    await openSeededThread(tools, 'marcus');
-  },
-
-  async 'thread-error'(tools) {
-    await tools.failRequests('/chats');
-    await openSeededThread(tools, 'marcus');
-  },
+  ...createNetworkScenes('thread', ['/chats'], (tools) => openSeededThread(tools, 'marcus')),
 };

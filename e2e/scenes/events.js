@@ -2,6 +2,8 @@ import { DAY_MS, HOUR_MS } from '@stoopside/domain/durations';
 import { createEvent } from '@stoopside/dev/testing/factories/events';
 import { createOrganization } from '@stoopside/dev/testing/factories/organizations';
 import { createActiveProfile, offsetFromHome } from '@stoopside/dev/testing/factories/profiles';
+import { t } from '../browser/i18n.js';
+import { createNetworkScenes } from '../browser/networkScenes.js';
 
 const openList = ({ openApp, seed }, member = seed.members.rosa) =>
   openApp({ member, path: 'community/events' });
@@ -11,11 +13,16 @@ const openFlyer = ({ openApp, seed }, event, member = seed.members.rosa) =>
 
 async function openComposer(tools) {
   await openList(tools);
-  await tools.press('New event');
+  await tools.press(t('events.create'));
+}
+
+async function openAttendees(tools) {
+  await openFlyer(tools, tools.seed.events.repair);
+  await tools.press(new RegExp(t('events.going.privacy')));
 }
 
 export const SCENES = {
-  list: (tools) => openList(tools),
+  list: openList,
 
   async 'list-past'(tools) {
     await openList(tools);
@@ -33,15 +40,7 @@ export const SCENES = {
     await openList(tools, await createActiveProfile(tools.server, { home }));
   },
 
-  async 'list-loading'(tools) {
-    await tools.holdRequests('/events');
-    await openList(tools);
-  },
-
-  async 'list-error'(tools) {
-    await tools.failRequests('/events');
-    await openList(tools);
-  },
+  ...createNetworkScenes('list', ['/events'], openList),
 
   flyer: (tools) => openFlyer(tools, tools.seed.events.flats),
   'flyer-going': (tools) => openFlyer(tools, tools.seed.events.seeds),
@@ -64,30 +63,32 @@ export const SCENES = {
     await tools.scrollToText('The courtyard');
   },
 
-  async 'flyer-loading'(tools) {
-    await tools.holdRequests('/events');
-    await openFlyer(tools, tools.seed.events.flats);
+  ...createNetworkScenes('flyer', ['/events'], (tools) =>
+    openFlyer(tools, tools.seed.events.flats),
+  ),
+
+  async 'flyer-pending'(tools) {
+    await openFlyer(tools, tools.seed.events.flats, tools.seed.members.theo);
+    await tools.press(t('events.going.action'));
   },
 
   async 'steward-menu'(tools) {
     await openFlyer(tools, tools.seed.events.repair);
-    await tools.press('More options');
+    await tools.press(t('common.more'));
   },
 
   async 'cancel-prompt'(tools) {
     await openFlyer(tools, tools.seed.events.repair);
-    await tools.press('More options');
-    await tools.press('Cancel event');
+    await tools.press(t('common.more'));
+    await tools.press(t('events.cancel.action'));
   },
 
-  async attendees(tools) {
-    await openFlyer(tools, tools.seed.events.repair);
-    await tools.press(/are going/);
-  },
+  attendees: openAttendees,
+  ...createNetworkScenes('attendees', ['/events/.+/attendees'], openAttendees),
 
   async 'attendees-empty'(tools) {
     await openFlyer(tools, tools.seed.events.long, tools.seed.members.maximiliana);
-    await tools.press(/Nobody has signed up/);
+    await tools.press(new RegExp(t('events.going.privacy')));
   },
 
   async 'choose-host'(tools) {
@@ -102,20 +103,20 @@ export const SCENES = {
 
   async 'compose-invalid'(tools) {
     await openComposer(tools);
-    await tools.press('Ends: time');
-    await tools.typeText('Ends', '09:00');
-    await tools.press('Post event');
+    await tools.press(t('events.dateTime.timeOf', { label: t('events.form.ends') }));
+    await tools.typeText(t('events.form.ends'), '09:00');
+    await tools.press(t('events.form.submit'));
   },
 
   async edit(tools) {
     await openFlyer(tools, tools.seed.events.repair);
-    await tools.press('More options');
-    await tools.press('Edit event');
-    await tools.scrollToText(/^Place$/);
+    await tools.press(t('common.more'));
+    await tools.press(t('events.form.editTitle'));
+    await tools.scrollToText(t('events.form.place'), { exact: true });
   },
 
   async 'time-zone'(tools) {
     await openComposer(tools);
-    await tools.press('Time zone');
+    await tools.press(t('events.timeZone.label'));
   },
 };

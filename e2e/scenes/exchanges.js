@@ -6,6 +6,7 @@ import {
   createExchangeRequest,
   proposePickup,
 } from '@stoopside/dev/testing/factories/requests';
+import { t } from '../browser/i18n.js';
 
 function openThread({ openApp, seed }, { chatId }, member = seed.members.rosa) {
   return openApp({ member, path: `chats/${chatId}` });
@@ -63,16 +64,15 @@ export const SCENES = {
 
   async accepted(tools) {
     await openThread(tools, tools.seed.exchanges.pending);
-    await tools.press('Accept');
-    await tools.waitForText('Agreed terms');
+    await tools.press(t('requests.actions.accept'));
+    await tools.waitForText(t('requests.terms.agreed'));
   },
 
   async 'pickup-sheet'(tools) {
     await openThread(tools, tools.seed.exchanges.pickup);
-    await tools.press('Reschedule');
-    await tools.press('Option 1: date');
-    await tools.press('Option 1: date');
-    await tools.press('Add another time');
+    await tools.press(t('requests.pickup.change'));
+
+    await tools.press(t('requests.pickup.addTime'));
   },
 
   'loan-pickup-choice': (tools) => openLoanWithProposal(tools, tools.seed.members.rosa),
@@ -81,7 +81,7 @@ export const SCENES = {
 
   async 'call-off-dialog'(tools) {
     await openThread(tools, tools.seed.exchanges.pickup);
-    await tools.press('Call off');
+    await tools.press(t('requests.actions.callOff'));
   },
 
   async 'called-off'(tools) {
@@ -106,8 +106,11 @@ export const SCENES = {
 
   async 'thank-you-sheet'(tools) {
     await openThread(tools, tools.seed.exchanges.receivedGift);
-    await tools.press('Yes');
-    await tools.typeText('Your thank-you', 'My nieces have not looked at a screen since.');
+    await tools.press(t('requests.review.yes'));
+    await tools.typeText(
+      t('requests.thankYou.own'),
+      'My nieces have not looked at a screen since.',
+    );
   },
 
   thanked: (tools) => openThread(tools, tools.seed.exchanges.thanked),

@@ -1,13 +1,15 @@
+import { t } from '../browser/i18n.js';
+
 function openComposer({ openApp, seed }, settings) {
   return openApp({ member: seed.members.rosa, path: 'compose-listing', ...settings });
 }
 
 async function fillComposer(tools) {
   await openComposer(tools);
-  await tools.press('Add a photo');
+  await tools.press(t('photos.add'));
   await tools.choosePhoto();
-  await tools.waitForText('1 of 3');
-  await tools.typeText('Title', '8-foot step ladder');
+  await tools.waitForText(t('photos.countOfMax', { photoCount: 1, maxCount: 3 }));
+  await tools.typeText(t('common.form.title'), '8-foot step ladder');
 }
 
 export const SCENES = {
@@ -15,39 +17,39 @@ export const SCENES = {
 
   async filled(tools) {
     await fillComposer(tools);
-    await tools.waitForText('asking for this');
+    await tools.waitForText(t('matches.give.summary', { count: 2 }));
   },
 
   async invalid(tools) {
     await openComposer(tools);
-    await tools.press('Ask', 'radio');
-    await tools.press('Post');
+    await tools.press(t('common.kinds.ask'), 'radio');
+    await tools.press(t('listings.compose.post'));
   },
 
   async organization(tools) {
     await openComposer(tools);
-    await tools.press('This is a loan', 'switch');
+    await tools.press(t('listings.compose.loan'), 'switch');
     await tools.press(/Mutual Aid/, 'radio');
-    await tools.press('Members only', 'radio');
+    await tools.press(t('listings.visibilities.members_only'), 'radio');
   },
 
   async uploading(tools) {
     await fillComposer(tools);
     await tools.holdRequests('/media');
-    await tools.press('Post');
+    await tools.press(t('listings.compose.post'));
   },
 
   async 'restored-draft'(tools) {
     await fillComposer(tools);
-    await tools.press('Close');
-    await tools.press('New post');
-    await tools.press('Post a Give');
+    await tools.press(t('common.close'));
+    await tools.press(t('common.post.label'));
+    await tools.press(t('common.post.give'));
   },
 
   async 'camera-denied'(tools) {
     await openComposer(tools, { denied: 'camera' });
-    await tools.press('Add a photo');
-    await tools.press('Take a photo');
+    await tools.press(t('photos.add'));
+    await tools.press(t('photos.take'));
   },
 
   edit: (tools) =>

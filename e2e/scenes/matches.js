@@ -1,7 +1,16 @@
+import { t } from '../browser/i18n.js';
+
+const getHintPattern = () => new RegExp(t('matches.give.summary', { count: 2 }));
+
 async function typeLadderTitle({ openApp, typeText, waitForText, seed }) {
   await openApp({ member: seed.members.rosa, path: 'compose-listing?kind=give' });
-  await typeText('Title', '8-foot step ladder');
-  await waitForText('2 neighbors are asking for this');
+  await typeText(t('common.form.title'), '8-foot step ladder');
+  await waitForText(getHintPattern());
+}
+
+async function openMatches(tools) {
+  await typeLadderTitle(tools);
+  await tools.press(getHintPattern());
 }
 
 export const SCENES = {
@@ -9,14 +18,11 @@ export const SCENES = {
 
   async 'hint-ask'({ openApp, typeText, scrollToText, seed }) {
     await openApp({ member: seed.members.rosa, path: 'compose-listing?kind=ask' });
-    await typeText('Title', 'Looking for a guitar teacher');
-    await scrollToText('1 neighbor is giving this');
+    await typeText(t('common.form.title'), 'Looking for a guitar teacher');
+    await scrollToText(t('matches.ask.summary', { count: 1 }));
   },
 
-  async list(tools) {
-    await typeLadderTitle(tools);
-    await tools.press(/2 neighbors are asking/);
-  },
+  list: openMatches,
 
   async 'list-empty'(tools) {
     await typeLadderTitle(tools);
@@ -24,21 +30,21 @@ export const SCENES = {
     for (const { id } of [lena, amara]) {
       await rosa.api.post('/blocks', { profileId: id });
     }
-    await tools.press(/2 neighbors are asking/);
+    await tools.press(getHintPattern());
   },
 
   async owner({ openApp, scrollToText, seed }) {
     await openApp({ member: seed.members.rosa, path: `listings/${seed.matches.tentAsk.id}` });
-    await scrollToText('Matches');
+    await scrollToText(t('matches.title'));
   },
 
   async swap({ openApp, scrollToText, seed }) {
     await openApp({ member: seed.members.rosa });
-    await scrollToText('You two could swap');
+    await scrollToText(t('matches.swap.title'));
   },
 
   async 'swap-request'({ openApp, press, seed }) {
     await openApp({ member: seed.members.rosa });
-    await press('Propose this swap');
+    await press(t('matches.swap.propose'));
   },
 };

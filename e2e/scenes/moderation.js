@@ -1,3 +1,6 @@
+import { t } from '../browser/i18n.js';
+import { createNetworkScenes } from '../browser/networkScenes.js';
+
 function openQueue({ openApp, seed }) {
   return openApp({ member: seed.members.lena, path: 'moderation' });
 }
@@ -9,15 +12,7 @@ function openReport({ openApp, seed }, report) {
 export const SCENES = {
   queue: openQueue,
 
-  async 'queue-loading'(tools) {
-    await tools.holdRequests('/moderation');
-    await openQueue(tools);
-  },
-
-  async 'queue-error'(tools) {
-    await tools.failRequests('/moderation');
-    await openQueue(tools);
-  },
+  ...createNetworkScenes('queue', ['/moderation'], openQueue),
 
   async 'queue-empty'(tools) {
     const { members, safety } = tools.seed;
@@ -29,37 +24,35 @@ export const SCENES = {
 
   async resolved(tools) {
     await openQueue(tools);
-    await tools.press('Resolved', 'radio');
+    await tools.press(t('moderation.views.resolved'), 'radio');
   },
 
   async 'audit-log'(tools) {
     await openQueue(tools);
-    await tools.press('Audit log', 'radio');
+    await tools.press(t('moderation.views.log'), 'radio');
   },
 
   'report-listing': (tools) => openReport(tools, tools.seed.safety.listingReport),
 
-  async 'report-message-offline'(tools) {
-    await openReport(tools, tools.seed.safety.messageReport);
-    await tools.waitForText('Reported by Rosa M.');
-    await tools.goOffline();
-  },
+  ...createNetworkScenes('report-message', ['/moderation'], (tools) =>
+    openReport(tools, tools.seed.safety.messageReport),
+  ),
 
   async 'report-resolved'(tools) {
     await openReport(tools, tools.seed.safety.resolvedReport);
-    await tools.scrollToText('Author and vouch chain');
+    await tools.scrollToText(t('moderation.vouchChain'));
   },
 
   'report-gone': (tools) => openReport(tools, { id: crypto.randomUUID() }),
 
   async decision(tools) {
     await openReport(tools, tools.seed.safety.listingReport);
-    await tools.press('Decide');
+    await tools.press(t('moderation.decide'));
   },
 
   async 'suspension-confirmation'(tools) {
     await openReport(tools, tools.seed.safety.listingReport);
-    await tools.press('Decide');
-    await tools.press('Suspend Vic D.');
+    await tools.press(t('moderation.decide'));
+    await tools.press(t('moderation.actions.suspend.label', { name: 'Vic D.' }));
   },
 };

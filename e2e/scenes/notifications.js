@@ -1,6 +1,8 @@
 import { createChat, createUnreadChat } from '@stoopside/dev/testing/factories/chats';
 import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
 import { HOUR_MS } from '@stoopside/domain/durations';
+import { t } from '../browser/i18n.js';
+import { createNetworkScenes } from '../browser/networkScenes.js';
 
 const openList = ({ openApp, seed }) =>
   openApp({ member: seed.members.rosa, path: 'notifications' });
@@ -8,7 +10,7 @@ const openList = ({ openApp, seed }) =>
 async function openSettings({ openApp, scrollToText, seed }, previewSettings) {
   await seed.members.rosa.api.patch('/me', { stoopAlerts: true });
   await openApp({ member: seed.members.rosa, path: 'settings', ...previewSettings });
-  await scrollToText(/^Notifications$/);
+  await scrollToText(t('notifications.title'), { exact: true });
 }
 
 export const SCENES = {
@@ -18,26 +20,18 @@ export const SCENES = {
     await openApp({ member: await createActiveProfile(server), path: 'notifications' });
   },
 
-  async 'list-loading'(tools) {
-    await tools.holdRequests('/notifications');
-    await openList(tools);
-  },
+  ...createNetworkScenes('list', ['/notifications'], openList),
 
-  async 'list-error'(tools) {
-    await tools.failRequests('/notifications');
-    await openList(tools);
-  },
-
-  settings: (tools) => openSettings(tools),
+  settings: openSettings,
   'settings-denied': (tools) => openSettings(tools, { denied: 'notifications' }),
   'settings-undetermined': (tools) => openSettings(tools, { notifications: 'undetermined' }),
 
   async 'permission-prompt'({ openApp, server, seed, typeText, press, waitForText }) {
     const { id, sender } = await createChat(server, { sender: seed.members.rosa });
     await openApp({ member: sender, path: `chats/${id}`, notifications: 'undetermined' });
-    await typeText('Message', 'Is it still free?');
-    await press('Send');
-    await waitForText('Know when a neighbor answers');
+    await typeText(t('chats.composer.label'), 'Is it still free?');
+    await press(t('chats.composer.send'));
+    await waitForText(t('notifications.prompt.title'));
   },
 
   async 'unsubscribe-page'({ page, server }) {

@@ -1,4 +1,5 @@
 import { signIn } from '@stoopside/dev/testing/factories/profiles';
+import { t } from '../browser/i18n.js';
 
 async function openOnboarding({ openApp, server }, settings) {
   await openApp({ member: await signIn(server, 'sam.rivera@example.org'), ...settings });
@@ -6,48 +7,48 @@ async function openOnboarding({ openApp, server }, settings) {
 
 async function fillForm(tools) {
   await openOnboarding(tools);
-  await tools.typeText('Username', 'Sam_Rivera');
-  await tools.typeText('Name (optional)', 'Sam R.');
-  await tools.press('Use my location');
-  await tools.press('Gardening', 'checkbox');
-  await tools.press('Cooking', 'checkbox');
-  await tools.waitForText('Available');
+  await tools.typeText(t('profiles.form.username'), 'Sam_Rivera');
+  await tools.typeText(t('profiles.form.displayName'), 'Sam R.');
+  await tools.press(t('map.useMyLocation'));
+  await tools.press(t('profiles.interests.gardening'), 'checkbox');
+  await tools.press(t('profiles.interests.cooking'), 'checkbox');
+  await tools.waitForText(t('profiles.form.usernameAvailable'));
 }
 
 export const SCENES = {
-  empty: (tools) => openOnboarding(tools),
+  empty: openOnboarding,
 
   async filled(tools) {
     await fillForm(tools);
-    await tools.scrollToText('Make yourself at home');
+    await tools.scrollToText(t('onboarding.title'));
   },
 
   async 'rules-not-accepted'(tools) {
     await fillForm(tools);
-    await tools.press('Continue');
+    await tools.press(t('common.continue'));
   },
 
   async 'username-taken'(tools) {
     await openOnboarding(tools);
-    await tools.typeText('Username', 'rosa_m');
-    await tools.waitForText('That username is taken.');
+    await tools.typeText(t('profiles.form.username'), 'rosa_m');
+    await tools.waitForText(t('profiles.form.usernameTaken'));
   },
 
   async 'postal-code'(tools) {
     await openOnboarding(tools);
-    await tools.press('Use postal code');
-    await tools.typeText('Postal code', '11238');
-    await tools.waitForText('Move the pin to your corner');
+    await tools.press(t('profiles.postalCode.show'));
+    await tools.typeText(t('profiles.postalCode.label'), '11238');
+    await tools.waitForText(t('profiles.postalCode.confirmPin', { postalCode: '11238' }));
   },
 
   async 'postal-code-unknown'(tools) {
     await openOnboarding(tools);
-    await tools.press('Use postal code');
-    await tools.typeText('Postal code', '00000');
+    await tools.press(t('profiles.postalCode.show'));
+    await tools.typeText(t('profiles.postalCode.label'), '00000');
   },
 
   async 'location-denied-without-map'(tools) {
     await openOnboarding(tools, { map: 'off', denied: 'location' });
-    await tools.press('Use my location');
+    await tools.press(t('map.useMyLocation'));
   },
 };

@@ -1,5 +1,7 @@
 import { createListing } from '@stoopside/dev/testing/factories/listings';
 import { createActiveProfile, offsetFromHome } from '@stoopside/dev/testing/factories/profiles';
+import { t } from '../browser/i18n.js';
+import { createNetworkScenes } from '../browser/networkScenes.js';
 
 const openDirectory = ({ openApp, seed }, member = seed.members.rosa) =>
   openApp({ member, path: 'organizations' });
@@ -18,13 +20,16 @@ async function pressAsSteward(tools, ...buttonNames) {
   }
 }
 
+const openMembers = (tools) => pressAsSteward(tools, t('organizations.members.title'));
+
 async function searchNeighbors(tools, searchText) {
-  await pressAsSteward(tools, 'Add member');
-  await tools.typeText('Search by name', searchText);
+  await pressAsSteward(tools, t('organizations.members.add'));
+  await tools.typeText(t('organizations.members.search'), searchText);
 }
 
 export const SCENES = {
-  directory: (tools) => openDirectory(tools),
+  directory: openDirectory,
+  ...createNetworkScenes('directory', ['/organizations'], openDirectory),
 
   async 'directory-empty'(tools) {
     const home = offsetFromHome({ northM: 50_000 });
@@ -33,45 +38,31 @@ export const SCENES = {
 
   async create(tools) {
     await openDirectory(tools);
-    await tools.press('Start an organization');
+    await tools.press(t('organizations.create'));
   },
 
-  'page-steward': (tools) => openPage(tools),
+  'page-steward': openPage,
   'page-member': (tools) => openPage(tools, 'garden'),
   'page-empty': (tools) => openPage(tools, 'tenants'),
 
   async 'page-listings'(tools) {
     await openPage(tools);
     await tools.waitForText('Old paint cans');
-    await tools.scrollToText(/^Gives and Asks$/);
+    await tools.scrollToText(t('organizations.listings.title'), { exact: true });
   },
 
   async 'page-neighbor'(tools) {
     await openPage(tools, 'mutualAid', 'dev');
-    await tools.waitForText('See all events');
-    await tools.scrollToText('Want to join?');
+    await tools.waitForText(t('organizations.page.allEvents'));
+    await tools.scrollToText(t('organizations.page.joinTitle'));
   },
 
   async 'page-pending'(tools) {
     await openPage(tools, 'mutualAid', 'theo');
-    await tools.press("I'm in");
+    await tools.press(t('organizations.asks.join'));
   },
 
-  async 'page-offline'(tools) {
-    await openPage(tools, 'bikes');
-    await tools.waitForText('Fix a flat');
-    await tools.goOffline();
-  },
-
-  async 'page-loading'(tools) {
-    await tools.holdRequests('/organizations');
-    await openPage(tools);
-  },
-
-  async 'page-error'(tools) {
-    await tools.failRequests('/organizations');
-    await openPage(tools);
-  },
+  ...createNetworkScenes('page', ['/organizations'], (tools) => openPage(tools, 'bikes')),
 
   'page-gone': ({ openApp, seed }) =>
     openApp({ member: seed.members.rosa, path: `organizations/${crypto.randomUUID()}` }),
@@ -81,15 +72,17 @@ export const SCENES = {
     for (const title of ['Folding tables', 'Tote bags', 'Winter gloves', 'Hand truck']) {
       await createListing(tools.server, { owner, orgId, title });
     }
-    await pressAsSteward(tools, 'See all posts');
+    await pressAsSteward(tools, t('organizations.listings.all'));
   },
 
-  'all-events': (tools) => pressAsSteward(tools, 'See all events'),
-  edit: (tools) => pressAsSteward(tools, 'Edit'),
-  'hide-prompt': (tools) => pressAsSteward(tools, 'Hide: Canned beans'),
-  'leave-prompt': (tools) => pressAsSteward(tools, 'More options', 'Leave organization'),
-  'withdraw-prompt': (tools) => pressAsSteward(tools, "You're in"),
-  'ask-compose': (tools) => pressAsSteward(tools, 'Add a weekly ask'),
+  'all-events': (tools) => pressAsSteward(tools, t('organizations.page.allEvents')),
+  edit: (tools) => pressAsSteward(tools, t('common.edit')),
+  'hide-prompt': (tools) =>
+    pressAsSteward(tools, `${t('organizations.hide.action')}: Canned beans`),
+  'leave-prompt': (tools) =>
+    pressAsSteward(tools, t('common.more'), t('organizations.leave.action')),
+  'withdraw-prompt': (tools) => pressAsSteward(tools, t('organizations.asks.joined')),
+  'ask-compose': (tools) => pressAsSteward(tools, t('organizations.asks.add')),
   'ask-responses': (tools) => pressAsSteward(tools, /Restock the fridge/),
 
   async 'ask-responses-empty'(tools) {
@@ -97,18 +90,24 @@ export const SCENES = {
     await tools.press(/Turn the compost/);
   },
 
-  members: (tools) => pressAsSteward(tools, 'Members'),
-  'member-menu': (tools) => pressAsSteward(tools, 'Members', 'Manage Marcus T.'),
-  'add-member': (tools) => pressAsSteward(tools, 'Add member'),
+  members: openMembers,
+  ...createNetworkScenes('members', ['/organizations/.+/members'], openMembers),
+  'member-menu': (tools) =>
+    pressAsSteward(
+      tools,
+      t('organizations.members.title'),
+      t('organizations.members.manage', { name: 'Marcus T.' }),
+    ),
+  'add-member': (tools) => pressAsSteward(tools, t('organizations.members.add')),
 
   async 'add-member-results'(tools) {
     await createActiveProfile(tools.server, { username: 'julian_r', displayName: 'Julián R.' });
     await searchNeighbors(tools, 'ju');
-    await tools.press('Add June W.');
+    await tools.press(t('organizations.members.addName', { name: 'June W.' }));
   },
 
   async 'add-member-no-match'(tools) {
     await searchNeighbors(tools, 'Zelda');
-    await tools.waitForText('Nobody to add');
+    await tools.waitForText(t('organizations.members.noMatchTitle'));
   },
 };

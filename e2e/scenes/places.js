@@ -1,3 +1,5 @@
+import { createNetworkScenes } from '../browser/networkScenes.js';
+
 const openList = ({ openApp, seed }) =>
   openApp({ member: seed.members.rosa, path: 'community/places' });
 
@@ -7,32 +9,17 @@ const openPlace = ({ openApp, seed }, placeKey) =>
 export const SCENES = {
   list: openList,
 
-  async 'list-loading'(tools) {
-    await tools.holdRequests('/places');
-    await openList(tools);
-  },
-
-  async 'list-error'(tools) {
-    await tools.failRequests('/places');
-    await openList(tools);
-  },
+  ...createNetworkScenes('list', ['/places'], openList),
 
   async 'list-empty'(tools) {
     await tools.server.db.execute({ text: 'DELETE FROM places' });
     await openList(tools);
   },
 
-  async 'list-offline'(tools) {
-    await openList(tools);
-    await tools.waitForText('Dean Street Fridge');
-    await tools.goOffline();
-  },
-
   fridge: (tools) => openPlace(tools, 'fridge'),
   garden: (tools) => openPlace(tools, 'garden'),
 
-  async 'detail-error'(tools) {
-    await tools.failRequests('/places');
-    await openPlace(tools, 'fridge');
-  },
+  ...createNetworkScenes('detail', ['/places'], (tools) => openPlace(tools, 'fridge')),
+  'detail-gone': ({ openApp, seed }) =>
+    openApp({ member: seed.members.rosa, path: `places/${crypto.randomUUID()}` }),
 };

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { t } from '../browser/i18n.js';
+import { createNetworkScenes } from '../browser/networkScenes.js';
 
 const openAsRosa = ({ openApp, seed }, path) => openApp({ member: seed.members.rosa, path });
 const openProfile = (tools, memberKey) =>
@@ -6,7 +8,7 @@ const openProfile = (tools, memberKey) =>
 
 async function openEditProfile(tools) {
   await openAsRosa(tools, 'profile');
-  await tools.press('Edit profile');
+  await tools.press(t('profiles.edit.title'));
 }
 
 export const SCENES = {
@@ -14,32 +16,21 @@ export const SCENES = {
 
   async 'own-scrolled'(tools) {
     await openAsRosa(tools, 'profile');
-    await tools.waitForText('Bump');
-    await tools.scrollToText('My public profile');
+    await tools.scrollToText(t('profiles.neighbor.preview'));
   },
 
   'own-pending': ({ openApp, seed }) => openApp({ member: seed.members.theo, path: 'profile' }),
   'own-long-name': ({ openApp, seed }) =>
     openApp({ member: seed.members.maximiliana, path: 'profile' }),
 
-  async 'own-loading'(tools) {
-    await Promise.all(['/profiles', '/me/', '/saves'].map(tools.holdRequests));
-    await openAsRosa(tools, 'profile');
-  },
-
-  async 'own-offline'(tools) {
-    await openAsRosa(tools, 'profile');
-    await tools.waitForText('Bump');
-    await tools.goOffline();
-  },
+  ...createNetworkScenes('own', ['/profiles', '/me/', '/saves'], (tools) =>
+    openAsRosa(tools, 'profile'),
+  ),
 
   timeline: (tools) => openAsRosa(tools, 'timeline'),
   'timeline-empty': ({ openApp, seed }) => openApp({ member: seed.members.theo, path: 'timeline' }),
 
-  async 'timeline-error'(tools) {
-    await tools.failRequests('/me/timeline');
-    await openAsRosa(tools, 'timeline');
-  },
+  ...createNetworkScenes('timeline', ['/me/timeline'], (tools) => openAsRosa(tools, 'timeline')),
 
   neighbor: (tools) => openProfile(tools, 'marcus'),
   'neighbor-long-name': (tools) => openProfile(tools, 'maximiliana'),
@@ -49,15 +40,13 @@ export const SCENES = {
 
   async 'neighbor-menu'(tools) {
     await openProfile(tools, 'marcus');
-    await tools.press('More options');
+    await tools.press(t('common.more'));
   },
 
-  async 'neighbor-loading'(tools) {
-    await tools.holdRequests('/profiles');
-    await openProfile(tools, 'marcus');
-  },
+  ...createNetworkScenes('neighbor', ['/profiles'], (tools) => openProfile(tools, 'marcus')),
 
   similar: (tools) => openAsRosa(tools, 'neighbors'),
+  ...createNetworkScenes('similar', ['/neighbors'], (tools) => openAsRosa(tools, 'neighbors')),
 
   async 'similar-empty'(tools) {
     await tools.seed.members.rosa.api.patch('/me', { interests: [], isDiscoverable: false });
@@ -68,14 +57,14 @@ export const SCENES = {
 
   async 'edit-photo'(tools) {
     await openEditProfile(tools);
-    await tools.press('Add a photo');
+    await tools.press(t('photos.add'));
     await tools.choosePhoto();
-    await tools.waitForText('Change photo');
+    await tools.waitForText(t('profiles.edit.changePhoto'));
   },
 
   async 'edit-discard'(tools) {
     await openEditProfile(tools);
-    await tools.typeText('Name (optional)', 'Rosa Marín');
-    await tools.press('Back');
+    await tools.typeText(t('profiles.form.displayName'), 'Rosa Marín');
+    await tools.press(t('common.back'));
   },
 };

@@ -1,30 +1,32 @@
+import { t } from '../browser/i18n.js';
+
 async function openListingMenu({ openApp, press, seed }) {
   await openApp({ member: seed.members.rosa, path: `listings/${seed.listings.bike.id}` });
-  await press('More options');
+  await press(t('common.more'));
 }
 
 async function openReportForm(tools) {
   await openListingMenu(tools);
-  await tools.press('Report listing');
+  await tools.press(t('safety.report.titles.listing'));
 }
 
 export const SCENES = {
   async report(tools) {
     await openReportForm(tools);
-    await tools.press('Asking for money', 'radio');
+    await tools.press(t('safety.reasons.selling.label'), 'radio');
   },
 
   'report-empty': openReportForm,
 
   async 'report-sent'(tools) {
     await openReportForm(tools);
-    await tools.press('Spam or a scam', 'radio');
-    await tools.press('Send report');
+    await tools.press(t('safety.reasons.spam.label'), 'radio');
+    await tools.press(t('safety.report.submit'));
   },
 
   async 'block-confirmation'(tools) {
     await openListingMenu(tools);
-    await tools.press('Block Marcus T.');
+    await tools.press(t('safety.block.action', { name: 'Marcus T.' }));
   },
 
   blocks: ({ openApp, seed }) => openApp({ member: seed.members.rosa, path: 'blocks' }),
@@ -43,21 +45,21 @@ export const SCENES = {
 
   async settings({ openApp, scrollToText, seed }) {
     await openApp({ member: seed.members.lena, path: 'settings' });
-    await scrollToText('Safety and help');
+    await scrollToText(t('safety.settings.safety'));
   },
 
   deletion: ({ openApp, seed }) => openApp({ member: seed.members.rosa, path: 'delete-account' }),
 
   async 'deletion-confirmation'({ openApp, press, seed }) {
     await openApp({ member: seed.members.rosa, path: 'delete-account' });
-    await press('Delete my account');
+    await press(t('safety.deletion.submit'));
   },
 
   async 'deletion-done'({ openApp, press, seed, waitForText }) {
     await openApp({ member: seed.members.rosa, path: 'delete-account' });
-    await press('Delete my account');
-    await press('Delete for good');
-    await waitForText('Your block has what you need.');
+    await press(t('safety.deletion.submit'));
+    await press(t('safety.deletion.confirm'));
+    await waitForText(t('auth.welcome.title'));
   },
 
   suspended: ({ openApp, seed }) => openApp({ member: seed.safety.suspendedMember }),

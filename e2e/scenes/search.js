@@ -1,24 +1,27 @@
+import { t } from '../browser/i18n.js';
+import { createNetworkScenes } from '../browser/networkScenes.js';
+
 const path = 'community/search';
 
 async function searchFor(queryText, { openApp, typeText, seed }, member = seed.members.rosa) {
   await openApp({ member, path });
-  await typeText('Search nearby', queryText);
+  await typeText(t('search.field'), queryText);
 }
 
 async function openResults(queryText, tools) {
   await searchFor(queryText, tools);
-  await tools.page.getByRole('radio', { name: 'All' }).waitFor();
+  await tools.page.getByRole('radio', { name: t('search.filters.all') }).waitFor();
 }
 
 export const SCENES = {
   async start({ openApp, typeText, page, press, waitForText, seed }) {
     await openApp({ member: seed.members.rosa, path });
     for (const queryText of ['moving boxes', 'ladder', 'sourdough']) {
-      await typeText('Search nearby', queryText);
+      await typeText(t('search.field'), queryText);
       await page.keyboard.press('Enter');
     }
-    await press('Clear');
-    await waitForText('Saved searches');
+    await press(t('common.clear'));
+    await waitForText(t('search.saved.title'));
   },
 
   async 'start-error'({ openApp, failRequests, seed }) {
@@ -28,7 +31,7 @@ export const SCENES = {
 
   async 'remove-saved'({ openApp, press, seed }) {
     await openApp({ member: seed.members.rosa, path });
-    await press('Remove “guitar”');
+    await press(t('search.saved.remove', { query: 'guitar' }));
   },
 
   results: (tools) => openResults('repair', tools),
@@ -39,32 +42,18 @@ export const SCENES = {
 
   async places(tools) {
     await openResults('fridge', tools);
-    await tools.press('Places', 'radio');
+    await tools.press(t('search.filters.place'), 'radio');
   },
 
   async 'empty-filtered'(tools) {
     await openResults('ladder', tools);
-    await tools.press('Gives', 'radio');
+    await tools.press(t('search.filters.give'), 'radio');
   },
 
   async 'pending-save'(tools) {
     await searchFor('bike', tools, tools.seed.members.theo);
-    await tools.press('Save this search');
+    await tools.press(t('search.saved.save'));
   },
 
-  async loading(tools) {
-    await tools.holdRequests('/search');
-    await openResults('ladder', tools);
-  },
-
-  async error(tools) {
-    await tools.failRequests('/search');
-    await openResults('ladder', tools);
-  },
-
-  async offline(tools) {
-    await openResults('ladder', tools);
-    await tools.waitForText('Save this search');
-    await tools.goOffline();
-  },
+  ...createNetworkScenes('results', ['/search'], (tools) => openResults('ladder', tools)),
 };

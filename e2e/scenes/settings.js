@@ -1,3 +1,5 @@
+import { t } from '../browser/i18n.js';
+
 const openSettings = ({ openApp, seed }) =>
   openApp({ member: seed.members.rosa, path: 'settings' });
 
@@ -11,24 +13,24 @@ export const SCENES = {
 
   async display(tools) {
     await openSettings(tools);
-    await tools.scrollToText('Display');
+    await tools.scrollToText(t('settings.sections.display'));
   },
 
   async bottom(tools) {
     await openSettings(tools);
-    await tools.scrollToText('Sign out everywhere');
+    await tools.scrollToText(t('settings.signOutEverywhere.label'));
   },
 
-  'browse-radius': (tools) => pressSetting(tools, 'Browse radius'),
-  theme: (tools) => pressSetting(tools, 'Theme'),
-  language: (tools) => pressSetting(tools, 'Language'),
-  'sign-out': (tools) => pressSetting(tools, 'Sign out'),
-  'sign-out-everywhere': (tools) => pressSetting(tools, 'Sign out everywhere'),
+  'browse-radius': (tools) => pressSetting(tools, t('settings.radius.label')),
+  theme: (tools) => pressSetting(tools, t('settings.theme.label')),
+  language: (tools) => pressSetting(tools, t('settings.language.label')),
+  'sign-out': (tools) => pressSetting(tools, t('settings.signOut.label')),
+  'sign-out-everywhere': (tools) => pressSetting(tools, t('settings.signOutEverywhere.label')),
 
   async 'sign-out-offline'(tools) {
-    await pressSetting(tools, 'Sign out');
+    await pressSetting(tools, t('settings.signOut.label'));
     await tools.goOffline();
-    await tools.press('Sign out');
-    await tools.waitForText('Sign out anyway');
+    await tools.press(t('settings.signOut.label'));
+    await tools.waitForText(t('settings.signOutLocally.confirm'));
   },
 };

@@ -1,39 +1,44 @@
 import { exhaustVouchQuota, postVouch } from '@stoopside/dev/testing/factories/vouches';
+import { t } from '../browser/i18n.js';
+import { createNetworkScenes } from '../browser/networkScenes.js';
 
 function openVouchLink({ openApp, seed }, viewerKey, linkOwnerKey) {
   const { [viewerKey]: member, [linkOwnerKey]: linkOwner } = seed.members;
   return openApp({ member, path: `vouch/${linkOwner.vouchToken}` });
 }
 
+const openIntroductions = ({ openApp, seed }) =>
+  openApp({ member: seed.members.rosa, path: 'introductions' });
+
 export const SCENES = {
   wait: ({ openApp, seed }) => openApp({ member: seed.members.theo, path: 'vouch-wait' }),
 
   async 'wait-unlocked'({ openApp, seed, waitForText }) {
     await openApp({ member: seed.members.theo, path: 'vouch-wait' });
-    await waitForText('One neighbor to go');
+    await waitForText(t('vouches.wait.title'));
     await postVouch(seed.members.rosa, seed.members.theo);
-    await waitForText("You're in!");
+    await waitForText(t('vouches.unlocked.title'));
   },
 
   async 'unlocked-dialog'({ openApp, seed, waitForText }) {
     await openApp({ member: seed.members.theo, path: 'profile' });
-    await waitForText('What you give and receive');
+    await waitForText(t('profiles.timeline.empty.message'));
     await postVouch(seed.members.rosa, seed.members.theo);
-    await waitForText("You're in!");
+    await waitForText(t('vouches.unlocked.title'));
   },
 
   async 'introduction-new'({ openApp, seed, press }) {
     await openApp({ member: seed.members.theo, path: 'vouch-wait' });
-    await press('Ask for a vouch');
+    await press(t('vouches.introduction.title'));
   },
 
   async 'introduction-posted'({ openApp, seed, press }) {
     await openApp({ member: seed.members.noor, path: 'vouch-wait' });
-    await press('Ask for a vouch');
+    await press(t('vouches.introduction.title'));
   },
 
-  introductions: ({ openApp, seed }) =>
-    openApp({ member: seed.members.rosa, path: 'introductions' }),
+  introductions: openIntroductions,
+  ...createNetworkScenes('introductions', ['/introductions'], openIntroductions),
 
   async 'introductions-empty'({ openApp, seed }) {
     await seed.members.noor.api.delete('/me/introduction');
@@ -44,7 +49,7 @@ export const SCENES = {
 
   async 'confirm-done'(tools) {
     await openVouchLink(tools, 'rosa', 'theo');
-    await tools.press('Yes, I vouch for them');
+    await tools.press(t('vouches.confirm.submit'));
   },
 
   async 'confirm-limit'(tools) {
@@ -59,13 +64,7 @@ export const SCENES = {
   'confirm-invalid': ({ openApp, seed }) =>
     openApp({ member: seed.members.rosa, path: 'vouch/unknown' }),
 
-  async 'confirm-loading'(tools) {
-    await tools.holdRequests('/vouch-links');
-    await openVouchLink(tools, 'rosa', 'theo');
-  },
-
-  async 'confirm-error'(tools) {
-    await tools.failRequests('/vouch-links');
-    await openVouchLink(tools, 'rosa', 'theo');
-  },
+  ...createNetworkScenes('confirm', ['/vouch-links'], (tools) =>
+    openVouchLink(tools, 'rosa', 'theo'),
+  ),
 };

@@ -1,15 +1,6 @@
-async function openPage({ page, server }, path) {
-  // The large-text picture calls the preview's controls. A web page takes its language from the request.
-  await page.addInitScript(() => {
-    window.previewControls = {
-      setFontScale(scale) {
-        document.documentElement.style.fontSize = `${scale * 100}%`;
-      },
-      setLanguage() {},
-    };
-  });
-  await page.goto(server.url + path);
-}
+import { translateServerText } from '../browser/i18n.js';
+
+const openPage = ({ page, server }, path) => page.goto(server.url + path);
 
 /** Opens the link page of the first item that rosa gets from `listPath`. */
 async function openFirstItem(tools, listPath) {
@@ -20,19 +11,17 @@ async function openFirstItem(tools, listPath) {
 
 async function openCodeForm(tools) {
   await openPage(tools, '/delete-account');
-  await tools.typeText('Email', tools.seed.members.rosa.email);
-  await tools.press('Send my code');
+  await tools.typeText(
+    translateServerText('pages.deletion.emailLabel'),
+    tools.seed.members.rosa.email,
+  );
+  await tools.press(translateServerText('pages.deletion.sendCode'));
 }
 
 export const SCENES = {
   listing: (tools) => openPage(tools, `/l/listings/${tools.seed.listings.bike.id}`),
 
-  async 'listing-spanish-without-photo'(tools) {
-    await tools.page.route('**/l/**', (route) =>
-      route.continue({ headers: { 'accept-language': 'es' } }),
-    );
-    await openPage(tools, `/l/listings/${tools.seed.listings.long.id}`);
-  },
+  'listing-without-photo': (tools) => openPage(tools, `/l/listings/${tools.seed.listings.long.id}`),
 
   find: (tools) => openFirstItem(tools, '/finds'),
 
@@ -54,16 +43,19 @@ export const SCENES = {
 
   async 'deletion-code-refused'(tools) {
     await openCodeForm(tools);
-    await tools.typeText('6-digit code', '482913');
-    await tools.press('Delete my account');
-    await tools.waitForText('4 tries left');
+    await tools.typeText(translateServerText('pages.deletion.codeLabel'), '482913');
+    await tools.press(translateServerText('pages.deletion.confirm'));
+    await tools.waitForText(translateServerText('errors.wrong_code', { count: 4 }));
   },
 
   async 'deletion-done'(tools) {
     await openCodeForm(tools);
-    await tools.waitForText('Check your email');
-    await tools.typeText('6-digit code', tools.server.getSignInCode(tools.seed.members.rosa.email));
-    await tools.press('Delete my account');
-    await tools.waitForText('Your account is deleted');
+    await tools.waitForText(translateServerText('pages.deletion.codeTitle'));
+    await tools.typeText(
+      translateServerText('pages.deletion.codeLabel'),
+      tools.server.getSignInCode(tools.seed.members.rosa.email),
+    );
+    await tools.press(translateServerText('pages.deletion.confirm'));
+    await tools.waitForText(translateServerText('pages.deletion.doneTitle'));
   },
 };
