@@ -1,7 +1,7 @@
 import { MAX_INTRODUCTION_LENGTH } from '@stoopside/domain/schemas/vouches';
 import { useTranslation } from 'react-i18next';
 import { Screen, ScreenScroll } from '../../components/common';
-import { FormTextField } from '../../components/forms';
+import { MultilineField } from '../../components/forms';
 import { Button, CardList, InfoRow } from '../../components/ui';
 import { useIntroductionForm } from '../../hooks/profiles/useIntroductionForm';
 import { useMe } from '../../hooks/useMe';
@@ -24,17 +24,12 @@ export default function ComposeIntroductionScreen() {
       }
     >
       <ScreenScroll>
-        <FormTextField
+        <MultilineField
           control={control}
           name="introduction"
           label={t('vouches.introduction.label')}
           placeholder={t('vouches.introduction.placeholder')}
           characterLimit={MAX_INTRODUCTION_LENGTH}
-          multiline
-          keyboardType="default"
-          autoComplete="off"
-          autoCapitalize="sentences"
-          returnKeyType="default"
         />
         <CardList>
           <InfoRow

@@ -22,7 +22,7 @@ export default function CodeInput({ value, isInvalid, onChange }) {
               isInvalid && styles.invalid,
             ]}
           >
-            <Text variant="section">{value[index]}</Text>
+            <Text variant="title">{value[index]}</Text>
           </View>
         ))}
       </View>

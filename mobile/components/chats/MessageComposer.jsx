@@ -1,20 +1,17 @@
 import { Image } from 'expo-image';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
-import { useTheme } from '../../context/ThemeContext';
 import { useMessageComposer } from '../../hooks/chats/useMessageComposer';
 import { useStyles } from '../../hooks/useStyles';
 import { MIN_TARGET_SIZE } from '../../styles/theme';
 import { PhotoSourceSheet } from '../modals';
-import { Column, FieldError, IconButton, Row, Text } from '../ui';
+import { Column, FieldError, IconButton, Row, Text, ThemedTextInput } from '../ui';
 import Attachment from './Attachment';
 
 /** Holds the typed text, so that a keystroke re-renders nothing else. */
 export default function MessageComposer({ placeholder, ...composerOptions }) {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
   const styles = useStyles(createStyles);
   const { photoFiles } = useDeviceServices();
   const { control, photo, photoPicker, canSend, removePhoto, sendMessage } =
@@ -39,19 +36,16 @@ export default function MessageComposer({ placeholder, ...composerOptions }) {
           label={t('photos.add')}
           onPress={photoPicker.openSheet}
         />
-        <TextInput
+        <ThemedTextInput
           multiline
           aria-label={t('chats.composer.label')}
           placeholder={placeholder}
-          placeholderTextColor={colors.textMuted}
           value={field.value}
           onChangeText={field.onChange}
           autoCapitalize="sentences"
           autoComplete="off"
           keyboardType="default"
           returnKeyType="default"
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          cursorColor={colors.primary}
           style={styles.input}
         />
         <IconButton
@@ -67,13 +61,10 @@ export default function MessageComposer({ placeholder, ...composerOptions }) {
   );
 }
 
-const createStyles = ({ colors, spacing, radii, typography }) => ({
+const createStyles = ({ colors, spacing, radii }) => ({
   photo: { width: 52, height: 52, borderRadius: radii.input },
   controls: { alignItems: 'flex-end' },
   input: {
-    ...typography.input,
-    flex: 1,
-    minWidth: 0,
     minHeight: MIN_TARGET_SIZE,
     maxHeight: 132,
     paddingHorizontal: spacing.lg,
@@ -82,6 +73,5 @@ const createStyles = ({ colors, spacing, radii, typography }) => ({
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.inputBorder,
-    color: colors.text,
   },
 });

@@ -1,8 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useStyles } from '../../hooks/useStyles';
-import { Button, IconButton } from '../ui';
+import { LoadMoreButton, loadNextPage } from '../common';
+import { IconButton } from '../ui';
 import MessageActionSheet from './MessageActionSheet';
 import ThreadIntro from './ThreadIntro';
 import ThreadRow from './ThreadRow';
@@ -14,6 +16,7 @@ const ROWS_PER_SCREEN = 15;
 export default function MessageList({ rows, query, otherProfile, onRequest }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
   const [isAtNewest, setIsAtNewest] = useState(true);
   const [selectedMessage, setSelectedMessage] = useState(null);
@@ -21,15 +24,9 @@ export default function MessageList({ rows, query, otherProfile, onRequest }) {
 
   useEffect(() => {
     if (newestUnsentId) {
-      listRef.current.scrollToOffset({ offset: 0 });
+      listRef.current.scrollToOffset({ offset: 0, animated: !isMotionReduced });
     }
-  }, [newestUnsentId]);
-
-  function handleEndReached() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      query.fetchNextPage();
-    }
-  }
+  }, [newestUnsentId, isMotionReduced]);
 
   return (
     <View style={styles.frame}>
@@ -49,18 +46,12 @@ export default function MessageList({ rows, query, otherProfile, onRequest }) {
         )}
         ListFooterComponent={
           query.hasNextPage ? (
-            <Button
-              label={t('chats.showEarlier')}
-              variant="text"
-              isCompact
-              isLoading={query.isFetching}
-              onPress={query.fetchNextPage}
-            />
+            <LoadMoreButton query={query} label={t('chats.showEarlier')} isCompact />
           ) : (
             <ThreadIntro otherProfile={otherProfile} isEmpty={rows.length === 0} />
           )
         }
-        onEndReached={handleEndReached}
+        onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={0.5}
         onScroll={({ nativeEvent }) =>
           setIsAtNewest(nativeEvent.contentOffset.y <= NEWEST_MESSAGE_MAX_OFFSET)
@@ -79,7 +70,7 @@ export default function MessageList({ rows, query, otherProfile, onRequest }) {
           variant="surface"
           icon="chevron-double-down"
           label={t('chats.showNewest')}
-          onPress={() => listRef.current.scrollToOffset({ offset: 0, animated: true })}
+          onPress={() => listRef.current.scrollToOffset({ offset: 0, animated: !isMotionReduced })}
           style={styles.showNewest}
         />
       )}

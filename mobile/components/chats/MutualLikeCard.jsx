@@ -21,7 +21,7 @@ export default function MutualLikeCard({ message, isLatest, otherProfile, onRequ
   const offeredListingId = canOfferOwnListing ? ownListing.id : undefined;
   return (
     <Card>
-      <Column>
+      <Column gap="sm">
         <Celebration illustration="heart" size={76} />
         <Text variant="rowTitle" isCentered>
           {t('chats.mutualLike.title')}

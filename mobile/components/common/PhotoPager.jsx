@@ -15,7 +15,7 @@ export default function PhotoPager({ photoUrls, illustration, tintId }) {
   const [pageIndex, setPageIndex] = useState(0);
 
   if (photoUrls.length === 0) {
-    return <Photo illustration={illustration} tintId={tintId} style={styles.page} />;
+    return <Photo illustration={illustration} tintId={tintId} style={styles.illustration} />;
   }
   return (
     <>
@@ -45,5 +45,7 @@ export default function PhotoPager({ photoUrls, illustration, tintId }) {
 
 const createStyles = ({ spacing, radii }) => ({
   page: { flex: 1 },
+  // The padding keeps the illustration clear of the toolbar.
+  illustration: { flex: 1, paddingTop: 64, paddingBottom: radii.sheet },
   counter: { position: 'absolute', right: spacing.lg, bottom: radii.sheet + spacing.md },
 });

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NETWORK_ERROR_STATUS } from '../../services/api/errors';
-import { SkeletonRows, StateCard } from '../ui';
+import { RetryNotice, SkeletonRows, StateCard } from '../ui';
 
 /**
  * Renders the loading, error or gone state of an RTK Query result, or else `children(data)`.
  * Cached data is shown when a refetch fails, unless the server now says 404.
- * `gone` overrides the StateCard props of that state.
+ * `gone` overrides the StateCard props of that state. `isSection` makes the error state compact.
  */
-export default function QueryState({ query, skeleton, gone, children }) {
+export default function QueryState({ query, skeleton, gone, isSection, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { currentData, error, isFetching, refetch } = query;
@@ -27,6 +27,9 @@ export default function QueryState({ query, skeleton, gone, children }) {
   }
   if (currentData !== undefined) {
     return children?.(currentData);
+  }
+  if (error && isSection) {
+    return <RetryNotice title={t('common.loadFailed')} onRetry={refetch} />;
   }
   if (error) {
     return (

@@ -6,6 +6,7 @@ import { getListItems } from '../../services/api/api';
 import { spacing } from '../../styles/theme';
 import { SkeletonRows } from '../ui';
 import LoadMoreButton from './LoadMoreButton';
+import { loadNextPage } from './loadNextPage';
 import OfflineBanner from './OfflineBanner';
 import PullToRefresh from './PullToRefresh';
 import QueryState from './QueryState';
@@ -31,12 +32,6 @@ export default function ScreenList({
 }) {
   const styles = useStyles(createStyles);
   const bottomInset = useBottomInset();
-
-  function handleEndReached() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      query.fetchNextPage();
-    }
-  }
 
   return (
     <FlashList
@@ -65,7 +60,7 @@ export default function ScreenList({
           </View>
         ) : null
       }
-      onEndReached={handleEndReached}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       refreshControl={<PullToRefresh onRefresh={onRefresh ?? query.refetch} />}
       // By default FlashList would scroll a new first row out of view.

@@ -4,6 +4,7 @@ export { default as ErrorBoundary } from './ErrorBoundary';
 export { default as HeroMessage } from './HeroMessage';
 export { default as HeroScreen } from './HeroScreen';
 export { default as LoadMoreButton } from './LoadMoreButton';
+export { loadNextPage } from './loadNextPage';
 export { default as OfflineBanner } from './OfflineBanner';
 export { default as PhotoScreen } from './PhotoScreen';
 export { default as QueryScreen } from './QueryScreen';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../ui';
+import { RetryNotice } from '../ui';
 import DeckSkeleton from './DeckSkeleton';
 import EmptyDeck from './EmptyDeck';
 
@@ -10,14 +10,7 @@ export default function DeckFallback({ query, onUndo, onChangeRadius }) {
 
   if (!deck && isError) {
     // Compact, because the feed below usually fails with it and shows the full error state.
-    return (
-      <Notice
-        icon="cards-outline"
-        title={t('deck.loadFailed')}
-        message={t('common.tryAgain')}
-        onPress={refetch}
-      />
-    );
+    return <RetryNotice title={t('deck.loadFailed')} onRetry={refetch} />;
   }
   if (!deck || (deck.nextCursor && isFetching)) {
     return <DeckSkeleton />;

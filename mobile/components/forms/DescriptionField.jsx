@@ -1,22 +1,15 @@
 import { MAX_DESCRIPTION_LENGTH } from '@stoopside/domain/limits';
 import { useTranslation } from 'react-i18next';
-import FormTextField from './FormTextField';
+import MultilineField from './MultilineField';
 
-export default function DescriptionField({ control, placeholder }) {
+export default function DescriptionField(props) {
   const { t } = useTranslation();
-
   return (
-    <FormTextField
-      control={control}
+    <MultilineField
       name="description"
       label={t('common.form.description')}
-      placeholder={placeholder}
       characterLimit={MAX_DESCRIPTION_LENGTH}
-      multiline
-      keyboardType="default"
-      autoComplete="off"
-      autoCapitalize="sentences"
-      returnKeyType="default"
+      {...props}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { useStyles } from '../../hooks/useStyles';
 import { Icon, Text, Touchable } from '../ui';
+import { createFieldBoxStyles } from '../ui/fieldBoxStyles';
 
 /** Looks like a text field, and opens a picker. It shows `placeholder` while `text` is empty. */
 export default function FieldButton({
@@ -13,6 +14,7 @@ export default function FieldButton({
   style,
 }) {
   const styles = useStyles(createStyles);
+  const boxStyles = useStyles(createFieldBoxStyles);
 
   return (
     <Touchable
@@ -21,7 +23,13 @@ export default function FieldButton({
       aria-expanded={isOpen}
       pressedScale={0.98}
       onPress={() => onPress()}
-      style={[styles.button, isOpen && styles.open, isInvalid && styles.invalid, style]}
+      style={[
+        boxStyles.box,
+        isOpen && boxStyles.active,
+        isInvalid && boxStyles.invalid,
+        styles.button,
+        style,
+      ]}
     >
       <Icon name={icon} size={20} color={isOpen ? 'primary' : 'textMuted'} />
       <Text color={text ? 'text' : 'textMuted'} style={styles.text}>
@@ -31,20 +39,7 @@ export default function FieldButton({
   );
 }
 
-const createStyles = ({ colors, spacing, radii }) => ({
-  button: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.input,
-    borderWidth: 1,
-    borderColor: colors.inputBorder,
-    backgroundColor: colors.surface,
-  },
-  open: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+const createStyles = ({ spacing }) => ({
+  button: { minHeight: 52, paddingVertical: spacing.sm },
   text: { flexShrink: 1 },
 });

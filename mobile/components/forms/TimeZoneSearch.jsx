@@ -50,7 +50,11 @@ export default function TimeZoneSearch({ value, onChange }) {
         onChangeText={setTypedText}
       />
       {searchText ? (
-        <QueryState query={searchQuery} skeleton={<Skeleton height={44} radius="round" />}>
+        <QueryState
+          isSection
+          query={searchQuery}
+          skeleton={<Skeleton height={44} radius="round" />}
+        >
           {({ items }) => renderChoices(items.map(({ id }) => id))}
         </QueryState>
       ) : (

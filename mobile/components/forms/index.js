@@ -2,7 +2,7 @@ export { default as ComposerScreen } from './ComposerScreen';
 export { default as DateTimeField } from './DateTimeField';
 export { default as DescriptionField } from './DescriptionField';
 export { default as FormTextField } from './FormTextField';
-export { default as NoteField } from './NoteField';
+export { default as MultilineField } from './MultilineField';
 export { default as PhotoField } from './PhotoField';
 export { default as TimeZoneField } from './TimeZoneField';
 export { default as TitleField } from './TitleField';

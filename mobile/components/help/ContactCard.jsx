@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useGetConfigQuery } from '../../services/api/system';
-import { CardList, MenuRow, Notice, Skeleton } from '../ui';
+import { CardList, MenuRow, RetryNotice, Skeleton } from '../ui';
 
 /** The operator's address. A tap opens the mail app, or copies the address on a phone without one. */
 export default function ContactCard() {
@@ -33,12 +33,7 @@ export default function ContactCard() {
     );
   }
   return isError ? (
-    <Notice
-      icon="cloud-off-outline"
-      title={t('help.contact.failed')}
-      message={t('common.tryAgain')}
-      onPress={refetch}
-    />
+    <RetryNotice title={t('help.contact.failed')} onRetry={refetch} />
   ) : (
     <Skeleton height={64} radius="card" />
   );

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Notice, StateCard } from '../ui';
+import { EmptySection, StateCard } from '../ui';
 
 export default function EmptyFeed({ filters, onClearFilters }) {
   const { t } = useTranslation();
 
   if (!filters.kind && !filters.category) {
     // The empty deck above already offers the next actions.
-    return <Notice tone="surface" icon="sprout-outline" message={t('listings.feed.empty')} />;
+    return <EmptySection illustration="seedling" message={t('listings.feed.empty')} />;
   }
   return (
     <StateCard

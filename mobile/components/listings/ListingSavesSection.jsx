@@ -32,7 +32,7 @@ export default function ListingSavesSection({ listing }) {
   return (
     <Column gap="md">
       <SectionHeader title={t('listings.detail.savedBy', { count: listing.saveCount })} />
-      <QueryState query={query} skeleton={<SkeletonRows count={1} hasAvatars />}>
+      <QueryState isSection query={query} skeleton={<SkeletonRows count={1} hasAvatars />}>
         {(saves) => (
           <CardList>
             {getListItems(saves).map((save) => (

@@ -27,7 +27,7 @@ export default function MyListingsSection() {
         <OwnListingRow key={listing.id} listing={listing} />
       ))}
       {listings.length === 0 && (
-        <QueryState query={query} skeleton={<SkeletonRows count={1} />}>
+        <QueryState isSection query={query} skeleton={<SkeletonRows count={1} />}>
           {() => (
             <CardList>
               <MenuRow icon="plus" detail={t('listings.mine.empty.available')} {...postAction} />

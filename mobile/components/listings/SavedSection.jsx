@@ -4,7 +4,16 @@ import { useSavedListings } from '../../hooks/listings/useSavedListings';
 import { useStyles } from '../../hooks/useStyles';
 import { getListingPhoto } from '../../utils/listingPhoto';
 import { QueryState } from '../common';
-import { Column, Notice, Photo, Row, ScrollRow, SectionHeader, Skeleton, Touchable } from '../ui';
+import {
+  Column,
+  EmptySection,
+  Photo,
+  Row,
+  ScrollRow,
+  SectionHeader,
+  Skeleton,
+  Touchable,
+} from '../ui';
 
 const MAX_TILE_COUNT = 10;
 const TILE_SIZE = 76;
@@ -37,6 +46,7 @@ export default function SavedSection() {
         </ScrollRow>
       ) : (
         <QueryState
+          isSection
           query={query}
           skeleton={
             <Row>
@@ -47,11 +57,7 @@ export default function SavedSection() {
           }
         >
           {() => (
-            <Notice
-              tone="surface"
-              icon="bookmark-outline"
-              message={t('listings.saved.emptyMessage')}
-            />
+            <EmptySection illustration="bookmark" message={t('listings.saved.emptyMessage')} />
           )}
         </QueryState>
       )}

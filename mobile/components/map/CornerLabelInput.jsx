@@ -1,23 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
 import { useStyles } from '../../hooks/useStyles';
 import { MIN_TARGET_SIZE } from '../../styles/theme';
-import { Icon, Row } from '../ui';
+import { Icon, Row, ThemedTextInput } from '../ui';
 
 export default function CornerLabelInput({ value, onChangeText }) {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
   const styles = useStyles(createStyles);
 
   return (
     <Row style={styles.box}>
-      <TextInput
+      <ThemedTextInput
         aria-label={t('map.corner.name')}
         placeholder={t('map.corner.namePlaceholder')}
-        placeholderTextColor={colors.textMuted}
-        cursorColor={colors.primary}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         keyboardType="default"
         autoCapitalize="words"
         autoComplete="off"
@@ -41,11 +35,8 @@ const createStyles = ({ colors, spacing, radii, typography }) => ({
     borderColor: colors.inputBorder,
   },
   input: {
-    flex: 1,
-    minWidth: 0,
     minHeight: MIN_TARGET_SIZE,
     fontFamily: typography.rowTitle.fontFamily,
     fontSize: typography.body.fontSize,
-    color: colors.text,
   },
 });

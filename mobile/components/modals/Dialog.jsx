@@ -2,44 +2,33 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
-import { Button, Celebration, Photo, Text } from '../ui';
+import { Button, IllustratedMessage } from '../ui';
 import Backdrop from './Backdrop';
 
+/** Other props go to IllustratedMessage. */
 export default function Dialog({
-  illustration,
-  isCelebration,
   title,
-  message,
   confirmLabel,
   cancelLabel,
   isDestructive,
   onAnswer,
+  ...messageProps
 }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
 
   return (
     <Backdrop title={title} onClose={() => onAnswer(false)}>
       <SafeAreaView style={styles.frame}>
-        <Animated.View entering={FadeInDown.duration(200)} style={styles.dialog}>
+        <Animated.View
+          entering={FadeInDown.duration(200)}
+          style={[styles.dialog, isLargeText && styles.wide]}
+        >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            {isCelebration && <Celebration illustration={illustration} />}
-            {illustration && !isCelebration && (
-              <Photo
-                illustration={illustration}
-                tintId={illustration}
-                style={styles.illustration}
-              />
-            )}
-            <Text variant="section" isCentered>
-              {title}
-            </Text>
-            {message ? (
-              <Text color="textMuted" isCentered>
-                {message}
-              </Text>
-            ) : null}
+            <IllustratedMessage size={104} title={title} {...messageProps} />
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'danger' : 'primary'}
@@ -69,13 +58,7 @@ const createStyles = ({ colors, spacing, radii }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  wide: { margin: spacing.sm },
   content: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.xxl },
-  illustration: {
-    alignSelf: 'center',
-    width: 104,
-    height: 104,
-    marginBottom: spacing.sm,
-    borderRadius: radii.round,
-  },
   confirm: { marginTop: spacing.md },
 });

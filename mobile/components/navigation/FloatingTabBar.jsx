@@ -1,7 +1,9 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 import { useStyles } from '../../hooks/useStyles';
 import { spacing } from '../../styles/theme';
 import PostButton from './PostButton';
@@ -9,6 +11,7 @@ import TabButton from './TabButton';
 
 /** Each tab's screen option `tabButton` holds the props of its TabButton. */
 export default function FloatingTabBar({ state, descriptors, navigation, insets }) {
+  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
@@ -32,6 +35,11 @@ export default function FloatingTabBar({ state, descriptors, navigation, insets 
       onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
       style={[styles.frame, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
+      <LinearGradient
+        colors={[colors.backgroundTransparent, colors.background]}
+        locations={[0.2, 0.8]}
+        style={styles.fade}
+      />
       <View style={styles.bar}>
         <BlurView intensity={40} style={StyleSheet.absoluteFill} />
         <View role="tablist" style={styles.tabs}>
@@ -54,6 +62,15 @@ const createStyles = ({ colors, radii, shadows }) => ({
     bottom: 0,
     paddingTop: spacing.md,
     pointerEvents: 'box-none',
+  },
+  // Fades out the content, which would otherwise show between the bar and the home indicator.
+  fade: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -spacing.lg,
+    right: -spacing.lg,
+    pointerEvents: 'none',
   },
   bar: { borderRadius: radii.tabBar, overflow: 'hidden', boxShadow: shadows.raised },
   tabs: {

@@ -30,7 +30,7 @@ export default function OrgAsksSection({ organization: { id: orgId, role }, quer
   return (
     <Column gap="md">
       <SectionHeader title={t('organizations.asks.title')} action={addAction} />
-      <QueryState query={query} skeleton={<SkeletonRows count={1} hasAvatars />}>
+      <QueryState isSection query={query} skeleton={<SkeletonRows count={1} hasAvatars />}>
         {renderAsks}
       </QueryState>
     </Column>

@@ -20,7 +20,7 @@ export default function OrgEventsSection({ orgId, query }) {
   return (
     <Column gap="md">
       <UpcomingEventsHeader orgId={orgId} />
-      <QueryState query={query} skeleton={<SkeletonRows count={1} />}>
+      <QueryState isSection query={query} skeleton={<SkeletonRows count={1} />}>
         {() =>
           previewEvents.length > 0 ? (
             previewEvents.map((event) => <EventRow key={event.id} event={event} />)

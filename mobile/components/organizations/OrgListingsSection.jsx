@@ -22,7 +22,7 @@ export default function OrgListingsSection({ organization: { id: orgId, name, ro
   return (
     <Column gap="md">
       <SectionHeader title={t('organizations.listings.title')} action={postAction} />
-      <QueryState query={query} skeleton={<SkeletonTiles count={2} />}>
+      <QueryState isSection query={query} skeleton={<SkeletonTiles count={2} />}>
         {() =>
           listings.length > 0 ? (
             <Grid>

@@ -17,7 +17,7 @@ export default function OrganizationRow({ organization, showsDescription }) {
     <Card onPress={() => navigation.navigate('Organization', { orgId })} style={styles.card}>
       <Row gap="md" stacksOnLargeText>
         <OrganizationLogo orgId={orgId} url={logoUrl} size={56} />
-        <Column fills>
+        <Column fills gap="xs">
           <Text variant="rowTitle">{name}</Text>
           <Row isSpread wraps gap="xs">
             <Text variant="caption" color="textMuted" style={styles.caption}>

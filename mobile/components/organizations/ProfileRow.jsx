@@ -59,5 +59,5 @@ const createStyles = ({ spacing }) => ({
     alignItems: 'center',
     gap: spacing.md,
   },
-  username: { flexShrink: 1 },
+  username: { maxWidth: '100%' },
 });

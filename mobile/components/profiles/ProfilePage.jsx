@@ -4,7 +4,7 @@ import { useMe } from '../../hooks/useMe';
 import { useListProfileListingsInfiniteQuery } from '../../services/api/listings';
 import { ListingRow } from '../cards';
 import { Screen, ScreenList } from '../common';
-import { Button, Notice, SectionHeader } from '../ui';
+import { Button, EmptySection, SectionHeader } from '../ui';
 import ProfileMenuButton from './ProfileMenuButton';
 import ProfileOverview from './ProfileOverview';
 
@@ -40,9 +40,7 @@ export default function ProfilePage({ profile, onRefresh }) {
             <SectionHeader title={t('profiles.neighbor.listings')} />
           </>
         }
-        empty={
-          <Notice tone="surface" icon="gift-outline" message={t('profiles.neighbor.noListings')} />
-        }
+        empty={<EmptySection illustration="basket" message={t('profiles.neighbor.noListings')} />}
         onRefresh={() => Promise.all([onRefresh(), listingsQuery.refetch()])}
       />
     </Screen>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getListItems } from '../../services/api/api';
 import { useListTimelineInfiniteQuery } from '../../services/api/profiles';
 import { QueryState } from '../common';
-import { Card, Column, Notice, SectionHeader, SkeletonRows } from '../ui';
+import { Card, Column, EmptySection, SectionHeader, SkeletonRows } from '../ui';
 import TimelineEntry from './TimelineEntry';
 
 const MAX_ENTRY_COUNT = 3;
@@ -31,13 +31,9 @@ export default function TimelineSection() {
           ))}
         </Card>
       ) : (
-        <QueryState query={query} skeleton={<SkeletonRows count={1} hasAvatars />}>
+        <QueryState isSection query={query} skeleton={<SkeletonRows count={1} hasAvatars />}>
           {() => (
-            <Notice
-              tone="surface"
-              icon="swap-horizontal"
-              message={t('profiles.timeline.empty.message')}
-            />
+            <EmptySection illustration="seedling" message={t('profiles.timeline.empty.message')} />
           )}
         </QueryState>
       )}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { getListItems } from '../../services/api/api';
 import { useListListingRequestsInfiniteQuery } from '../../services/api/requests';
 import { LoadMoreButton, QueryState } from '../common';
-import { CardList, Notice, SectionHeader, SkeletonRows } from '../ui';
+import { CardList, EmptySection, SectionHeader, SkeletonRows } from '../ui';
 import RequesterRow from './RequesterRow';
 
 function RequesterList({ query }) {
@@ -27,12 +27,12 @@ export default function ListingRequestsSection({ listing }) {
       {listing.status !== 'closed' && (
         <>
           <SectionHeader title={t('requests.list.open')} />
-          <QueryState query={openQuery} skeleton={<SkeletonRows count={1} hasAvatars />}>
+          <QueryState isSection query={openQuery} skeleton={<SkeletonRows count={1} hasAvatars />}>
             {(data) =>
               getListItems(data).length > 0 ? (
                 <RequesterList query={openQuery} />
               ) : (
-                <Notice icon="bell-outline" tone="surface" message={t('requests.list.empty')} />
+                <EmptySection illustration="mailbox" message={t('requests.list.empty')} />
               )
             }
           </QueryState>

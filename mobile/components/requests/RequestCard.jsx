@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useGetRequestQuery } from '../../services/api/requests';
-import { Card, Column, Notice, Row, Skeleton, Text } from '../ui';
+import { Card, Column, Notice, RetryNotice, Row, Skeleton, Text } from '../ui';
 import ExchangeOutcome from './ExchangeOutcome';
 import PickupPanel from './PickupPanel';
 import RequestActions from './RequestActions';
@@ -35,14 +35,7 @@ export default function RequestCard({ requestId }) {
     return <Notice icon="eye-off-outline" tone="neutral" title={t('requests.card.gone')} />;
   }
   if (!exchangeRequest && error) {
-    return (
-      <Notice
-        icon="cloud-alert-outline"
-        title={t('requests.card.loadFailed')}
-        message={t('common.tryAgain')}
-        onPress={refetch}
-      />
-    );
+    return <RetryNotice title={t('requests.card.loadFailed')} onRetry={refetch} />;
   }
   if (!exchangeRequest) {
     return <RequestCardSkeleton />;

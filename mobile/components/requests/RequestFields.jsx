@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
-import { NoteField } from '../forms';
+import { MultilineField } from '../forms';
 import { Card, Notice } from '../ui';
 import ListingHeading from './ListingHeading';
 import OfferedListingField from './OfferedListingField';
@@ -25,7 +25,7 @@ export default function RequestFields({ control, listing, isSwap }) {
         <Notice icon="account-clock-outline" message={t('requests.sheet.promised')} />
       )}
       {listing.isLoan && <ReturnDateField control={control} />}
-      <NoteField
+      <MultilineField
         control={control}
         name="note"
         label={t('requests.sheet.note')}
@@ -34,7 +34,7 @@ export default function RequestFields({ control, listing, isSwap }) {
       {takesTerms ? (
         <>
           <OfferedListingField control={control} />
-          <NoteField
+          <MultilineField
             control={control}
             name="terms"
             label={t('requests.terms.proposed')}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useRequestParty } from '../../hooks/requests/useRequestParty';
 import { useTermsForm } from '../../hooks/requests/useTermsForm';
-import { NoteField } from '../forms';
+import { MultilineField } from '../forms';
 import { BottomSheet } from '../modals';
 import ReturnDateField from './ReturnDateField';
 import SubmitFooter from './SubmitFooter';
@@ -26,7 +26,7 @@ export default function TermsSheet({ exchangeRequest, onClose }) {
       }
     >
       {exchangeRequest.listing?.isLoan && <ReturnDateField control={control} />}
-      <NoteField
+      <MultilineField
         control={control}
         name="terms"
         label={t('requests.terms.proposed')}

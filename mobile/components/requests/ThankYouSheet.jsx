@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useRequestParty } from '../../hooks/requests/useRequestParty';
 import { useThankYouForm } from '../../hooks/requests/useThankYouForm';
-import { NoteField } from '../forms';
+import { MultilineField } from '../forms';
 import { BottomSheet } from '../modals';
 import { ChoiceChips, Column, FieldError, FieldLabel, Text } from '../ui';
 import SubmitFooter from './SubmitFooter';
@@ -47,7 +47,7 @@ export default function ThankYouSheet({ exchangeRequest, wouldAgain, onAnswer, o
           {t('requests.review.privacy', { name })}
         </Text>
       </Column>
-      <NoteField
+      <MultilineField
         control={control}
         name="thankYou"
         label={t('requests.thankYou.own')}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { NoteField } from '../forms';
+import { MultilineField } from '../forms';
 import { Notice } from '../ui';
 import ReasonField from './ReasonField';
 
@@ -9,7 +9,7 @@ export default function ReportForm({ control }) {
   return (
     <>
       <ReasonField control={control} />
-      <NoteField
+      <MultilineField
         control={control}
         name="note"
         label={t('safety.report.noteLabel')}

@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useSavedSearches } from '../../hooks/search/useSavedSearches';
 import { useStyles } from '../../hooks/useStyles';
-import { CardList, Column, IconButton, MenuRow, Notice, Row, SectionHeader, Text } from '../ui';
+import {
+  CardList,
+  Column,
+  IconButton,
+  MenuRow,
+  RetryNotice,
+  Row,
+  SectionHeader,
+  Text,
+} from '../ui';
 
 export default function SavedSearchesSection({ onSearch }) {
   const { t } = useTranslation();
@@ -25,13 +34,7 @@ export default function SavedSearchesSection({ onSearch }) {
 
   if (savedSearches.length === 0) {
     return query.isError ? (
-      <Notice
-        tone="danger"
-        icon="alert-circle-outline"
-        title={t('search.saved.loadFailed')}
-        message={t('common.tryAgain')}
-        onPress={query.refetch}
-      />
+      <RetryNotice title={t('search.saved.loadFailed')} onRetry={query.refetch} />
     ) : null;
   }
   return (

@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { MIN_TARGET_SIZE } from '../../styles/theme';
 import Icon from './Icon';
@@ -15,7 +16,7 @@ const VARIANTS = {
   text: { background: 'transparent', foreground: 'primary' },
 };
 
-/** With `fills` it takes the free space of its Row. `onPress` receives no event. */
+/** With `fills` it takes the free space of its Row. `onPress` receives no event. Large text omits `icon`. */
 export default function Button({
   label,
   icon,
@@ -30,6 +31,7 @@ export default function Button({
 }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { background, foreground } = VARIANTS[variant];
 
   return (
@@ -49,7 +51,7 @@ export default function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={foreground} />}
+      {icon && !isLoading && !isLargeText && <Icon name={icon} size={20} color={foreground} />}
       <Text
         variant={isCompact ? 'label' : 'rowTitle'}
         color={foreground}

@@ -27,4 +27,4 @@ export default function FieldError({ message, style }) {
   );
 }
 
-const createStyles = () => ({ message: { flexShrink: 1 } });
+const createStyles = () => ({ message: { flexShrink: 1, minWidth: 0 } });

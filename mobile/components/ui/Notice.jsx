@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { MIN_TARGET_SIZE } from '../../styles/theme';
 import Column from './Column';
@@ -12,12 +13,13 @@ import Touchable from './Touchable';
 export default function Notice({ icon, title, message, tone = 'accent', onPress }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { background, foreground } = TONES[tone];
   const style = [styles.notice, { backgroundColor: colors[background] }];
 
   const content = (
     <>
-      <Icon name={icon} color={foreground} />
+      {!isLargeText && <Icon name={icon} color={foreground} />}
       <Column fills>
         {title ? (
           <Text variant="label" color={foreground}>

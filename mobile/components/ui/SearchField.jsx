@@ -1,24 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
 import Icon from './Icon';
 import IconButton from './IconButton';
+import ThemedTextInput from './ThemedTextInput';
 
 export default function SearchField({ label, value, onChangeText, ...inputProps }) {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
   const styles = useStyles(createStyles);
 
   return (
     <View style={styles.box}>
       <Icon name="magnify" color="textMuted" />
-      <TextInput
+      <ThemedTextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.textMuted}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         autoCapitalize="none"
         autoComplete="off"
         returnKeyType="search"
@@ -38,7 +35,7 @@ export default function SearchField({ label, value, onChangeText, ...inputProps 
   );
 }
 
-const createStyles = ({ colors, spacing, radii, typography }) => ({
+const createStyles = ({ colors, spacing, radii }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -50,5 +47,5 @@ const createStyles = ({ colors, spacing, radii, typography }) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
-  input: { ...typography.input, flex: 1, minWidth: 0, minHeight: 48, color: colors.text },
+  input: { minHeight: 48 },
 });

@@ -1,32 +1,20 @@
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import Button from './Button';
 import Card from './Card';
-import Photo from './Photo';
-import Text from './Text';
+import IllustratedMessage from './IllustratedMessage';
 
-/** The empty, error and gone states. `action` and `secondaryAction` are Button props. */
-export default function StateCard({
-  illustration,
-  title,
-  message,
-  action,
-  secondaryAction,
-  children,
-}) {
+/**
+ * The empty, error, gone and success states. `action` and `secondaryAction` are Button props, and
+ * other props go to IllustratedMessage.
+ */
+export default function StateCard({ action, secondaryAction, children, ...messageProps }) {
   const styles = useStyles(createStyles);
-
+  const isLargeText = useIsLargeText();
   return (
-    <Card style={styles.card}>
-      <Photo illustration={illustration} tintId={illustration} style={styles.illustration} />
-      <Text variant="section" isCentered>
-        {title}
-      </Text>
-      {message ? (
-        <Text color="textMuted" isCentered>
-          {message}
-        </Text>
-      ) : null}
-      {action && <Button {...action} />}
+    <Card aria-live="polite" style={[styles.card, !isLargeText && styles.widePadding]}>
+      <IllustratedMessage size={132} {...messageProps} />
+      {action && <Button style={styles.action} {...action} />}
       {secondaryAction && <Button variant="text" isCompact {...secondaryAction} />}
       {children}
     </Card>
@@ -34,12 +22,7 @@ export default function StateCard({
 }
 
 const createStyles = ({ spacing, radii }) => ({
-  card: { padding: spacing.xxl, borderRadius: radii.sheet },
-  illustration: {
-    alignSelf: 'center',
-    width: 132,
-    height: 132,
-    marginBottom: spacing.xs,
-    borderRadius: radii.round,
-  },
+  card: { borderRadius: radii.sheet },
+  widePadding: { padding: spacing.xxl },
+  action: { marginTop: spacing.xs },
 });

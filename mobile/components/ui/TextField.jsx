@@ -1,13 +1,14 @@
 import { countCharacters } from '@stoopside/domain/text';
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { View } from 'react-native';
 import { useStyles } from '../../hooks/useStyles';
 import Column from './Column';
+import { createFieldBoxStyles } from './fieldBoxStyles';
 import FieldError from './FieldError';
 import FieldLabel from './FieldLabel';
 import Icon from './Icon';
 import Text from './Text';
+import ThemedTextInput from './ThemedTextInput';
 
 /**
  * `characterLimit` shows a counter; it never cuts pasted text, which the form's schema refuses instead.
@@ -24,8 +25,8 @@ export default function TextField({
   onBlur,
   ...inputProps
 }) {
-  const { colors, isDark } = useTheme();
   const styles = useStyles(createStyles);
+  const boxStyles = useStyles(createFieldBoxStyles);
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(value);
 
@@ -41,14 +42,11 @@ export default function TextField({
         detail={characterLimit && characterCount > 0 && `${characterCount} / ${characterLimit}`}
         detailColor={characterCount > characterLimit ? 'danger' : 'textMuted'}
       />
-      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+      <View style={[boxStyles.box, isFocused && boxStyles.active, error && boxStyles.invalid]}>
         {icon && <Icon name={icon} size={20} color="textMuted" />}
-        <TextInput
+        <ThemedTextInput
           aria-label={label}
           value={value}
-          placeholderTextColor={colors.textMuted}
-          cursorColor={colors.primary}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[styles.input, inputProps.multiline && styles.multiline]}
@@ -66,26 +64,10 @@ export default function TextField({
   );
 }
 
-const createStyles = ({ colors, spacing, radii, typography }) => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: 14,
-    borderRadius: radii.input,
-    borderWidth: 1,
-    borderColor: colors.inputBorder,
-    backgroundColor: colors.surface,
-  },
-  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+const createStyles = ({ spacing }) => ({
   input: {
-    ...typography.input,
-    flex: 1,
-    minWidth: 0,
     minHeight: 50,
     paddingVertical: spacing.md,
-    color: colors.text,
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 });

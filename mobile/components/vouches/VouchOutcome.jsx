@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMe } from '../../hooks/useMe';
-import { useStyles } from '../../hooks/useStyles';
-import { Button, Card, Celebration, StateCard, Text } from '../ui';
+import { StateCard } from '../ui';
 
 /** What a vouch link shows once its owner, `profile`, is an active member. */
 export default function VouchOutcome({ profile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles(createStyles);
   const { formatName } = useFormatters();
   const me = useMe();
   const name = formatName(profile);
@@ -41,20 +39,13 @@ export default function VouchOutcome({ profile }) {
     );
   }
   return (
-    <Card aria-live="polite" style={styles.card}>
-      <Celebration illustration="handshake" size={168} />
-      <Text variant="section" isCentered>
-        {t('vouches.confirm.done.title', { name })}
-      </Text>
-      <Text color="textMuted" isCentered>
-        {t('vouches.confirm.done.message')}
-      </Text>
-      <Button {...profileAction} />
-      <Button variant="text" isCompact {...closeAction} />
-    </Card>
+    <StateCard
+      isCelebration
+      illustration="handshake"
+      title={t('vouches.confirm.done.title', { name })}
+      message={t('vouches.confirm.done.message')}
+      action={profileAction}
+      secondaryAction={closeAction}
+    />
   );
 }
-
-const createStyles = ({ spacing, radii }) => ({
-  card: { padding: spacing.xxl, borderRadius: radii.sheet },
-});

@@ -1,8 +1,8 @@
 import { MAX_NOTE_LENGTH } from '@stoopside/domain/limits';
 import FormTextField from './FormTextField';
 
-/** The field for a note, terms or a thank-you, which share one length limit. */
-export default function NoteField(props) {
+/** `characterLimit` defaults to the one that notes, terms and thank-yous share. */
+export default function MultilineField(props) {
   return (
     <FormTextField
       characterLimit={MAX_NOTE_LENGTH}
