@@ -76,8 +76,8 @@ export const EXPORT_SECTION_NAMES = Object.keys(QUERY_BY_SECTION_NAME);
 export function selectExportSections(db, profileId) {
   const columns = EXPORT_SECTION_NAMES.map(
     (sectionName) => sql`(
-      SELECT coalesce(json_agg(section ORDER BY "createdAt"), '[]')
-      FROM (${QUERY_BY_SECTION_NAME[sectionName](profileId)}) section
+      SELECT coalesce(json_agg(section), '[]')
+      FROM (${QUERY_BY_SECTION_NAME[sectionName](profileId)} ORDER BY "createdAt") section
     ) AS "${raw(sectionName)}"`,
   );
   return db.queryRow(sql`SELECT ${join(columns)}`);

@@ -92,7 +92,7 @@ function selectAttachedListing(idColumn, viewerId) {
 
 export function selectMessages(db, viewerId, chatId, { cursor, limit }) {
   const [cursorTime] = cursor ? decodeCursor(cursor) : ['infinity'];
-  return db.queryRows(sql`
+  return db.queryPageRows(sql`
     SELECT ${MESSAGE_COLUMNS},
       ${selectAttachedListing('message.listing_id', viewerId)} AS listing,
       ${selectAttachedListing('message.other_listing_id', viewerId)} AS "otherListing"

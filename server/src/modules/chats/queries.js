@@ -31,7 +31,7 @@ function selectChatColumns(viewerId, now) {
 }
 
 export function selectChats(db, viewerId, { cursor, limit }, now) {
-  return db.queryRows(sql`
+  return db.queryPageRows(sql`
     SELECT ${selectChatColumns(viewerId, now)}
     FROM chats chat ${joinOtherMember(viewerId)} ${joinChatRead(viewerId)}
     WHERE ${isChatVisibleTo(viewerId)}

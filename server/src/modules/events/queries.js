@@ -45,7 +45,7 @@ export function selectHostedEvent(db, viewer, eventId, now) {
 
 /** Soonest start first. `after` is the `{ time, id }` of the previous page's last event. */
 export function selectUpcomingEvents(db, viewer, { scope, now, after, skipsCancelled, rowCount }) {
-  return db.queryRows(sql`
+  return db.queryPageRows(sql`
     SELECT ${selectEventColumns(viewer, now)}
     FROM events event
     WHERE ${isInScope(viewer, scope)} AND ends_at > ${now} AND ${IS_EVENT_VISIBLE}
@@ -57,7 +57,7 @@ export function selectUpcomingEvents(db, viewer, { scope, now, after, skipsCance
 
 /** Latest end first. */
 export function selectPastEvents(db, viewer, { scope, now, after, rowCount }) {
-  return db.queryRows(sql`
+  return db.queryPageRows(sql`
     SELECT ${selectEventColumns(viewer, now)}
     FROM events event
     WHERE ${isInScope(viewer, scope)} AND ends_at <= ${now} AND ${IS_EVENT_VISIBLE}

@@ -76,7 +76,7 @@ export function selectOwnListing(db, viewer, listingId) {
 
 /** The limit is a literal: as a parameter, the planner would assume that a tenth of all rows is read. */
 export function selectPreviewListings(db, limit) {
-  return db.queryRows(sql`
+  return db.queryPageRows(sql`
     SELECT ${PUBLIC_LISTING_COLUMNS}
     FROM ${LISTINGS_WITH_OWNERS}
     WHERE ${isListingBrowsableBy(null)}
@@ -85,7 +85,7 @@ export function selectPreviewListings(db, limit) {
 }
 
 export function selectOwnListings(db, viewer, { kind, status, cursor, limit }) {
-  return db.queryRows(sql`
+  return db.queryPageRows(sql`
     SELECT ${selectDetailColumns(viewer)}
     FROM ${LISTINGS_WITH_OWNERS}
     WHERE listing.owner_id = ${viewer.id} AND ${isListingVisibleTo(viewer.id)}
@@ -97,7 +97,7 @@ export function selectOwnListings(db, viewer, { kind, status, cursor, limit }) {
 }
 
 export function selectProfileListings(db, viewer, profileId, { cursor, limit }) {
-  return db.queryRows(sql`
+  return db.queryPageRows(sql`
     SELECT ${selectListingColumns(viewer)}
     FROM ${LISTINGS_WITH_OWNERS}
     WHERE listing.owner_id = ${profileId} AND ${isListingBrowsableBy(viewer.id)}
@@ -113,7 +113,7 @@ export function selectNearbyListings(db, viewer, area, { isDeck, kind, category,
     ${isDeck ? sql`AND ${isInDeckOf(viewer.id)}` : empty}
     ${kind ? sql`AND listing.kind = ${kind}` : empty}
     ${category ? sql`AND listing.category = ${category}` : empty}`;
-  return db.queryRows(
+  return db.queryPageRows(
     selectNewestInArea(viewer, area, { columns, condition, rowCount: limit + 1 }),
   );
 }

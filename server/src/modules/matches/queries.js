@@ -24,7 +24,7 @@ export function selectMatchTerms(db, title) {
 export function selectMatches(db, viewer, { area, kind, terms, cursor, limit }) {
   const condition = sql`${isNearbyMatch(viewer, { area, kind, terms })}
     AND ${isOlderThanCursor('listing.last_activity_at', 'listing.id', cursor)}`;
-  return db.queryRows(selectNewestListings(viewer, condition, limit + 1));
+  return db.queryPageRows(selectNewestListings(viewer, condition, limit + 1));
 }
 
 function selectListingsOf(ownerId, { kind, browsableBy }) {

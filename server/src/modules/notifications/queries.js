@@ -43,7 +43,7 @@ export function insertNotifications(db, notification, now) {
 }
 
 export function selectNotifications(db, viewerId, { cursor, limit }) {
-  return db.queryRows(sql`
+  return db.queryPageRows(sql`
     SELECT notification.id, notification.read_at AS "readAt",
       notification.created_at AS "createdAt", ${TEXT_SOURCE_COLUMNS}
     FROM ${NOTIFICATIONS_WITH_SOURCES}

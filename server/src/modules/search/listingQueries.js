@@ -36,12 +36,12 @@ export function selectRareMatches(db, viewer, search) {
   const { area, limit } = search;
   const condition = sql`${isIndexedMatch(search)} AND ${isFilteredMatch(search)}
     AND ${selectDistanceM('listing', area)} <= ${area.radiusM}`;
-  return db.queryRows(selectNewestListings(viewer, condition, limit));
+  return db.queryPageRows(selectNewestListings(viewer, condition, limit));
 }
 
 /** Scans from the newest listing, because listings_search_index would read every matching row. */
 export function selectCommonMatches(db, viewer, search) {
-  return db.queryRows(
+  return db.queryPageRows(
     selectNewestInArea(viewer, search.area, {
       columns: selectListingColumns(viewer),
       condition: isFilteredMatch(search),
