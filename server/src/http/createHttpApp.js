@@ -19,6 +19,12 @@ const setSecurityHeaders = helmet({
   contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
 });
 
+// A phone's HTTP cache is on disk and outlives a sign-out. Photos and assets replace this header.
+function setDefaultHeaders(request, reply, done) {
+  reply.header('cache-control', 'no-store');
+  setSecurityHeaders(request.raw, reply.raw, done);
+}
+
 function sendError(error, request, reply) {
   const { statusCode, body } = createErrorResponse(error, {
     languageTag: request.headers['accept-language'],
@@ -77,9 +83,7 @@ export function createHttpApp(context) {
   app.setNotFoundHandler((request, reply) =>
     sendError(new ApiError(404, 'not_found'), request, reply),
   );
-  app.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, done),
-  );
+  app.addHook('onRequest', setDefaultHeaders);
   app.addHook('onRequest', dropUnusedContentType);
   app.addHook('onResponse', logResponse);
   // Otherwise a connection whose request finishes during shutdown would idle for the full timeout.

@@ -14,6 +14,14 @@ beforeEach(() => {
   logLines.length = 0;
 });
 
+describe('response headers', () => {
+  it("forbid caching a member's data", async () => {
+    const member = await createActiveProfile(server);
+
+    expect((await member.api.get('/me')).headers['cache-control']).toBe('no-store');
+  });
+});
+
 describe('error responses', () => {
   it('returns 404 in the error format for an unknown route', async () => {
     expect(await server.visitorApi.get('/unknown')).toMatchObject({
