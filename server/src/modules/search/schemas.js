@@ -16,6 +16,7 @@ const searchResultSchema = listingSchema.partial().extend({
   expiresAt: timestampSchema.optional(),
   eventKind: z.enum(EVENT_KINDS).optional(),
   startsAt: timestampSchema.optional(),
+  startsAtLocal: z.string().optional(),
   timeZone: z.string().optional(),
   placeType: z.enum(PLACE_TYPES).optional(),
 });

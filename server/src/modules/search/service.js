@@ -1,6 +1,7 @@
 import { idSchema } from '@stoopside/domain/schemas/common';
 import * as z from 'zod';
 import { createPage, decodeCursor } from '../../db/pagination.js';
+import { convertToWallClock } from '../organizations/timeZones.js';
 import { getBrowseArea } from '../profiles/browseArea.js';
 import * as listingQueries from './listingQueries.js';
 import * as queries from './queries.js';
@@ -33,7 +34,12 @@ async function searchOtherTypes(db, viewer, search) {
     return [];
   }
   const rows = await queries.selectNearestMatches(db, search);
-  return rows.map((row) => ({ sortValue: row.distanceM, ...row, ...row.details }));
+  return rows.map(({ details, ...row }) => ({
+    sortValue: row.distanceM,
+    startsAtLocal: details.startsAt && convertToWallClock(details.startsAt, details.timeZone),
+    ...row,
+    ...details,
+  }));
 }
 
 /** Results come in this order. A stage runs only while the page is not full. */
