@@ -3,8 +3,9 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 // The stages that use PostgreSQL share a sequence, so that their connections do not add up.
+// test:app is first because it uses one core until its transform cache is filled.
 const SCRIPT_SEQUENCES = [
-  ['test:server', 'test:app'],
+  ['test:app', 'test:server'],
   ['lint', 'test:release'],
 ];
 

@@ -4,4 +4,5 @@ import { availableParallelism } from 'node:os';
 // Four workers stay within PostgreSQL's default max_connections of 100.
 const MAX_WORKER_COUNT = 4;
 
-export const TEST_WORKER_COUNT = Math.min(availableParallelism(), MAX_WORKER_COUNT);
+// A worker spends about a third of its time waiting for timers and PostgreSQL.
+export const TEST_WORKER_COUNT = Math.min(availableParallelism() + 1, MAX_WORKER_COUNT);

@@ -9,7 +9,7 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('react-native-safe-area-context', () => {
   const libraryMock = require('react-native-safe-area-context/jest/mock').default;
-  const initialMetrics = require('./screenMetrics').SCREEN_METRICS;
+  const initialMetrics = require('../support/screenMetrics').SCREEN_METRICS;
   return {
     ...libraryMock,
     SafeAreaProvider: (props) => libraryMock.SafeAreaProvider({ ...props, initialMetrics }),
