@@ -13,7 +13,7 @@ import {
 } from 'fast-check';
 import * as z from 'zod';
 
-const SOME_ID = '00000000-0000-4000-8000-000000000000';
+const SAMPLE_UUID = '00000000-0000-4000-8000-000000000000';
 const EDGE_NUMBERS = [0, -1, 1, 1.5, 90, -90, 180, -180, 2 ** 31, 2 ** 53, 1e308, 5e-324];
 const EDGE_TIMES = [
   '2027-01-09T15:00:00Z',
@@ -43,10 +43,10 @@ const EDGE_TEXTS = [
   '+05:00',
   '…´¨',
 ];
-const CURSOR_VALUES = [...EDGE_NUMBERS, ...EDGE_TIMES, SOME_ID, 'listing', true, null];
+const CURSOR_VALUES = [...EDGE_NUMBERS, ...EDGE_TIMES, SAMPLE_UUID, 'listing', true, null];
 
 const encodeCursor = (values) =>
-  Buffer.from(JSON.stringify([...values, SOME_ID])).toString('base64url');
+  Buffer.from(JSON.stringify([...values, SAMPLE_UUID])).toString('base64url');
 const cursorArbitrary = array(constantFrom(...CURSOR_VALUES), { minLength: 1, maxLength: 3 }).map(
   encodeCursor,
 );
@@ -56,9 +56,9 @@ const textArbitrary = oneof(
   string({ unit: 'binary' }),
 );
 
-/** Draws from `usual` in most cases, so that most inputs get past validation. */
-const mixArbitraries = (usual, unusual) =>
-  oneof({ arbitrary: usual, weight: 7 }, { arbitrary: unusual, weight: 1 });
+/** Draws from `typedArbitrary` in most cases, so that most inputs get past validation. */
+const mixArbitraries = (typedArbitrary, untypedArbitrary) =>
+  oneof({ arbitrary: typedArbitrary, weight: 7 }, { arbitrary: untypedArbitrary, weight: 1 });
 
 function createStringArbitrary(schema, name) {
   if (name === 'cursor') {

@@ -2,23 +2,24 @@ import { addDuration, DAY_MS, HOUR_MS } from '@stoopside/domain/durations';
 import { createChat, createMessage } from './chats.js';
 import { addEventAttendee, createEvent } from './events.js';
 import { createFind } from './finds.js';
-import { createListing } from './listings.js';
+import { createLike, createListing, createPass, createSave } from './listings.js';
 import { createUpload } from './media.js';
 import { createOrganization, createOrgAsk, createOrgAskResponse } from './organizations.js';
 import { createActiveProfile, createPendingProfile } from './profiles.js';
 import {
   createAcceptedRequest,
   createCompletedRequest,
+  createExchangeRequest,
   createReview,
   proposePickup,
 } from './requests.js';
 import { requireSuccess } from './responses.js';
 import { createBlock, createReport } from './safety.js';
+import { createSavedSearch } from './search.js';
+import { createVouch } from './vouches.js';
 
 /** Appears in the member's names and in everything that they write as an individual. */
 export const MEMBER_MARKER = 'zephyr';
-
-const post = (profile, path, body) => requireSuccess(profile.api.post(path, body));
 
 async function addListingHistory(server, { member, neighbor, photoUrl }) {
   const neighborListing = await createListing(server, { owner: neighbor, title: 'Desk lamp' });
@@ -29,14 +30,18 @@ async function addListingHistory(server, { member, neighbor, photoUrl }) {
     title: `${MEMBER_MARKER} kite`,
     photoUrls: [photoUrl],
   });
-  await post(member, '/saved-searches', { query: MEMBER_MARKER });
+  await createSavedSearch(member, MEMBER_MARKER);
   await server.runQueuedJobs();
 
-  await post(member, '/passes', { listingId: (await createListing(server)).id });
-  await post(member, '/likes', { listingId: neighborListing.id });
-  await post(member, '/saves', { listingId: neighborListing.id });
-  await post(member, '/requests', { listingId: neighborListing.id, terms: MEMBER_MARKER });
-  await post(neighbor, '/saves', { listingId: listing.id });
+  await createPass(member, await createListing(server));
+  await createLike(member, neighborListing);
+  await createSave(member, neighborListing);
+  await createExchangeRequest(server, {
+    listing: neighborListing,
+    requester: member,
+    terms: MEMBER_MARKER,
+  });
+  await createSave(neighbor, listing);
   return { listing, neighborListing };
 }
 
@@ -77,7 +82,7 @@ async function addCommunityHistory(server, { member, neighbor, photoUrl }) {
 
   const find = await createFind(server, { poster: member, photoUrls: [photoUrl] });
   const neighborFind = await createFind(server, { poster: neighbor });
-  await post(member, `/finds/${neighborFind.id}/gone`);
+  await requireSuccess(member.api.post(`/finds/${neighborFind.id}/gone`));
   return { organization, event, orgAsk, find };
 }
 
@@ -99,8 +104,10 @@ export async function createMemberHistory(server, { neighbor } = {}) {
     homeLabel: 'Pacific St & 6th Ave',
     interests: ['books'],
   });
-  await post(neighbor, '/vouches', { token: member.vouchToken });
-  await post(member, '/device-tokens', { token: MEMBER_MARKER, platform: 'ios' });
+  await createVouch(server, { voucher: neighbor, newMember: member });
+  await requireSuccess(
+    member.api.post('/device-tokens', { token: MEMBER_MARKER, platform: 'ios' }),
+  );
   const photoUrl = await createUpload(member);
   await requireSuccess(member.api.patch('/me', { avatarUrl: photoUrl }));
 

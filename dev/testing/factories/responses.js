@@ -1,4 +1,4 @@
-/** Resolves to the body of a successful response, so that a refused setup step fails loudly. */
+/** Resolves to the body of a 2xx response and throws for any other, so that no setup step fails silently. */
 export async function requireSuccess(responsePromise) {
   const { status, body } = await responsePromise;
   if (status >= 300) {

@@ -10,10 +10,11 @@ import { press, typeText } from '../support/actions';
 import {
   NOT_SENT_TEXT,
   openEmptyThread,
+  openThread,
   sendText,
   waitForStoredBodies,
 } from '../support/chatActions';
-import { createParties, fetchListingStatus, launchInThread } from '../support/exchanges';
+import { createParties, fetchListingStatus, openRequestThread } from '../support/exchanges';
 import { waitForServerSocket } from '../support/serverState';
 import { setUpTestApp } from '../support/testApp';
 
@@ -32,28 +33,28 @@ describe('acceptance check 6: request flow', () => {
     await screen.findByText('You requested');
     const [chat] = (await owner.api.get('/chats')).body.items;
 
-    await launchInThread(phone, owner, { chatId: chat.id });
+    await openThread(phone, chat, owner);
 
     expect(await screen.findByText(LONG_NOTE)).not.toHaveProp('numberOfLines');
   });
 
   it('makes the listing in_progress when the owner accepts', async () => {
-    const pending = await createExchangeRequest(server);
-    await launchInThread(phone, pending.owner, pending);
+    const pendingRequest = await createExchangeRequest(server);
+    await openRequestThread(phone, pendingRequest, pendingRequest.owner);
 
     await press('Accept');
 
     await screen.findByText('You accepted the request');
-    expect(await fetchListingStatus(pending.listing)).toBe('in_progress');
+    expect(await fetchListingStatus(pendingRequest.listing)).toBe('in_progress');
   });
 
   it("removes Edit terms from the requester's open thread on acceptance", async () => {
-    const pending = await createExchangeRequest(server, { terms: 'A loaf' });
-    await launchInThread(phone, pending.requester, pending);
+    const pendingRequest = await createExchangeRequest(server, { terms: 'A loaf' });
+    await openRequestThread(phone, pendingRequest, pendingRequest.requester);
     await screen.findByRole('button', { name: 'Edit terms' });
     await waitForServerSocket(server);
 
-    await applyRequestAction(pending.owner, pending, 'accept');
+    await applyRequestAction(pendingRequest.owner, pendingRequest, 'accept');
 
     await screen.findByText('Agreed terms');
     expect(screen.queryByRole('button', { name: 'Edit terms' })).toBeNull();
@@ -63,7 +64,7 @@ describe('acceptance check 6: request flow', () => {
 describe('acceptance check 7: exchange done', () => {
   it('asks the member who pressed Mark done whether they would exchange again', async () => {
     const exchange = await createAcceptedRequest(server);
-    await launchInThread(phone, exchange.owner, exchange);
+    await openRequestThread(phone, exchange, exchange.owner);
 
     await press('Mark done');
 
@@ -73,7 +74,7 @@ describe('acceptance check 7: exchange done', () => {
 
   it('asks the other party in their open thread', async () => {
     const exchange = await createAcceptedRequest(server, await createParties(server));
-    await launchInThread(phone, exchange.requester, exchange);
+    await openRequestThread(phone, exchange, exchange.requester);
     await screen.findByText('Accepted');
     await waitForServerSocket(server);
 
@@ -87,7 +88,7 @@ describe('acceptance check 7: exchange done', () => {
     const exchange = await createCompletedRequest(server);
     phone.advanceClocks(15 * DAY_MS);
 
-    await launchInThread(phone, exchange.owner, exchange);
+    await openRequestThread(phone, exchange, exchange.owner);
 
     await screen.findByText('This chat is read-only');
     expect(screen.queryByLabelText('Message')).toBeNull();

@@ -5,7 +5,8 @@ import {
 } from '@stoopside/dev/testing/factories/organizations';
 import { screen } from '@testing-library/react-native';
 import { press } from '../support/actions';
-import { findTopCard, launchWithCards, swipeCard, waitForServerDeck } from '../support/deck';
+import { findTopCard, launchWithCards, swipeCard } from '../support/deck';
+import { waitForTitles } from '../support/serverState';
 import { setUpTestApp } from '../support/testApp';
 
 const MUTUAL_LIKE_TEXT = "You both liked each other's items";
@@ -22,11 +23,11 @@ describe('acceptance check 4: deck with two cards', () => {
     const { member } = await launchWithCards(testApp, ['Desk lamp', 'Bookshelf']);
     await press('Pass');
     await findTopCard('Bookshelf');
-    await waitForServerDeck(member, ['Bookshelf']);
+    await waitForTitles(member, '/deck', ['Bookshelf']);
 
     await press('Undo');
 
-    await waitForServerDeck(member, ['Desk lamp', 'Bookshelf']);
+    await waitForTitles(member, '/deck', ['Desk lamp', 'Bookshelf']);
     expect(await findTopCard('Desk lamp')).toBeOnTheScreen();
   });
 });

@@ -1,13 +1,13 @@
-import { createModeratorProfile, createReport } from '@stoopside/dev/testing/factories/safety';
 import { screen } from '@testing-library/react-native';
 import { press } from '../support/actions';
+import { launchModerationQueue } from '../support/screenLaunchers';
 import { setUpTestApp } from '../support/testApp';
 
-const { server, phone } = setUpTestApp();
+const testApp = setUpTestApp();
+const { phone } = testApp;
 
 async function openDialogOverSheet() {
-  await createReport(server);
-  await phone.launchApp({ member: await createModeratorProfile(server), path: 'moderation' });
+  await launchModerationQueue(testApp);
   await press(/Spam or a scam/);
   await press('Decide');
   await press('Remove content');

@@ -5,15 +5,14 @@ import {
 import { applyModerationAction, suspendProfile } from '@stoopside/dev/testing/factories/safety';
 import { screen, waitFor } from '@testing-library/react-native';
 import { press } from '../support/actions';
+import { launchAsSuspendedMember } from '../support/screenLaunchers';
 import { waitForServerSocket } from '../support/serverState';
 import { setUpTestApp } from '../support/testApp';
 
 const { server, phone } = setUpTestApp();
 
-async function launchAsSuspendedMember() {
-  const member = await createActiveProfile(server);
-  const suspension = await suspendProfile(server, member);
-  await phone.launchApp({ member });
+async function openSuspendedScreen() {
+  const suspension = await launchAsSuspendedMember({ server, phone });
   await screen.findByText('Your account is suspended');
   return suspension;
 }
@@ -42,6 +41,7 @@ describe('suspension', () => {
   it('replaces the open screen at once', async () => {
     const member = await phone.launchAsNewMember();
     await screen.findByRole('tab', { name: 'Home' });
+    await waitForServerSocket(server);
 
     await suspendProfile(server, member);
 
@@ -49,7 +49,7 @@ describe('suspension', () => {
   });
 
   it('opens Home on "Check again" once the account is restored', async () => {
-    const { moderator, report } = await launchAsSuspendedMember();
+    const { moderator, report } = await openSuspendedScreen();
     await applyModerationAction(moderator, report, 'unsuspend');
 
     await press('Check again');
@@ -89,7 +89,7 @@ describe('account deletion', () => {
   });
 
   it('returns a suspended member to Welcome', async () => {
-    await launchAsSuspendedMember();
+    await openSuspendedScreen();
 
     await deleteAccount();
 
@@ -97,7 +97,7 @@ describe('account deletion', () => {
   });
 
   it('shows an error when the server is unreachable', async () => {
-    await launchAsSuspendedMember();
+    await openSuspendedScreen();
     phone.network.disconnect();
 
     await deleteAccount();

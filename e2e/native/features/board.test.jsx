@@ -17,7 +17,7 @@ async function openBoard(profileFields) {
 }
 
 describe('the Board', () => {
-  it('gathers every section', async () => {
+  it('shows every section in order', async () => {
     await createFind(server);
     await createListing(server);
     await createOrgAsk(server);
@@ -51,6 +51,7 @@ describe('the Board', () => {
   it('hides a cached find that expires while the phone is offline', async () => {
     await createFind(server, { title: 'Oak chair' });
     await openBoard();
+    await screen.findByText('Oak chair');
     await phone.setAirplaneMode(true);
 
     phone.advanceClocks(DAY_MS);

@@ -3,13 +3,15 @@ import {
   createMessage,
   createUnreadChat,
 } from '@stoopside/dev/testing/factories/chats';
-import { createListing } from '@stoopside/dev/testing/factories/listings';
+import { createLike, createListing } from '@stoopside/dev/testing/factories/listings';
 import { createCompletedRequest } from '@stoopside/dev/testing/factories/requests';
 import { DAY_MS } from '@stoopside/domain/durations';
 import ThreadRow from '@stoopside/mobile/components/chats/ThreadRow';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { press, typeText } from '../support/actions';
+import { press, pressTwice, typeText } from '../support/actions';
 import { openThread } from '../support/chatActions';
+import { openRequestThread } from '../support/exchanges';
+import { listOpenScreens } from '../support/navigation';
 import { waitForServerSocket } from '../support/serverState';
 import { setUpTestApp } from '../support/testApp';
 
@@ -52,6 +54,15 @@ describe('the Chats tab', () => {
 
     await screen.findByText('You: Is it still free?');
     expect(screen.queryByLabelText('Unread')).toBeNull();
+  });
+
+  it('opens one thread for a double tap on a row', async () => {
+    const { recipient } = await createUnreadChat(server);
+    await phone.launchApp({ member: recipient, path: 'chats' });
+
+    await pressTwice(/Is it still free/);
+
+    expect(listOpenScreens()).toEqual(['Tabs', 'ChatThread']);
   });
 });
 
@@ -97,6 +108,7 @@ describe('a thread', () => {
   });
 
   it('re-renders no row for a keystroke', async () => {
+    phone.freezeClock();
     const chat = await createUnreadChat(server);
     await openThread(phone, chat, chat.recipient);
     // Offline, no response can cause a render during the keystroke.
@@ -121,12 +133,8 @@ describe('a thread', () => {
 
   it('opens a prefilled request from a mutual like', async () => {
     const chat = await createChat(server);
-    for (const [liker, owner] of [
-      [chat.sender, chat.recipient],
-      [chat.recipient, chat.sender],
-    ]) {
-      await liker.api.post('/likes', { listingId: (await createListing(server, { owner })).id });
-    }
+    await createLike(chat.sender, await createListing(server, { owner: chat.recipient }));
+    await createLike(chat.recipient, await createListing(server, { owner: chat.sender }));
     await openThread(phone, chat, chat.sender);
 
     await press('Propose this swap');
@@ -135,10 +143,10 @@ describe('a thread', () => {
   });
 
   it('gets its composer back when a request is sent from the read-only state', async () => {
-    const { chatId, owner, requester } = await createCompletedRequest(server);
-    await createListing(server, { owner, title: 'Desk lamp' });
+    const exchange = await createCompletedRequest(server);
+    await createListing(server, { owner: exchange.owner, title: 'Desk lamp' });
     phone.advanceClocks(15 * DAY_MS);
-    await openThread(phone, { id: chatId }, requester);
+    await openRequestThread(phone, exchange, exchange.requester);
 
     await press('Request');
     await press(/Desk lamp/);
@@ -153,6 +161,6 @@ describe('a thread', () => {
 
     await openThread(phone, chat, chat.recipient);
 
-    expect(screen.getByText('Former neighbor')).toBeOnTheScreen();
+    expect(await screen.findByText('Former neighbor')).toBeOnTheScreen();
   });
 });

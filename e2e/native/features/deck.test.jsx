@@ -4,7 +4,8 @@ import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { press } from '../support/actions';
-import { findTopCard, launchWithCards, swipeCard, waitForServerDeck } from '../support/deck';
+import { findTopCard, launchWithCards, swipeCard } from '../support/deck';
+import { waitForTitles } from '../support/serverState';
 import { setUpTestApp } from '../support/testApp';
 
 const EMPTY_DECK_TEXT = 'No more cards nearby — post a Give or Ask.';
@@ -35,13 +36,13 @@ describe('the deck', () => {
   it('restores the last card once when Undo follows an empty refetch', async () => {
     const { member } = await launchWithCards(testApp, ['Desk lamp']);
     await press('Pass');
-    await waitForServerDeck(member, []);
+    await waitForTitles(member, '/deck', []);
     await phone.returnFromBackground();
     await screen.findByText(EMPTY_DECK_TEXT);
 
     await press('Undo');
 
-    await waitForServerDeck(member, ['Desk lamp']);
+    await waitForTitles(member, '/deck', ['Desk lamp']);
     await findTopCard('Desk lamp');
     expect(screen.getAllByLabelText(/^Top card/, { includeHiddenElements: true })).toHaveLength(1);
   });
@@ -113,6 +114,6 @@ describe('the deck offline', () => {
     await phone.setAirplaneMode(false);
 
     await waitFor(() => expect(screen.queryByText(/will send|waiting to send/)).toBeNull());
-    await waitForServerDeck(member, ['Kettle']);
+    await waitForTitles(member, '/deck', ['Kettle']);
   });
 });

@@ -14,7 +14,7 @@ const openFlyer = (event, member = event.steward) =>
   phone.launchApp({ member, path: `events/${event.id}` });
 
 /** Jest cannot change the zone of its process, so this changes what the app can observe of it. */
-function movePhoneToLosAngeles() {
+function mockLosAngelesTimeZone() {
   const { DateTimeFormat } = Intl;
   jest
     .spyOn(Intl, 'DateTimeFormat')
@@ -102,7 +102,7 @@ describe('the flyer page', () => {
 describe('the event form', () => {
   it("stores a time entered in Los Angeles in the event's zone", async () => {
     const { steward } = await createOrganization(server);
-    movePhoneToLosAngeles();
+    mockLosAngelesTimeZone();
     await fillNewEvent(steward);
 
     await press('Post event');
@@ -114,7 +114,7 @@ describe('the event form', () => {
 
   it("leads a phone in Los Angeles to a flyer in the event's zone", async () => {
     const { steward } = await createOrganization(server);
-    movePhoneToLosAngeles();
+    mockLosAngelesTimeZone();
     await fillNewEvent(steward);
 
     await press('Post event');

@@ -8,7 +8,7 @@ import { addDuration, DAY_MS } from '@stoopside/domain/durations';
 import { formatWallClock } from '@stoopside/domain/wallClock';
 import { screen } from '@testing-library/react-native';
 import { pickDateTime, press, typeText } from '../support/actions';
-import { createParties, fetchListingStatus, launchInThread } from '../support/exchanges';
+import { createParties, fetchListingStatus, openRequestThread } from '../support/exchanges';
 import { waitForServerSocket } from '../support/serverState';
 import { setUpTestApp } from '../support/testApp';
 
@@ -18,7 +18,7 @@ describe('a review', () => {
   it('is stored from a read-only chat', async () => {
     const exchange = await createCompletedRequest(server);
     phone.advanceClocks(15 * DAY_MS);
-    await launchInThread(phone, exchange.owner, exchange);
+    await openRequestThread(phone, exchange, exchange.owner);
 
     await press('No');
 
@@ -29,7 +29,7 @@ describe('a review', () => {
 
   it("carries the receiver's thank-you to the giver", async () => {
     const gift = await createCompletedRequest(server);
-    await launchInThread(phone, gift.requester, gift);
+    await openRequestThread(phone, gift, gift.requester);
     await press('Yes');
     await typeText('Your thank-you', 'It fits perfectly.');
 
@@ -48,7 +48,7 @@ describe('Call off', () => {
       note: 'Still keen!',
     });
     const exchange = await createAcceptedRequest(server, { listing });
-    await launchInThread(phone, exchange.owner, exchange);
+    await openRequestThread(phone, exchange, exchange.owner);
     await press('Call off');
     await press('Call off exchange');
     await screen.findByText('You called off the exchange');
@@ -64,7 +64,7 @@ describe('a pickup', () => {
 
   async function submitPickup(wallClockTime) {
     const exchange = await createAcceptedRequest(server, await createParties(server));
-    await launchInThread(phone, exchange.owner, exchange);
+    await openRequestThread(phone, exchange, exchange.owner);
     await press(/Plan the pickup/);
     await pickDateTime('Option 1', wallClockTime);
     await typeText('Meeting spot', 'The green gate');
@@ -86,7 +86,7 @@ describe('a pickup', () => {
 
   it('keeps its sheet open when the other party proposes one', async () => {
     const exchange = await createAcceptedRequest(server);
-    await launchInThread(phone, exchange.owner, exchange);
+    await openRequestThread(phone, exchange, exchange.owner);
     await press(/Plan the pickup/);
     await typeText('Meeting spot', 'The green gate');
     await waitForServerSocket(server);
@@ -102,7 +102,7 @@ describe('a pickup', () => {
     const { times, spot } = await proposePickup(exchange.owner, exchange, {
       times: [getTomorrow()],
     });
-    await launchInThread(phone, exchange.requester, exchange);
+    await openRequestThread(phone, exchange, exchange.requester);
     await press(/\d:\d\d/);
     await screen.findByText('You picked a time');
 
@@ -131,7 +131,7 @@ describe('a loan', () => {
       ...(await createParties(server, { isLoan: true })),
       returnDueAt: addDuration(Date.now(), 7 * DAY_MS).toISOString(),
     });
-    await launchInThread(phone, loan.owner, loan);
+    await openRequestThread(phone, loan, loan.owner);
 
     await press('Returned');
 

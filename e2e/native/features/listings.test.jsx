@@ -5,12 +5,15 @@ import {
   createSave,
 } from '@stoopside/dev/testing/factories/listings';
 import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
-import { listTitles } from '@stoopside/dev/testing/listTitles';
 import { DAY_MS } from '@stoopside/domain/durations';
-import { screen, waitFor } from '@testing-library/react-native';
-import { press } from '../support/actions';
+import { screen } from '@testing-library/react-native';
+import { press, pressTwice } from '../support/actions';
+import { listOpenScreens } from '../support/navigation';
+import { waitForTitles } from '../support/serverState';
 import { setUpTestApp } from '../support/testApp';
 
+// The deck's card has the same words, after "Top card".
+const FEED_ROW_NAME = /^(?!Top card).*Desk lamp.*neighbor_/;
 const { server, phone } = setUpTestApp();
 
 const launchDetail = (listing, member = listing.owner) =>
@@ -62,13 +65,22 @@ describe("a neighbor's listing", () => {
     });
   });
 
+  it('opens one screen for a double tap on its row', async () => {
+    await createListing(server, { title: 'Desk lamp' });
+    await phone.launchAsNewMember();
+
+    await pressTwice(FEED_ROW_NAME);
+
+    expect(listOpenScreens()).toEqual(['Tabs', 'ListingDetail']);
+  });
+
   it('opens from the cached feed while offline', async () => {
     await createListing(server, { title: 'Desk lamp' });
     await phone.launchAsNewMember();
-    await screen.findAllByText('Desk lamp');
+    await screen.findByRole('button', { name: FEED_ROW_NAME });
     await phone.setAirplaneMode(true);
 
-    await press(/Desk lamp.*neighbor_/);
+    await press(FEED_ROW_NAME);
 
     expect(await screen.findByRole('button', { name: 'Share' })).toBeOnTheScreen();
   });
@@ -87,7 +99,7 @@ describe("a neighbor's listing", () => {
     await createPass(member, listing);
     await launchDetail(listing, member);
     await press('Save');
-    await waitFor(async () => expect(await listTitles(member, '/saves')).toEqual(['Desk lamp']));
+    await waitForTitles(member, '/saves', ['Desk lamp']);
 
     await press('Back');
 

@@ -40,7 +40,7 @@ describe("the owner's listing", () => {
     await phone.launchApp({ member: owner, path: `listings/${id}` });
 
     await screen.findByText('Matches');
-    expect(screen.getByText('A tall ladder')).toBeOnTheScreen();
+    expect(await screen.findByText('A tall ladder')).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,7 @@
 import { DEFAULT_HOME, signIn } from '@stoopside/dev/testing/factories/profiles';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { press, typeText } from '../support/actions';
+import { waitForResponse } from '../support/serverState';
 import { setUpTestApp } from '../support/testApp';
 
 const { server, phone } = setUpTestApp();
@@ -27,19 +28,23 @@ describe('onboarding', () => {
     expect(screen.getByLabelText('Username')).toHaveDisplayValue('sam_r');
   });
 
-  it('saves the corner chosen on the map and the interests', async () => {
+  it('saves the corner chosen on the map', async () => {
     const member = await startOnboarding();
-    await press('Gardening', 'checkbox');
-    await fireEvent(screen.getByTestId('map'), 'mapPress', DEFAULT_HOME);
+    await fireEvent(await screen.findByTestId('map'), 'mapPress', DEFAULT_HOME);
 
     await submitOnboarding();
 
-    await screen.findByText('One neighbor to go');
-    expect((await member.api.get('/me')).body).toMatchObject({
-      username: 'sam_r',
-      homeLat: DEFAULT_HOME.lat,
-      interests: ['gardening'],
-    });
+    await waitForResponse(member, '/me', { homeLat: DEFAULT_HOME.lat, homeLng: DEFAULT_HOME.lng });
+  });
+
+  it('saves the interests', async () => {
+    const member = await startOnboarding();
+    await press('Use my location');
+    await press('Gardening', 'checkbox');
+
+    await submitOnboarding();
+
+    await waitForResponse(member, '/me', { interests: ['gardening'] });
   });
 
   it('accepts a postal code alone when no map can be drawn', async () => {

@@ -9,8 +9,8 @@ import {
   createActiveProfile,
   createPendingProfile,
 } from '@stoopside/dev/testing/factories/profiles';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { press, typeText } from '../support/actions';
+import { screen, waitFor } from '@testing-library/react-native';
+import { press, pressTwice, typeText } from '../support/actions';
 import { setUpTestApp } from '../support/testApp';
 
 const { server, phone } = setUpTestApp();
@@ -126,10 +126,8 @@ describe('weekly asks', () => {
   it("counts a double tap on I'm in once", async () => {
     const { organization } = await createOrgAsk(server);
     await openPage(organization, await createActiveProfile(server));
-    const button = await screen.findByRole('button', { name: "I'm in" });
 
-    await fireEvent.press(button);
-    await fireEvent.press(button);
+    await pressTwice("I'm in");
 
     expect(
       await screen.findByText('Just you so far', { includeHiddenElements: true }),

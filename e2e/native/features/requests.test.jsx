@@ -5,7 +5,7 @@ import {
 } from '@stoopside/dev/testing/factories/requests';
 import { screen, waitFor } from '@testing-library/react-native';
 import { press, typeText } from '../support/actions';
-import { createParties, launchInThread } from '../support/exchanges';
+import { createParties, openRequestThread } from '../support/exchanges';
 import { waitForServerSocket } from '../support/serverState';
 import { setUpTestApp } from '../support/testApp';
 
@@ -41,9 +41,9 @@ describe('the request sheet', () => {
 
 describe('a pending request', () => {
   it('has no Cancel for the owner', async () => {
-    const pending = await createExchangeRequest(server);
+    const pendingRequest = await createExchangeRequest(server);
 
-    await launchInThread(phone, pending.owner, pending);
+    await openRequestThread(phone, pendingRequest, pendingRequest.owner);
 
     await screen.findByRole('button', { name: 'Accept' });
     expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
@@ -53,8 +53,8 @@ describe('a pending request', () => {
     ['Declined', 'owner', 'Decline'],
     ['Canceled', 'requester', 'Cancel'],
   ])('reads %s after the %s confirms %s', async (expectedBadge, role, action) => {
-    const pending = await createExchangeRequest(server);
-    await launchInThread(phone, pending[role], pending);
+    const pendingRequest = await createExchangeRequest(server);
+    await openRequestThread(phone, pendingRequest, pendingRequest[role]);
     await press(action);
 
     await press(`${action} request`);
@@ -63,8 +63,8 @@ describe('a pending request', () => {
   });
 
   it('shows the terms that the requester edited', async () => {
-    const pending = await createExchangeRequest(server, { terms: 'One loaf' });
-    await launchInThread(phone, pending.requester, pending);
+    const pendingRequest = await createExchangeRequest(server, { terms: 'One loaf' });
+    await openRequestThread(phone, pendingRequest, pendingRequest.requester);
     await press('Edit terms');
     await typeText('Proposed terms', 'Two loaves');
 
@@ -75,8 +75,8 @@ describe('a pending request', () => {
   });
 
   it('shows the new terms when the owner accepts stale ones', async () => {
-    const pending = await createExchangeRequest(server, { terms: 'Two loaves' });
-    await launchInThread(phone, pending.owner, pending);
+    const pendingRequest = await createExchangeRequest(server, { terms: 'Two loaves' });
+    await openRequestThread(phone, pendingRequest, pendingRequest.owner);
     await screen.findByText('Two loaves');
     // A direct update emits no event, as when the socket has lost one.
     await server.context.pool.query("UPDATE requests SET terms = 'One loaf', terms_version = 2");
@@ -88,12 +88,12 @@ describe('a pending request', () => {
   });
 
   it('says that it is still in line when another request is accepted', async () => {
-    const pending = await createExchangeRequest(server);
-    await launchInThread(phone, pending.requester, pending);
+    const pendingRequest = await createExchangeRequest(server);
+    await openRequestThread(phone, pendingRequest, pendingRequest.requester);
     await screen.findByText('Pending');
     await waitForServerSocket(server);
 
-    await createAcceptedRequest(server, { listing: pending.listing });
+    await createAcceptedRequest(server, { listing: pendingRequest.listing });
 
     expect(
       await screen.findByText("Promised to someone else. You're still in line."),

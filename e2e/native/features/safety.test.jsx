@@ -30,7 +30,7 @@ async function openDecisionSheet() {
 }
 
 describe('blocking', () => {
-  it('leaves the listing and removes it from Home', async () => {
+  it("removes the blocked member's listing from the screen", async () => {
     await openListingMenu();
     await press('Block Vic D.');
 

@@ -36,6 +36,7 @@ describe('Search', () => {
   });
 
   it('re-renders no row on a keystroke', async () => {
+    phone.freezeClock();
     await createListing(server, { title: 'Step ladder' });
     await openSearch();
     await typeQuery('ladder');

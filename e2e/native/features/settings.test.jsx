@@ -1,4 +1,4 @@
-import { signIn } from '@stoopside/dev/testing/factories/profiles';
+import { createActiveProfile, signIn } from '@stoopside/dev/testing/factories/profiles';
 import { DARK_THEME } from '@stoopside/mobile/styles/theme';
 import { screen } from '@testing-library/react-native';
 import { press, typeText } from '../support/actions';
@@ -30,6 +30,12 @@ describe('Settings', () => {
     await press('Dark', 'radio');
 
     expect(await screen.findByText('Theme')).toHaveStyle({ color: DARK_THEME.colors.text });
+  });
+
+  it("follows the phone's language by default", async () => {
+    await phone.launchApp({ member: await createActiveProfile(server), languageTag: 'es-US' });
+
+    expect(await screen.findByRole('tab', { name: 'Inicio' })).toBeSelected();
   });
 
   it("copies the chosen language to the profile's locale", async () => {

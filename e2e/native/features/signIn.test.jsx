@@ -1,6 +1,7 @@
 import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
+import { HOUR_MS } from '@stoopside/domain/durations';
 import { screen } from '@testing-library/react-native';
-import { requestSignInCode, signInWithCode, typeText } from '../support/actions';
+import { press, requestSignInCode, signInWithCode, typeText } from '../support/actions';
 import { setUpTestApp } from '../support/testApp';
 
 const { server, phone } = setUpTestApp();
@@ -24,6 +25,19 @@ describe('signing in', () => {
     await typeText('6-digit code', wrongCode);
 
     expect(await screen.findByText("That code isn't right. 4 tries left.")).toBeOnTheScreen();
+  });
+
+  it("shows the server's error in Spanish on a phone set to Spanish", async () => {
+    await phone.launchApp({ languageTag: 'es-US' });
+    await press('Entrar');
+    await typeText('Correo', 'ana@example.org');
+    await press('Enviar mi código');
+    await screen.findByText('Revisa tu correo');
+    phone.advanceClocks(HOUR_MS);
+
+    await typeText('Código de 6 dígitos', server.getSignInCode('ana@example.org'));
+
+    expect(await screen.findByText('Ese código venció. Pide uno nuevo.')).toBeOnTheScreen();
   });
 
   it('keeps the typed email when the server is unreachable', async () => {

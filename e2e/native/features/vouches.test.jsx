@@ -5,6 +5,7 @@ import {
 import { createVouch, exhaustVouchQuota } from '@stoopside/dev/testing/factories/vouches';
 import { screen } from '@testing-library/react-native';
 import { press, signInWithCode, typeText } from '../support/actions';
+import { waitForServerSocket } from '../support/serverState';
 import { setUpTestApp } from '../support/testApp';
 
 const { server, phone } = setUpTestApp();
@@ -14,6 +15,7 @@ describe('waiting for a vouch', () => {
     const newMember = await createPendingProfile(server);
     await phone.launchApp({ member: newMember, path: 'vouch-wait' });
     await screen.findByText('One neighbor to go');
+    await waitForServerSocket(server);
 
     await createVouch(server, { newMember });
 

@@ -1,5 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addLibraryPhoto, press, typeText } from '../support/actions';
+import { screen, waitFor } from '@testing-library/react-native';
+import { addLibraryPhoto, press, pressTwice, typeText } from '../support/actions';
 import {
   listStoredMessages,
   NOT_SENT_TEXT,
@@ -29,8 +29,8 @@ describe('an unsent message', () => {
 
   it('is sent on tap after 8 seconds without an acknowledgment', async () => {
     const chat = await openEmptyThread(testApp);
-    const passPacket = jest.fn((packet, next) => next()).mockImplementationOnce(() => {});
-    (await waitForServerSocket(server)).use(passPacket);
+    const dropFirstPacket = jest.fn((packet, next) => next()).mockImplementationOnce(() => {});
+    (await waitForServerSocket(server)).use(dropFirstPacket);
     await sendText('On my way');
     await phone.expireTimeout(8000);
 
@@ -38,22 +38,6 @@ describe('an unsent message', () => {
 
     expect(screen.queryByText(NOT_SENT_TEXT)).toBeNull();
     await waitForStoredBodies(chat, ['On my way']);
-  });
-
-  it('is stored and notified once when its acknowledgment was lost', async () => {
-    const chat = await openEmptyThread(testApp);
-    await waitForServerSocket(server);
-    phone.network.loseResponse(/On my way/);
-    await sendText('On my way');
-    await screen.findByText(NOT_SENT_TEXT);
-
-    phone.network.reconnect();
-
-    await screen.findByText(/^\d+:\d\d/);
-    await waitFor(() => expect(screen.queryByText(/waiting to send|will send/)).toBeNull());
-    const { body } = await chat.recipient.api.get('/notifications');
-    expect(body.items).toMatchObject([{ title: 'Ana R.', body: 'On my way' }]);
-    expect(await listStoredMessages(chat)).toHaveLength(1);
   });
 
   it('is kept as a draft when the server refuses it', async () => {
@@ -69,14 +53,39 @@ describe('an unsent message', () => {
   });
 });
 
+describe('a message whose acknowledgment was lost', () => {
+  async function resendAfterLostAcknowledgment() {
+    const chat = await openEmptyThread(testApp);
+    await waitForServerSocket(server);
+    phone.network.loseResponse(/On my way/);
+    await sendText('On my way');
+    await screen.findByText(NOT_SENT_TEXT);
+    phone.network.reconnect();
+    await screen.findByText(/^\d+:\d\d/);
+    await waitFor(() => expect(screen.queryByText(/waiting to send|will send/)).toBeNull());
+    return chat;
+  }
+
+  it('is stored once', async () => {
+    const chat = await resendAfterLostAcknowledgment();
+
+    expect(await listStoredMessages(chat)).toHaveLength(1);
+  });
+
+  it('notifies its recipient once', async () => {
+    const chat = await resendAfterLostAcknowledgment();
+
+    const { body } = await chat.recipient.api.get('/notifications');
+    expect(body.items).toMatchObject([{ title: 'Ana R.', body: 'On my way' }]);
+  });
+});
+
 describe('the composer', () => {
   it('sends one message for a double tap', async () => {
     const chat = await openEmptyThread(testApp);
     await typeText('Message', 'Once');
-    const sendButton = screen.getByRole('button', { name: 'Send' });
 
-    await fireEvent.press(sendButton);
-    await fireEvent.press(sendButton);
+    await pressTwice('Send');
     await sendText('Next');
 
     await waitForStoredBodies(chat, ['Once', 'Next']);

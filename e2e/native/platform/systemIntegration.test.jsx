@@ -1,3 +1,4 @@
+import { createFind } from '@stoopside/dev/testing/factories/finds';
 import { createListing } from '@stoopside/dev/testing/factories/listings';
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
@@ -85,5 +86,20 @@ describe('the safe area', () => {
     expect(sumAncestorStyles(button, 'paddingTop')).toBeGreaterThanOrEqual(
       SCREEN_METRICS.insets.top,
     );
+  });
+});
+
+describe('a render error', () => {
+  it('shows a recovery screen that leads back to Home', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const find = await createFind(server);
+    phone.services.Pager = () => {
+      throw new Error('Pager failed to render');
+    };
+    await phone.launchApp({ member: find.poster, path: `finds/${find.id}` });
+
+    await press('Back to Stoopside');
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
   });
 });

@@ -1,9 +1,21 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { listControlViolations } from './controlAudit';
 
-/** Waits for an enabled control named `name` and presses it; the last one, if several match. */
+/**
+ * Waits for an enabled control named `name` and presses it; the last one, if several match.
+ * It fails if the control's target is under 44 pt.
+ */
 export async function press(name, role = 'button') {
-  const controls = await screen.findAllByRole(role, { name, disabled: false });
-  await userEvent.press(controls.at(-1));
+  const control = (await screen.findAllByRole(role, { name, disabled: false })).at(-1);
+  expect(listControlViolations(control)).toEqual([]);
+  await userEvent.press(control);
+}
+
+/** Presses the button named `name` twice, without waiting for a response in between. */
+export async function pressTwice(name) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await fireEvent.press(button);
+  await fireEvent.press(button);
 }
 
 /** Waits for the field labeled `label` and replaces its text. */

@@ -1,7 +1,6 @@
 import { createOrderedListings } from '@stoopside/dev/testing/factories/listings';
 import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
-import { listTitles } from '@stoopside/dev/testing/listTitles';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 export function findTopCard(title) {
@@ -15,10 +14,6 @@ export async function launchWithCards({ server, phone }, titles, member) {
   await phone.launchApp({ member });
   await findTopCard(titles[0]);
   return { member, cards };
-}
-
-export function waitForServerDeck(member, expectedTitles) {
-  return waitFor(async () => expect(await listTitles(member, '/deck')).toEqual(expectedTitles));
 }
 
 /** Drags `card` by `translationX` and holds it there. Resolves to the gesture's controller. */

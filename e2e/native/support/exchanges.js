@@ -1,5 +1,6 @@
 import { createListing } from '@stoopside/dev/testing/factories/listings';
 import { createActiveProfile } from '@stoopside/dev/testing/factories/profiles';
+import { openThread } from './chatActions';
 
 /** Resolves to `{ owner, requester, listing }` for the request factories: Marcus asks Rosa. */
 export async function createParties(server, listingFields) {
@@ -8,8 +9,8 @@ export async function createParties(server, listingFields) {
   return { owner, requester, listing: await createListing(server, { ...listingFields, owner }) };
 }
 
-export function launchInThread(phone, member, { chatId }) {
-  return phone.launchApp({ member, path: `chats/${chatId}` });
+export function openRequestThread(phone, exchangeRequest, member) {
+  return openThread(phone, { id: exchangeRequest.chatId }, member);
 }
 
 export async function fetchListingStatus({ id, owner }) {

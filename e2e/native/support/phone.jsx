@@ -91,6 +91,12 @@ export async function createPhone(server) {
       jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + offsetMs);
     },
 
+    /** Stops the phone's clock, so that no row re-renders because its age changed. */
+    freezeClock() {
+      const nowMs = Date.now();
+      jest.spyOn(Date, 'now').mockReturnValue(nowMs);
+    },
+
     /** Waits until the app has set a timeout of `delayMs`, and runs it without the delay. */
     expireTimeout: (delayMs) =>
       waitFor(() => expect(globalThis.expireTimeouts(delayMs)).toBeGreaterThan(0)),

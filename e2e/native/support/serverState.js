@@ -1,3 +1,4 @@
+import { listTitles } from '@stoopside/dev/testing/listTitles';
 import { waitFor } from '@testing-library/react-native';
 
 export async function countRows(server, tableName) {
@@ -13,6 +14,11 @@ export function waitForResponse(member, path, expectedFields) {
   return waitFor(async () =>
     expect((await member.api.get(path)).body).toMatchObject(expectedFields),
   );
+}
+
+/** Waits until the first page of the list at `path`, as `member` sees it, has `expectedTitles`. */
+export function waitForTitles(member, path, expectedTitles) {
+  return waitFor(async () => expect(await listTitles(member, path)).toEqual(expectedTitles));
 }
 
 /** Resolves to the server's end of the app's socket, once it has connected. */
