@@ -1,5 +1,6 @@
 // A client that lost a response sends the create again, possibly long after the first attempt.
 import { randomUUID } from 'node:crypto';
+import { createMessage, createUnreadChat } from '@stoopside/dev/testing/factories/chats';
 import { createEvent } from '@stoopside/dev/testing/factories/events';
 import { createFind } from '@stoopside/dev/testing/factories/finds';
 import { createListing } from '@stoopside/dev/testing/factories/listings';
@@ -108,6 +109,13 @@ describe.each([
   ['is suspended', (otherMember) => suspendProfile(server, otherMember)],
   ['has deleted their account', (otherMember) => requireSuccess(otherMember.api.delete('/me'))],
 ])('a replayed create, once the other member %s,', (_, endContact) => {
+  it('returns the message', async () => {
+    const chat = await createUnreadChat(server);
+    await endContact(chat.recipient, chat.sender);
+
+    expect(await createMessage(chat, { id: chat.message.id })).toEqual(chat.message);
+  });
+
   it("returns the request without the other member's name", async () => {
     const { id, listing, owner, requester } = await createExchangeRequest(server);
     await endContact(owner, requester);

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 
-// Every removal and suspension starts from a report, so these scan only the reports table.
+// Every removal and suspension has a report, so starting from reports avoids scanning the content.
 const REMOVED_TARGETS = sql`
   SELECT report.target_type, report.target_id,
     report.snapshot_photo_urls || target.photo_urls AS photo_urls
