@@ -57,7 +57,7 @@ describe('error responses', () => {
   });
 
   it('hides the cause of an unexpected error', async () => {
-    vi.spyOn(server.db, 'queryRows').mockRejectedValue(
+    vi.spyOn(server.context.pool, 'query').mockRejectedValue(
       new Error('relation "secret" does not exist'),
     );
 

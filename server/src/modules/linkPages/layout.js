@@ -59,6 +59,5 @@ export function sendPage(context, reply, t, page) {
   return reply
     .code(page.statusCode ?? 200)
     .type('text/html; charset=utf-8')
-    .header('cache-control', 'no-store')
     .send(document.text);
 }

@@ -68,6 +68,19 @@ describe('search filters', () => {
   });
 });
 
+describe('an event result', () => {
+  it("has its start as wall-clock text in the event's zone", async () => {
+    const { steward, title } = await createEvent(server, {
+      startsAt: '2027-03-14T14:00:00Z',
+      endsAt: '2027-03-14T16:00:00Z',
+    });
+
+    const { items } = await searchAs(steward, title);
+
+    expect(items).toMatchObject([{ startsAtLocal: '2027-03-14T10:00' }]);
+  });
+});
+
 describe('search order', () => {
   it('puts a title match before a newer description match', async () => {
     const { owner } = await createListing(server, { title: 'Step ladder' });
