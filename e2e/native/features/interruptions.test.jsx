@@ -1,5 +1,5 @@
 import { createChat, createMessage } from '@stoopside/dev/testing/factories/chats';
-import { createPendingProfile } from '@stoopside/dev/testing/factories/profiles';
+import { createPendingProfile, DEFAULT_HOME } from '@stoopside/dev/testing/factories/profiles';
 import { createIntroducedProfile, createVouch } from '@stoopside/dev/testing/factories/vouches';
 import { HOUR_MS } from '@stoopside/domain/durations';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -101,8 +101,20 @@ describe('a return from the background', () => {
   });
 });
 
-describe('a street name that arrives while a find uploads', () => {
-  it('leaves no draft of the posted find', async () => {
+describe('the find composer', () => {
+  it('sets no corner from an approximate position', async () => {
+    phone.services.location.requestPosition.mockResolvedValue({
+      isApproximate: true,
+      coordinates: DEFAULT_HOME,
+    });
+
+    await composeFind(phone);
+
+    await screen.findByText(/only approximate/);
+    expect(screen.queryByLabelText('Chosen corner')).toBeNull();
+  });
+
+  it('leaves no draft when the street name arrives during the upload', async () => {
     delayGeocoderUntilUpload();
     await submitFind(await composeFind(phone));
     await press('Back');

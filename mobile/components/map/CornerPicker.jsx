@@ -44,6 +44,9 @@ export default function CornerPicker({
           onPress={system.openSettings}
         />
       )}
+      {gpsStatus === 'approximate' && (
+        <Notice icon="crosshairs-question" message={t('map.locationApproximate')} />
+      )}
       {gpsStatus === 'unavailable' && (
         <Notice icon="crosshairs-question" message={t('map.locationUnavailable')} />
       )}

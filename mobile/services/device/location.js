@@ -8,6 +8,8 @@ import {
 } from 'expo-location';
 
 const POSITION_TIMEOUT_MS = 12_000;
+// With permission for approximate location only, both platforms report a kilometer or more.
+const MAX_PRECISE_ACCURACY_M = 200;
 const WATCH_OPTIONS = {
   accuracy: Accuracy.High,
   distanceInterval: 25,
@@ -17,11 +19,11 @@ const WATCH_OPTIONS = {
 const toCoordinates = ({ coords }) => ({ lat: coords.latitude, lng: coords.longitude });
 
 // getCurrentPositionAsync rejects when location services are off, and has no timeout of its own.
-function readCoordinates() {
+function readPosition() {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
     getCurrentPositionAsync({ accuracy: Accuracy.High })
-      .then((position) => resolve(toCoordinates(position)))
+      .then(resolve)
       .catch(() => resolve(null))
       .finally(() => clearTimeout(timer));
   });
@@ -35,14 +37,21 @@ async function subscribeToPosition(onChange) {
 }
 
 export const location = {
-  /** Asks for permission. Resolves to `{ isDenied, coordinates }`; `coordinates` is null without a fix. */
+  /**
+   * Asks for permission, and resolves to `{ isDenied, isApproximate, coordinates }`.
+   * `coordinates` is null without a fix.
+   */
   async requestPosition() {
     const { granted } = await requestForegroundPermissionsAsync();
-    const coordinates = granted ? await readCoordinates() : null;
-    return { isDenied: !granted, coordinates };
+    const position = granted ? await readPosition() : null;
+    return {
+      isDenied: !granted,
+      isApproximate: position?.coords.accuracy > MAX_PRECISE_ACCURACY_M,
+      coordinates: position && toCoordinates(position),
+    };
   },
 
-  /** Reports each new `{ lat, lng }` if permission was already given. Returns a function that stops. */
+  /** Reports each new `{ lat, lng }` if permission was already given. Returns the unsubscribe function. */
   watchPosition(onChange) {
     const pendingSubscription = subscribeToPosition(onChange).catch(() => null);
     return () => {

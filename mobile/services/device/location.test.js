@@ -17,7 +17,7 @@ jest.mock('expo-location', () => ({
 }));
 
 const COORDINATES = { lat: 40.68, lng: -73.97 };
-const POSITION = { coords: { latitude: 40.68, longitude: -73.97 } };
+const POSITION = { coords: { latitude: 40.68, longitude: -73.97, accuracy: 10 } };
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -31,19 +31,29 @@ describe('location.requestPosition', () => {
   it('resolves to the coordinates', async () => {
     getCurrentPositionAsync.mockResolvedValue(POSITION);
 
-    expect(await location.requestPosition()).toEqual({ isDenied: false, coordinates: COORDINATES });
+    expect(await location.requestPosition()).toEqual({
+      isDenied: false,
+      isApproximate: false,
+      coordinates: COORDINATES,
+    });
+  });
+
+  it('reports a fix with an accuracy of 2 km as approximate', async () => {
+    getCurrentPositionAsync.mockResolvedValue({ coords: { ...POSITION.coords, accuracy: 2000 } });
+
+    expect(await location.requestPosition()).toMatchObject({ isApproximate: true });
   });
 
   it('reports a denied permission', async () => {
     requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
 
-    expect(await location.requestPosition()).toEqual({ isDenied: true, coordinates: null });
+    expect(await location.requestPosition()).toMatchObject({ isDenied: true, coordinates: null });
   });
 
   it('resolves without coordinates when location services are off', async () => {
     getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
 
-    expect(await location.requestPosition()).toEqual({ isDenied: false, coordinates: null });
+    expect(await location.requestPosition()).toMatchObject({ isDenied: false, coordinates: null });
   });
 
   it('resolves without coordinates after the timeout', async () => {
@@ -52,7 +62,7 @@ describe('location.requestPosition', () => {
 
     await jest.runAllTimersAsync();
 
-    expect(await result).toEqual({ isDenied: false, coordinates: null });
+    expect(await result).toMatchObject({ isDenied: false, coordinates: null });
   });
 });
 
