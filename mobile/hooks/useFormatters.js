@@ -11,7 +11,7 @@ export function useFormatters() {
 
   return {
     languageTag,
-    formatDistance: (distanceM) => formatDistance(t, distanceM, usesMiles),
+    formatDistance: (distanceM) => formatDistance(t, distanceM, { usesMiles, languageTag }),
     formatWalkTime: (distanceM) => formatWalkTime(t, distanceM),
     /** `options` are those of Intl.DateTimeFormat. */
     formatDate: (time, options = { month: 'short', day: 'numeric' }) =>
