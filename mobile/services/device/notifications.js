@@ -56,12 +56,13 @@ function subscribeToTaps(onOpen) {
 export function createNotifications() {
   // In Expo Go on Android, getDevicePushTokenAsync throws.
   const isPushAvailable = Platform.OS !== 'android' || !isRunningInExpoGo();
-  const suppressedPaths = new Set();
+  // Not a Set, because two screens in the stack can show the same thread.
+  const suppressedPaths = [];
 
   // Called only while the app is in the foreground.
   setNotificationHandler({
     async handleNotification(notification) {
-      const isShown = !suppressedPaths.has(getPushPath(notification));
+      const isShown = !suppressedPaths.includes(getPushPath(notification));
       return {
         shouldShowBanner: isShown,
         shouldShowList: isShown,
@@ -100,9 +101,9 @@ export function createNotifications() {
 
     /** Hides foreground pushes for `path` until the returned function is called. */
     suppressPath(path) {
-      suppressedPaths.add(path);
+      suppressedPaths.push(path);
       return () => {
-        suppressedPaths.delete(path);
+        suppressedPaths.splice(suppressedPaths.indexOf(path), 1);
       };
     },
   };

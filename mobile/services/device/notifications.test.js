@@ -110,6 +110,16 @@ describe('suppressPath', () => {
     expect(await isBannerShown(path)).toBe(expected);
   });
 
+  it('continues while another screen suppresses the same path', async () => {
+    const notifications = createNotifications();
+    const endFirstSuppression = notifications.suppressPath('chats/1');
+    notifications.suppressPath('chats/1');
+
+    endFirstSuppression();
+
+    expect(await isBannerShown('chats/1')).toBe(false);
+  });
+
   it('ends when its returned function is called', async () => {
     const endSuppression = createNotifications().suppressPath('chats/1');
 
