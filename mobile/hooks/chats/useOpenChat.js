@@ -12,7 +12,8 @@ export function useOpenChat() {
 
   return guardAction(async (profileId, threadParams) => {
     const { data: chat } = await runMutation(openChat(profileId));
-    if (chat) {
+    // The member may have left the screen during a slow request.
+    if (chat && navigation.isFocused()) {
       navigation.navigate('ChatThread', { ...threadParams, chatId: chat.id });
     }
   });

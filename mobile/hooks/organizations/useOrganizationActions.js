@@ -34,7 +34,7 @@ export function useOrganizationActions(organization) {
       successMessage: t('organizations.leave.done', { name }),
     });
     // Without its last member the organization is archived, so its page is gone.
-    if (hasSucceeded && memberCount === 1) {
+    if (hasSucceeded && memberCount === 1 && navigation.isFocused()) {
       navigation.goBack();
     }
   }
