@@ -10,17 +10,19 @@ function keepFirstPage(data) {
 
 /** Orders the entries so that every endpoint's newest comes before any endpoint's second newest. */
 function rankEntries(queries) {
-  const countByEndpoint = {};
-  return Object.entries(queries)
+  const newestFirst = Object.entries(queries)
     .filter(([, query]) => query.data && query.error?.status !== 404)
-    .sort(([, first], [, second]) => second.fulfilledTimeStamp - first.fulfilledTimeStamp)
-    .map(([cacheKey, query]) => {
-      const rank = (countByEndpoint[query.endpointName] ?? 0) + 1;
-      countByEndpoint[query.endpointName] = rank;
-      return { cacheKey, query, rank };
-    })
-    .filter(({ rank }) => rank <= MAX_ENTRIES_PER_ENDPOINT)
-    .sort((first, second) => first.rank - second.rank);
+    .sort(([, first], [, second]) => second.fulfilledTimeStamp - first.fulfilledTimeStamp);
+  const countByEndpoint = {};
+  const entries = [];
+  for (const [cacheKey, query] of newestFirst) {
+    const rank = (countByEndpoint[query.endpointName] ?? 0) + 1;
+    countByEndpoint[query.endpointName] = rank;
+    if (rank <= MAX_ENTRIES_PER_ENDPOINT) {
+      entries.push({ cacheKey, query, rank });
+    }
+  }
+  return entries.sort((first, second) => first.rank - second.rank);
 }
 
 /** Reduces RTK Query's state to the bounded part that is stored for offline reading. */

@@ -1,4 +1,4 @@
-/** The look of each kind of pin: a find, and the five types of place. */
+/** The icon, illustration and tint of each pin type: a find, and the five types of place. */
 export const PIN_TYPES = {
   find: { icon: 'sofa', illustration: 'chair' },
   garden: { icon: 'sprout', illustration: 'seedling', tintId: 'green' },

@@ -1,6 +1,6 @@
 import { isReturnDateOutdated } from '@stoopside/domain/exchangeRequests';
 
-/** Returns what the badge says: a status, 'inLine', 'onLoan', 'returned' or 'calledOff'. */
+/** Returns the display state: a status, 'inLine', 'onLoan', 'returned' or 'calledOff'. */
 export function getRequestState({ status, listing, returnDueAt, acceptedAt }) {
   switch (status) {
     case 'pending':

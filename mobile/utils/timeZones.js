@@ -1,15 +1,10 @@
-import { addDuration, DAY_MS, MINUTE_MS } from '@stoopside/domain/durations';
-import { formatWallClock, getWallClockDate } from '@stoopside/domain/wallClock';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
 
-/** Returns what the phone's own clock shows at `instant`, as 'YYYY-MM-DDTHH:mm'. */
-export function getDeviceWallClock(instant) {
-  const offsetMs = new Date(instant).getTimezoneOffset() * MINUTE_MS;
-  return formatWallClock(addDuration(instant, -offsetMs));
-}
+/** Returns `instant` in the phone's time zone, as 'YYYY-MM-DDTHH:mm'. */
+export const getDeviceWallClock = (instant) => lightFormat(instant, "yyyy-MM-dd'T'HH:mm");
 
-export function getTomorrowNoon(now) {
-  return `${getWallClockDate(getDeviceWallClock(now + DAY_MS))}T12:00`;
-}
+export const getTomorrowNoon = (now) => `${lightFormat(addDays(now, 1), 'yyyy-MM-dd')}T12:00`;
 
 /** Returns "New York" for "America/New_York". */
 export function getTimeZoneCity(timeZone) {

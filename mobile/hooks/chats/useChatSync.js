@@ -4,7 +4,7 @@ import { cacheMessage } from '../../services/api/chats';
 import { EXCHANGE_TAGS } from '../../services/api/requests';
 import { useSocketEvent } from '../sync/useSocketEvent';
 
-/** Socket events are hints: each one refetches what it concerns. */
+/** Invalidates the queries that each chat or request socket event makes stale. */
 export function useChatSync() {
   const dispatch = useDispatch();
   useSocketEvent('request:update', () => dispatch(api.util.invalidateTags(EXCHANGE_TAGS)));

@@ -29,7 +29,7 @@ export function useChatThread(chatId) {
     ({ resourceKey }) => resourceKey === getChatResourceKey(chatId),
   );
 
-  // After a block the server says 404, and the cached copy must not be shown.
+  // After a block the server returns 404, and the cached copy must not be shown.
   const chat = chatQuery.error?.status === 404 ? undefined : chatQuery.currentData;
   const storedMessages = getListItems(messagesQuery.currentData);
   const newestReceived = storedMessages.find(({ senderId }) => senderId !== me.id);

@@ -9,6 +9,6 @@ const MAX_HEIGHT = 520;
 export function useDeckCardHeight() {
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const freeHeight = height - insets.top - insets.bottom - SURROUNDING_HEIGHT;
-  return Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, freeHeight));
+  const availableHeight = height - insets.top - insets.bottom - SURROUNDING_HEIGHT;
+  return Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, availableHeight));
 }

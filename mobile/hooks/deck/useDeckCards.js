@@ -12,7 +12,7 @@ function moveToFront(cards, cardId) {
   return [...cards.filter(({ id }) => id === cardId), ...cards.filter(({ id }) => id !== cardId)];
 }
 
-/** Returns the deck's `query` and `cards`, with `topCardId` first, and loads the next cards and photos ahead. */
+/** Returns the deck's `query` and `cards`, with `topCardId` first, and prefetches the next cards and photos. */
 export function useDeckCards(topCardId) {
   const query = useGetDeckQuery();
   const { currentData, isFetching, isError, refetch } = query;

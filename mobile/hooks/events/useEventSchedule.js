@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getDeviceWallClock, getTimeZoneCity } from '../../utils/timeZones';
 import { useWallClockFormatters } from '../useWallClockFormatters';
 
-/** Words an event's times in its own zone. `zoneText` is null when the phone's clock agrees with them. */
+/** Formats an event's times in its own zone. `zoneText` is null when the phone's clock agrees with them. */
 export function useEventSchedule({ startsAt, startsAtLocal, endsAtLocal, timeZone }) {
   const { t } = useTranslation();
   const { formatDay, formatFields, formatTime } = useWallClockFormatters();

@@ -7,25 +7,25 @@ import { useVouchGuard } from '../useVouchGuard';
 
 /**
  * Signs up for an event or a weekly ask, or withdraws, through the mutation `setGoing`.
- * `currentItem` is the server's reply until a refetch replaces `item`, so the button never flips back.
+ * `currentItem` is the server's response until a refetch replaces `item`, so the button never reverts.
  */
 export function useGoingToggle(item, setGoing, successMessage) {
   const { t } = useTranslation();
   const confirmAction = useConfirm();
   const guardAction = useVouchGuard();
   const runMutation = useMutationRunner();
-  const [reply, setReply] = useState(null);
-  const currentItem = reply?.staleItem === item ? reply.data : item;
+  const [response, setResponse] = useState(null);
+  const currentItem = response?.staleItem === item ? response.data : item;
 
   async function submitGoing(isGoing, message) {
     const { data } = await runMutation(setGoing({ id: item.id, isGoing }), message);
     if (data) {
-      setReply({ staleItem: item, data });
+      setResponse({ staleItem: item, data });
       playSuccessHaptic();
     }
   }
 
-  // Without the question, the second tap of a double tap would undo the first.
+  // Without the confirmation, the second tap of a double tap would undo the first.
   async function confirmWithdrawal() {
     const isConfirmed = await confirmAction({
       title: t('events.withdraw.title'),

@@ -12,7 +12,7 @@ import { useMutationRunner } from '../useMutationRunner';
 
 const NEXT_BUMP_FORMAT = { weekday: 'long', hour: 'numeric', minute: '2-digit' };
 
-/** What an owner can do with a listing. `bumpListing` and `closeListing` resolve to whether they succeeded. */
+/** The owner's actions on a listing. `bumpListing` and `closeListing` resolve to whether they succeeded. */
 export function useOwnerActions(listingId) {
   const { t } = useTranslation();
   const navigation = useNavigation();

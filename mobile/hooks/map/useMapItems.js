@@ -1,5 +1,4 @@
 import { isFindLive } from '@stoopside/domain/finds';
-import { useEffect } from 'react';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { getListItems } from '../../services/api/api';
 import { useListFindsInfiniteQuery } from '../../services/api/finds';
@@ -9,22 +8,7 @@ import { useFindEvents } from '../finds/useFindEvents';
 import { useQueuedItems } from '../sync/useQueuedItems';
 import { useMe } from '../useMe';
 import { useNow } from '../useNow';
-
-const MAX_PAGE_COUNT = 6;
-
-/** Loads pages, nearest first, until they reach `radiusM`. Returns whether it had to stop short. */
-function usePagesWithin(radiusM, { currentData, hasNextPage, isFetching, isError, fetchNextPage }) {
-  const isIncomplete = hasNextPage && getListItems(currentData).at(-1)?.distanceM <= radiusM;
-  const isAtPageLimit = currentData?.pages.length >= MAX_PAGE_COUNT;
-  const shouldFetch = isIncomplete && !isAtPageLimit && !isFetching && !isError;
-
-  useEffect(() => {
-    if (shouldFetch) {
-      fetchNextPage();
-    }
-  }, [shouldFetch, currentData, fetchNextPage]);
-  return isIncomplete && isAtPageLimit;
-}
+import { usePagesWithin } from './usePagesWithin';
 
 function useQueuedFinds() {
   const { photoFiles } = useDeviceServices();

@@ -3,7 +3,7 @@ import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { getMapsAppUrl } from '../../utils/directions';
 
-/** Returns `openMapsApp({ lat, lng })`, which hands the point to the phone's own maps app. */
+/** Returns `openMapsApp({ lat, lng })`, which opens the coordinates in the phone's own maps app. */
 export function useOpenMapsApp() {
   const { t } = useTranslation();
   const { system } = useDeviceServices();

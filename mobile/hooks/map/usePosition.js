@@ -9,7 +9,7 @@ import { useMe } from '../useMe';
 import { useSystemSettingsPrompt } from '../useSystemSettingsPrompt';
 
 /**
- * Follows the phone while the screen is focused, if location is already allowed. `position` is null
+ * Watches the device position while the screen is focused and permission is granted. `position` is null
  * until then; `origin` is the position or else the home corner. `requestPosition` asks for
  * permission, explains a failure, and resolves to the position or null.
  */

@@ -3,7 +3,7 @@ import { useUpdateMeMutation } from '../../services/api/me';
 import { useMe } from '../useMe';
 import { useMutationRunner } from '../useMutationRunner';
 
-/** Each change shows at once, and is taken back if the server does not store it. */
+/** Applies each change optimistically, and reverts it if the request fails. */
 export function useNotificationSettings() {
   const me = useMe();
   const runMutation = useMutationRunner();

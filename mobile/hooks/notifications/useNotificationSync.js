@@ -21,7 +21,7 @@ const STALE_TAGS_BY_TYPE = {
   report_created: ['Report'],
 };
 
-/** Keeps the bell and the device token current, and opens the screen of a tapped push. */
+/** Keeps the notification list and the device token current, and opens the screen of a tapped push. */
 export function useNotificationSync() {
   const dispatch = useDispatch();
   const { notifications } = useDeviceServices();

@@ -1,34 +1,15 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { editProfileFormSchema } from '@stoopside/domain/schemas/profiles';
 import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../context/ConfirmContext';
 import { useToast } from '../../context/ToastContext';
 import { getProfileFormValues } from '../../utils/profileFormValues';
 import { usePhotoUpload } from '../forms/usePhotoUpload';
 import { useSchemaForm } from '../forms/useSchemaForm';
 import { useMe } from '../useMe';
+import { useDiscardPrompt } from './useDiscardPrompt';
 import { useProfileSave } from './useProfileSave';
-
-function useDiscardPrompt(hasUnsavedChanges) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const confirmAction = useConfirm();
-
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: t('profiles.edit.discard.title'),
-      message: t('profiles.edit.discard.message'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('profiles.edit.discard.keepEditing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
-  });
-}
 
 /** Closes the screen after a save. `uploadProgress` is from 0 to 1 during an upload, and else null. */
 export function useEditProfileForm() {

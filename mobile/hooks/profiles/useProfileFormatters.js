@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../useFormatters';
 import { useMe } from '../useMe';
 
-/** Each formatter takes a profile, and returns null when it has nothing to say. */
+/** Each formatter takes a profile, and returns null if the text does not apply to it. */
 export function useProfileFormatters() {
   const { t } = useTranslation();
   const { formatDistance, formatName } = useFormatters();

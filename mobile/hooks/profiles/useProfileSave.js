@@ -1,7 +1,7 @@
 import { useToast } from '../../context/ToastContext';
 import { useUpdateMeMutation } from '../../services/api/me';
 
-/** What the onboarding and edit forms share. `saveProfile` resolves to whether it succeeded. */
+/** The submit handlers of the onboarding and edit forms. `saveProfile` resolves to whether it succeeded. */
 export function useProfileSave(form) {
   const showToast = useToast();
   const [updateMe] = useUpdateMeMutation();

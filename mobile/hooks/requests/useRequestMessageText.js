@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../useFormatters';
 import { useMe } from '../useMe';
 
-/** Returns a function that words a `request_*` or `pickup_*` system message. */
+/** Returns a function that formats a `request_*` or `pickup_*` system message. */
 export function useRequestMessageText() {
   const { t } = useTranslation();
   const { formatFirstName } = useFormatters();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getListItems } from '../../services/api/api';
 import { useListMatchesInfiniteQuery } from '../../services/api/matches';
 
-/** Returns the nearby listings that answer a listing of `kind` and `title`, and a sentence about them. */
+/** Returns the nearby `matches` for a listing of `kind` and `title`, and their `summary` text. */
 export function useMatches({ kind, title }) {
   const { t } = useTranslation();
   const isValidTitle = titleSchema.safeParse(title).success;

@@ -10,7 +10,7 @@ const SEARCH_DEBOUNCE_MS = 200;
 
 const toQueryText = (text) => (countCharacters(text) >= MIN_QUERY_LENGTH ? text.trim() : '');
 
-/** `text` is what the field shows. `queryText` follows it after a pause, and is '' while it is too short. */
+/** `text` is the field's value. `queryText` is its debounced value, or '' below MIN_QUERY_LENGTH. */
 export function useSearchText() {
   const dispatch = useDispatch();
   const [text, setText] = useState('');

@@ -8,7 +8,7 @@ function selectRefusedDraftsByKey({ drafts }) {
   return Object.fromEntries(Object.entries(drafts).filter(([, draft]) => draft.refusal));
 }
 
-/** Returns what the member made that is not on the server: waiting queue items and refused drafts. */
+/** Returns the member's unsent writes: waiting queue items and refused drafts. */
 export function useOutbox() {
   const waitingItems = useQueuedItems(isWaiting);
   const refusedDraftsByKey = useSelector(selectRefusedDraftsByKey, shallowEqual);

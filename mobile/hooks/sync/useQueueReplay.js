@@ -8,7 +8,7 @@ import { useAppForeground } from '../useAppForeground';
 import { useActionListener } from './useActionListener';
 import { useSocketEvent } from './useSocketEvent';
 
-/** Replays the offline queue whenever sending may work again, and tells the member of a refusal. */
+/** Replays the offline queue on reconnect, on foreground and at an interval, and shows each refusal. */
 export function useQueueReplay() {
   const dispatch = useDispatch();
   const showToast = useToast();

@@ -49,7 +49,7 @@ export function useSocketConnection() {
     hasAttemptedBefore.current = true;
   });
 
-  // GET /me tells a revoked token, a suspension and an unreachable server apart.
+  // GET /me distinguishes a revoked token, a suspension and an unreachable server.
   const refetchMe = () => dispatch(api.util.invalidateTags(['Me']));
   useSocketEvent('profile:update', refetchMe);
   useSocketEvent('connect_error', () => {

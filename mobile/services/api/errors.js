@@ -12,7 +12,7 @@ export function createNetworkError() {
   };
 }
 
-/** `body` is not ours when a proxy in front of the server produced the response. */
+/** `body` has no `error` field when a proxy in front of the server produced the response. */
 export function createResponseError(status, body) {
   const {
     error: message = i18n.t('common.serverError'),

@@ -40,15 +40,15 @@ const listingsApi = api.injectEndpoints({
       invalidatesTags: ['Listing', 'Request'],
     }),
     bumpListing: build.mutation({
-      query: (listingId) => ({ method: 'POST', url: `/listings/${listingId}/bump`, data: {} }),
+      query: (listingId) => ({ method: 'POST', url: `/listings/${listingId}/bump` }),
       invalidatesTags: ['Listing'],
     }),
     closeListing: build.mutation({
-      query: (listingId) => ({ method: 'POST', url: `/listings/${listingId}/close`, data: {} }),
+      query: (listingId) => ({ method: 'POST', url: `/listings/${listingId}/close` }),
       invalidatesTags: ['Listing', 'Request', 'Chat'],
     }),
     relistListing: build.mutation({
-      query: (listingId) => ({ method: 'POST', url: `/listings/${listingId}/relist`, data: {} }),
+      query: (listingId) => ({ method: 'POST', url: `/listings/${listingId}/relist` }),
       invalidatesTags: ['Listing'],
     }),
   }),

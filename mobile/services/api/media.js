@@ -16,7 +16,7 @@ export function uploadPhoto(fileName, onProgress) {
         data: form,
         headers: { 'Content-Type': 'multipart/form-data' },
         timeout: UPLOAD_TIMEOUT_MS,
-        onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+        onUploadProgress: ({ progress = 0 }) => onProgress(progress),
       },
       { getState, extra },
     );

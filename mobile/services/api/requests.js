@@ -1,6 +1,6 @@
 import { api, CURSOR_PAGINATION } from './api';
 
-/** All that a change to a request can make stale. */
+/** The tags that a change to a request invalidates. */
 export const EXCHANGE_TAGS = ['Request', 'Chat', 'Message', 'Listing', 'Profile'];
 
 /** Shows a mutation's result on the card at once, ahead of the refetch. */
@@ -41,15 +41,15 @@ const requestsApi = api.injectEndpoints({
       ...UPDATE_OPTIONS,
     }),
     declineRequest: build.mutation({
-      query: ({ id }) => ({ method: 'POST', url: `/requests/${id}/decline`, data: {} }),
+      query: ({ id }) => ({ method: 'POST', url: `/requests/${id}/decline` }),
       ...UPDATE_OPTIONS,
     }),
     cancelRequest: build.mutation({
-      query: ({ id }) => ({ method: 'POST', url: `/requests/${id}/cancel`, data: {} }),
+      query: ({ id }) => ({ method: 'POST', url: `/requests/${id}/cancel` }),
       ...UPDATE_OPTIONS,
     }),
     completeRequest: build.mutation({
-      query: ({ id }) => ({ method: 'POST', url: `/requests/${id}/complete`, data: {} }),
+      query: ({ id }) => ({ method: 'POST', url: `/requests/${id}/complete` }),
       ...UPDATE_OPTIONS,
     }),
     proposePickup: build.mutation({

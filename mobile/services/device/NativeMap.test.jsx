@@ -56,13 +56,18 @@ describe('NativeMap', () => {
     expect(onPress).toHaveBeenCalledTimes(1);
   });
 
+  it('makes a marker with onDragEnd draggable', async () => {
+    await renderReadyMap({ markers: [{ ...MARKER, onDragEnd: jest.fn() }] });
+
+    expect(screen.getByLabelText('Chair')).toHaveProp('draggable', true);
+  });
+
   it('reports where a draggable marker is dropped', async () => {
     const onDragEnd = jest.fn();
     await renderReadyMap({ markers: [{ ...MARKER, onDragEnd }] });
 
     await emitMarkerEvent('dragEnd', { coordinate: { latitude: 41, longitude: -74 } });
 
-    expect(screen.getByLabelText('Chair')).toHaveProp('draggable', true);
     expect(onDragEnd).toHaveBeenCalledWith({ lat: 41, lng: -74 });
   });
 
@@ -92,14 +97,22 @@ describe('NativeMap', () => {
     expect(getNativeView('urlTemplate')).toHaveProp('urlTemplate', tileUrl);
   });
 
-  it('reports a press on the map, but not one that hit a marker', async () => {
+  it('reports a press on the map', async () => {
     const onPress = jest.fn();
     await renderReadyMap({ onPress });
 
     await emitMapEvent('press', { coordinate: NATIVE_POINT });
+
+    expect(onPress).toHaveBeenCalledWith(POINT);
+  });
+
+  it('ignores a map press that hit a marker', async () => {
+    const onPress = jest.fn();
+    await renderReadyMap({ onPress });
+
     await emitMapEvent('press', { coordinate: NATIVE_POINT, action: 'marker-press' });
 
-    expect(onPress.mock.calls).toEqual([[POINT]]);
+    expect(onPress).not.toHaveBeenCalled();
   });
 
   it('reports the region after a pan', async () => {

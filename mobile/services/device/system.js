@@ -4,7 +4,7 @@ import { openSettings, openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { Appearance, Share } from 'react-native';
 
-/** Hand-offs to the operating system and to other apps. */
+/** Calls into the operating system: sharing, the clipboard, URLs, settings and appearance. */
 export const system = {
   // Android ignores the `url` option, so the link is part of the message on both platforms.
   shareLink: ({ message, url }) => Share.share({ message: `${message}\n${url}` }),
