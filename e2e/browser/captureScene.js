@@ -8,6 +8,8 @@ const EXPECTED_MESSAGE_PREFIXES = [
   'Failed to load resource',
   // resetPhone turns Reduce Motion on.
   '[Reanimated] Reduced motion setting is enabled',
+  // gluestack's toast always asks for the native driver, which a browser lacks.
+  'Animated: `useNativeDriver` is not supported',
 ];
 
 function collectConsoleErrors(page) {

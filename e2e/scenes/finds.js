@@ -94,6 +94,11 @@ export const SCENES = {
 
   ...createNetworkScenes('detail', ['/finds'], (tools) => openFind(tools, 'chair')),
 
+  async 'detail-actions'(tools) {
+    await openFind(tools, 'chair');
+    await tools.scrollToText(t('finds.detail.shareCorner'));
+  },
+
   async 'detail-menu'(tools) {
     await openFind(tools, 'chair');
     await tools.press(t('common.more'));

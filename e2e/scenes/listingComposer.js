@@ -54,4 +54,7 @@ export const SCENES = {
 
   edit: (tools) =>
     openComposer(tools, { path: `compose-listing?listingId=${tools.seed.listings.starter.id}` }),
+
+  'edit-gone': (tools) =>
+    openComposer(tools, { path: `compose-listing?listingId=${crypto.randomUUID()}` }),
 };

@@ -47,4 +47,9 @@ export const SCENES = {
     await openApp({ member: seed.members.rosa });
     await press(t('matches.swap.propose'));
   },
+
+  async 'list-offline'(tools) {
+    await openMatches(tools);
+    await tools.goOffline();
+  },
 };

@@ -20,6 +20,7 @@ async function pressAsSteward(tools, ...buttonNames) {
   }
 }
 
+const openAskResponses = (tools) => pressAsSteward(tools, /Restock the fridge/);
 const openMembers = (tools) => pressAsSteward(tools, t('organizations.members.title'));
 
 async function searchNeighbors(tools, searchText) {
@@ -83,7 +84,8 @@ export const SCENES = {
     pressAsSteward(tools, t('common.more'), t('organizations.leave.action')),
   'withdraw-prompt': (tools) => pressAsSteward(tools, t('organizations.asks.joined')),
   'ask-compose': (tools) => pressAsSteward(tools, t('organizations.asks.add')),
-  'ask-responses': (tools) => pressAsSteward(tools, /Restock the fridge/),
+  'ask-responses': openAskResponses,
+  ...createNetworkScenes('ask-responses', ['/org-asks/.+/responses'], openAskResponses),
 
   async 'ask-responses-empty'(tools) {
     await openPage(tools, 'garden', 'amara');
@@ -109,5 +111,18 @@ export const SCENES = {
   async 'add-member-no-match'(tools) {
     await searchNeighbors(tools, 'Zelda');
     await tools.waitForText(t('organizations.members.noMatchTitle'));
+  },
+
+  async 'add-member-error'(tools) {
+    await tools.failRequests('/organizations/.+/member-candidates');
+    await searchNeighbors(tools, 'ju');
+    await tools.waitForText(t('common.loadFailed'));
+  },
+
+  async 'page-sections-error'(tools) {
+    await Promise.all(
+      ['/org-asks', '/events', '/organizations/.+/listings'].map(tools.failRequests),
+    );
+    await openPage(tools);
   },
 };

@@ -67,4 +67,10 @@ export const SCENES = {
     await tools.typeText(t('profiles.form.displayName'), 'Rosa Marín');
     await tools.press(t('common.back'));
   },
+
+  async 'similar-unreachable'(tools) {
+    await openAsRosa(tools, 'profile');
+    await tools.goOffline();
+    await tools.press(t('profiles.similar.title'));
+  },
 };

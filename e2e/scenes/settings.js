@@ -33,4 +33,9 @@ export const SCENES = {
     await tools.press(t('settings.signOut.label'));
     await tools.waitForText(t('settings.signOutLocally.confirm'));
   },
+
+  async 'top-offline'(tools) {
+    await openSettings(tools);
+    await tools.goOffline();
+  },
 };

@@ -67,4 +67,9 @@ export const SCENES = {
   ...createNetworkScenes('confirm', ['/vouch-links'], (tools) =>
     openVouchLink(tools, 'rosa', 'theo'),
   ),
+
+  async 'wait-offline'({ openApp, goOffline, seed }) {
+    await openApp({ member: seed.members.theo, path: 'vouch-wait' });
+    await goOffline();
+  },
 };

@@ -41,7 +41,7 @@ export default function RowCard({ photo, badges, title, caption, trailing, onPre
 }
 
 const createStyles = ({ spacing, radii }) => ({
-  card: { gap: spacing.xs, padding: 10 },
+  card: { gap: spacing.sm, padding: 10 },
   sideBySide: { flexDirection: 'row', alignItems: 'center' },
   button: { flexGrow: 1, flexShrink: 1, minHeight: 80, gap: spacing.md },
   photo: { width: 80, height: 80, borderRadius: radii.input },

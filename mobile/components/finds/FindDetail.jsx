@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useFindActions } from '../../hooks/finds/useFindActions';
+import { useFindSharing } from '../../hooks/finds/useFindSharing';
 import { useAge } from '../../hooks/useAge';
 import { OfflineBanner, PhotoScreen } from '../common';
 import DirectionsButton from '../map/DirectionsButton';
 import DirectionsCard from '../map/DirectionsCard';
-import { Button, Column, Notice, Row, Text } from '../ui';
+import { Button, CardList, Column, MenuRow, Notice, Row, Text } from '../ui';
 import FindToolbar from './FindToolbar';
 import TimeLeftCard from './TimeLeftCard';
 
@@ -12,6 +13,7 @@ export default function FindDetail({ find, onRefresh }) {
   const { t } = useTranslation();
   const age = useAge(find.spottedAt);
   const { confirmButton, goneButton, restoreButton } = useFindActions(find);
+  const { shareCornerAction } = useFindSharing(find);
   const { id, title, cornerLabel, lat, lng } = find;
   const destination = { type: 'find', id, name: title, cornerLabel, lat, lng };
 
@@ -56,6 +58,9 @@ export default function FindDetail({ find, onRefresh }) {
           <Button icon="eye-off-outline" variant="secondary" isCompact fills {...goneButton} />
         </Row>
       )}
+      <CardList>
+        <MenuRow {...shareCornerAction} trailing={null} />
+      </CardList>
     </PhotoScreen>
   );
 }

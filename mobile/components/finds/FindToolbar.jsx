@@ -1,23 +1,13 @@
-import { createCornerPath } from '@stoopside/domain/locationLink';
 import { useTranslation } from 'react-i18next';
+import { useFindSharing } from '../../hooks/finds/useFindSharing';
 import { useSafetyActions } from '../../hooks/safety/useSafetyActions';
-import { useShareLink } from '../../hooks/useShareLink';
 import { MenuButton } from '../modals';
 import { IconButton } from '../ui';
 
 export default function FindToolbar({ find }) {
   const { t } = useTranslation();
-  const { shareLink } = useShareLink();
+  const { shareFind, shareCornerAction } = useFindSharing(find);
   const safetyActions = useSafetyActions({ targetType: 'find', targetId: find.id });
-  const message = [t('finds.detail.shareMessage', { title: find.title }), find.cornerLabel]
-    .filter(Boolean)
-    .join('\n');
-  const shareCornerAction = {
-    icon: 'map-marker-outline',
-    label: t('finds.detail.shareCorner'),
-    detail: t('finds.detail.shareCornerDetail'),
-    onPress: () => shareLink(createCornerPath(find), message),
-  };
 
   return (
     <>
@@ -26,7 +16,7 @@ export default function FindToolbar({ find }) {
           variant="surface"
           icon="share-variant-outline"
           label={t('common.share')}
-          onPress={() => shareLink(`finds/${find.id}`, message)}
+          onPress={shareFind}
         />
       )}
       <MenuButton

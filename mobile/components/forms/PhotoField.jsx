@@ -49,9 +49,13 @@ export default function PhotoField({ control, label, maxCount = MAX_PHOTO_COUNT,
           <Touchable
             aria-label={t('photos.add')}
             onPress={picker.openSheet}
-            style={[styles.tile, styles.add]}
+            style={[styles.tile, styles.add, fieldState.invalid && styles.invalid]}
           >
-            <Icon name="camera-plus-outline" size={28} color="primary" />
+            <Icon
+              name="camera-plus-outline"
+              size={28}
+              color={fieldState.invalid ? 'danger' : 'primary'}
+            />
           </Touchable>
         )}
       </Row>
@@ -70,6 +74,7 @@ const createStyles = ({ colors, spacing, radii }) => ({
     borderStyle: 'dashed',
     borderColor: colors.primary,
   },
+  invalid: { borderColor: colors.danger },
   remove: {
     position: 'absolute',
     top: 0,

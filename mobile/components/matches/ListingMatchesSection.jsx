@@ -21,7 +21,7 @@ export default function ListingMatchesSection({ listing: { kind, title, status }
   }
   return (
     <Column gap="md">
-      <Column>
+      <Column gap="xs">
         <SectionHeader
           title={t('matches.title')}
           action={matches.length > MAX_ROW_COUNT && seeAllAction}

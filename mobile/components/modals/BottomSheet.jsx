@@ -1,11 +1,11 @@
 import { Overlay } from '@gluestack-ui/overlay';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../hooks/useStyles';
+import BottomBar from '../common/BottomBar';
 import { Column, IconButton, Row, Text } from '../ui';
 import Backdrop from './Backdrop';
 import SheetScrollView from './SheetScrollView';
@@ -34,7 +34,7 @@ export default function BottomSheet({ isOpen, title, footer, onClose, children }
         >
           <Animated.View
             entering={SlideInDown.duration(240)}
-            style={[styles.sheet, { paddingBottom: insets.bottom }]}
+            style={[styles.sheet, !footer && { paddingBottom: insets.bottom }]}
           >
             <Row style={styles.header}>
               <Column fills>
@@ -43,7 +43,7 @@ export default function BottomSheet({ isOpen, title, footer, onClose, children }
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </Row>
             <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
-            {footer && <View style={styles.content}>{footer}</View>}
+            {footer && <BottomBar>{footer}</BottomBar>}
           </Animated.View>
         </KeyboardAvoidingView>
       </Backdrop>
@@ -59,6 +59,11 @@ const createStyles = ({ colors, spacing, radii }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
   },
-  header: { paddingTop: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.sm },
-  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  header: {
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+  },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
 });

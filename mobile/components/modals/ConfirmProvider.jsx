@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmContext } from '../../context/ConfirmContext';
 import Dialog from './Dialog';
@@ -9,6 +9,9 @@ export default function ConfirmProvider({ children }) {
     (dialogProps) => new Promise((resolve) => setConfirmation({ dialogProps, resolve })),
     [],
   );
+
+  // A dialog that a newer one replaces, such as a celebration, counts as canceled.
+  useEffect(() => () => confirmation?.resolve(false), [confirmation]);
 
   function handleAnswer(isConfirmed) {
     setConfirmation(null);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStyles } from '../../hooks/useStyles';
 import { useVouchGuard } from '../../hooks/useVouchGuard';
 import { ActionSheet } from '../modals';
-import { IconButton } from '../ui';
+import { IconButton, Photo } from '../ui';
 
 /** The raised button in the middle of the tab bar. */
 export default function PostButton() {
@@ -29,19 +29,19 @@ export default function PostButton() {
         title={t('common.post.title')}
         actions={[
           {
-            icon: 'gift-outline',
+            leading: <Photo illustration="gift" tintId="green" style={styles.tile} />,
             label: t('common.post.give'),
             detail: t('common.post.giveDetail'),
             onPress: () => navigation.navigate('ComposeListing', { kind: 'give' }),
           },
           {
-            icon: 'hand-wave-outline',
+            leading: <Photo illustration="wave" tintId="orange" style={styles.tile} />,
             label: t('common.post.ask'),
             detail: t('common.post.askDetail'),
             onPress: () => navigation.navigate('ComposeListing', { kind: 'ask' }),
           },
           {
-            icon: 'camera-marker-outline',
+            leading: <Photo illustration="chair" tintId="blue" style={styles.tile} />,
             label: t('common.post.find'),
             detail: t('common.post.findDetail'),
             onPress: () => navigation.navigate('ComposeFind'),
@@ -53,7 +53,8 @@ export default function PostButton() {
   );
 }
 
-const createStyles = ({ colors, shadows }) => ({
+const createStyles = ({ colors, radii, shadows }) => ({
+  tile: { width: 60, height: 60, borderRadius: radii.input },
   button: {
     position: 'absolute',
     top: 0,

@@ -45,14 +45,13 @@ export default function FindAlertSettings({ settings, permission, onChange }) {
             label={t('notifications.settings.alertRadius')}
             detail={formatWalkTime(settings.alertRadiusM)}
           />
-          <Column style={styles.choices}>
-            <ChoiceChips
-              label={t('notifications.settings.alertRadius')}
-              options={ALERT_RADII_M.map((value) => ({ value, label: formatDistance(value) }))}
-              value={settings.alertRadiusM}
-              onChange={(alertRadiusM) => onChange({ alertRadiusM })}
-            />
-          </Column>
+          <ChoiceChips
+            fills
+            label={t('notifications.settings.alertRadius')}
+            options={ALERT_RADII_M.map((value) => ({ value, label: formatDistance(value) }))}
+            value={settings.alertRadiusM}
+            onChange={(alertRadiusM) => onChange({ alertRadiusM })}
+          />
         </Column>
       )}
     </CardList>
@@ -61,6 +60,4 @@ export default function FindAlertSettings({ settings, permission, onChange }) {
 
 const createStyles = ({ spacing }) => ({
   radius: { padding: spacing.lg },
-  // Keeps the four chips on one line at the default text size.
-  choices: { marginRight: -spacing.md },
 });

@@ -1,5 +1,6 @@
 import { NOTIFICATION_CATEGORIES } from '@stoopside/domain/notificationTypes';
 import { useTranslation } from 'react-i18next';
+import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useNotificationSettings } from '../../hooks/notifications/useNotificationSettings';
 import { usePushPermission } from '../../hooks/notifications/usePushPermission';
 import { CardList, Notice, SectionHeader, SwitchRow } from '../ui';
@@ -8,18 +9,20 @@ import FindAlertSettings from './FindAlertSettings';
 
 export default function NotificationSettings() {
   const { t } = useTranslation();
+  const { system } = useDeviceServices();
   const permission = usePushPermission();
+  const isDenied = permission.status === 'denied';
   const { settings, updateSettings, setCategoryEnabled } = useNotificationSettings();
 
   return (
     <>
       <SectionHeader title={t('notifications.title')} />
-      {permission.status === 'undetermined' && (
+      {(permission.status === 'undetermined' || isDenied) && (
         <Notice
           icon="bell-ring-outline"
           title={t('notifications.turnOn')}
           message={t('notifications.settings.notAllowedYet')}
-          onPress={permission.requestPermission}
+          onPress={isDenied ? system.openSettings : permission.requestPermission}
         />
       )}
       {permission.status === 'unavailable' && (

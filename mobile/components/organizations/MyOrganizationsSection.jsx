@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { getListItems } from '../../services/api/api';
 import { useListMyOrganizationsQuery } from '../../services/api/organizations';
-import { CardList, Column, MenuRow, SectionHeader } from '../ui';
+import { QueryState } from '../common';
+import { CardList, Column, MenuRow, SectionHeader, SkeletonRows } from '../ui';
 import OrganizationRow from './OrganizationRow';
 
 export default function MyOrganizationsSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data } = useListMyOrganizationsQuery();
+  const query = useListMyOrganizationsQuery();
+  const organizations = getListItems(query.currentData);
+  const hasOrganizations = organizations.length > 0;
   const openDirectory = () => navigation.navigate('Organizations');
 
-  if (!data) {
-    return null;
-  }
-  const hasOrganizations = data.items.length > 0;
   return (
     <Column gap="md">
       <SectionHeader
@@ -22,18 +22,22 @@ export default function MyOrganizationsSection() {
           hasOrganizations && { label: t('organizations.mine.browse'), onPress: openDirectory }
         }
       />
-      {data.items.map((organization) => (
+      {organizations.map((organization) => (
         <OrganizationRow key={organization.id} organization={organization} />
       ))}
       {!hasOrganizations && (
-        <CardList>
-          <MenuRow
-            icon="account-group-outline"
-            label={t('organizations.mine.emptyTitle')}
-            detail={t('organizations.mine.emptyDetail')}
-            onPress={openDirectory}
-          />
-        </CardList>
+        <QueryState isSection query={query} skeleton={<SkeletonRows count={1} />}>
+          {() => (
+            <CardList>
+              <MenuRow
+                icon="account-group-outline"
+                label={t('organizations.mine.emptyTitle')}
+                detail={t('organizations.mine.emptyDetail')}
+                onPress={openDirectory}
+              />
+            </CardList>
+          )}
+        </QueryState>
       )}
     </Column>
   );

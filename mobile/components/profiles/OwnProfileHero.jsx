@@ -21,7 +21,7 @@ export default function OwnProfileHero() {
         {me.displayName}
       </Text>
       <Text variant="caption" color="onHeader">
-        {[`@${me.username}`, formatVoucher(me)].filter(Boolean).join(' · ')}
+        {[`@${me.username}`, formatVoucher(me)].filter(Boolean).join(isLargeText ? '\n' : ' · ')}
       </Text>
     </Column>
   );

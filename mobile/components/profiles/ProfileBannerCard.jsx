@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { getTint } from '../../styles/theme';
 import { Avatar, Card, Column, Icon, Text } from '../ui';
@@ -21,6 +22,7 @@ function getBannerIcon(interests, index) {
 /** A large avatar on a banner drawn from the member's interests. Falsy `details` are skipped. */
 export default function ProfileBannerCard({ profile, title, details, children }) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
 
   return (
     <Card isFlush>
@@ -44,7 +46,7 @@ export default function ProfileBannerCard({ profile, title, details, children })
             {title}
           </Text>
           <Text variant="caption" color="textMuted" isCentered>
-            {details.filter(Boolean).join(' · ')}
+            {details.filter(Boolean).join(isLargeText ? '\n' : ' · ')}
           </Text>
         </Column>
         {children}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { getListItems } from '../../services/api/api';
 import { useListListingRequestsInfiniteQuery } from '../../services/api/requests';
 import { LoadMoreButton, QueryState } from '../common';
-import { CardList, EmptySection, SectionHeader, SkeletonRows } from '../ui';
+import { CardList, Column, EmptySection, SectionHeader, SkeletonRows } from '../ui';
 import RequesterRow from './RequesterRow';
 
 function RequesterList({ query }) {
@@ -25,7 +25,7 @@ export default function ListingRequestsSection({ listing }) {
   return (
     <>
       {listing.status !== 'closed' && (
-        <>
+        <Column gap="md">
           <SectionHeader title={t('requests.list.open')} />
           <QueryState isSection query={openQuery} skeleton={<SkeletonRows count={1} hasAvatars />}>
             {(data) =>
@@ -36,13 +36,13 @@ export default function ListingRequestsSection({ listing }) {
               )
             }
           </QueryState>
-        </>
+        </Column>
       )}
       {getListItems(endedQuery.currentData).length > 0 && (
-        <>
+        <Column gap="md">
           <SectionHeader title={t('requests.list.ended')} />
           <RequesterList query={endedQuery} />
-        </>
+        </Column>
       )}
     </>
   );

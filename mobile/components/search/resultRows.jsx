@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWalkLabel } from '../../hooks/map/useWalkLabel';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useWallClockFormatters } from '../../hooks/useWallClockFormatters';
 import { WEEKDAY_DATE_TIME_FORMAT } from '../../utils/dateFormats';
 import { getEventKindStyle } from '../../utils/events';
 import { getPlacePhoto, PIN_TYPES } from '../../utils/pinTypes';
@@ -34,12 +35,9 @@ export function FindResultRow({ find }) {
 export function EventResultRow({ event }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate } = useFormatters();
+  const { formatFields } = useWallClockFormatters();
   const { icon, illustration } = getEventKindStyle(event.eventKind);
-  const startText = formatDate(event.startsAt, {
-    ...WEEKDAY_DATE_TIME_FORMAT,
-    timeZone: event.timeZone,
-  });
+  const startText = formatFields(event.startsAtLocal, WEEKDAY_DATE_TIME_FORMAT);
 
   return (
     <RowCard

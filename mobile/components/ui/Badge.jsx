@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import Icon from './Icon';
 import Text from './Text';
@@ -9,11 +10,12 @@ import { TONES } from './tones';
 export default function Badge({ label, icon, tone = 'primary', style }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { background, foreground } = TONES[tone];
 
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
-      {icon && <Icon name={icon} size={14} color={foreground} />}
+      {icon && !isLargeText && <Icon name={icon} size={14} color={foreground} />}
       <Text variant="badge" color={foreground} style={styles.label}>
         {label}
       </Text>

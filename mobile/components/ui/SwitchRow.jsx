@@ -32,6 +32,6 @@ export default function SwitchRow({ value, onChange, ...rowProps }) {
 }
 
 const createStyles = () => ({
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   indicator: { pointerEvents: 'none' },
 });
