@@ -1,6 +1,7 @@
 import { Platform, useWindowDimensions } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { spacing } from '../../styles/theme';
 import { Column, IconCircle, Text } from '../ui';
@@ -15,6 +16,7 @@ export default function Toast({ message, tone }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   // gluestack wraps a toast in React Native's SafeAreaView, which has no effect on Android.
   const topInset = Platform.OS === 'android' ? insets.top : 0;
 
@@ -24,7 +26,7 @@ export default function Toast({ message, tone }) {
       entering={FadeInUp.duration(200)}
       style={[styles.toast, { width: width - 2 * spacing.lg, marginTop: topInset + spacing.sm }]}
     >
-      <IconCircle {...ICON_BY_TONE[tone]} />
+      {!isLargeText && <IconCircle {...ICON_BY_TONE[tone]} />}
       <Column fills>
         <Text variant="label">{message}</Text>
       </Column>
