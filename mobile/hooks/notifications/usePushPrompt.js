@@ -8,7 +8,12 @@ import { useActionListener } from '../sync/useActionListener';
 import { usePushPermission } from './usePushPermission';
 
 const HINT_NAME = 'pushPermission';
-const ENDPOINTS_AWAITING_REPLY = ['sendMessage', 'createRequest', 'createListing'];
+const ENDPOINTS_AWAITING_REPLY = [
+  'sendMessage',
+  'createRequest',
+  'createListing',
+  'saveIntroduction',
+];
 
 const isAwaitingReply = (action) =>
   isFulfilled(action) && ENDPOINTS_AWAITING_REPLY.includes(action.meta.arg.endpointName);
