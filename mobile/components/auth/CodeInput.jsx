@@ -10,6 +10,14 @@ export default function CodeInput({ value, isInvalid, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
 
+  function handleChangeText(text) {
+    const digits = text.replace(/\D/g, '');
+    // Digits that are typed, pasted or autofilled after a refused code start a new one.
+    const startsNewCode = isInvalid && digits.length > CODE_LENGTH;
+    const code = startsNewCode ? digits.slice(value.length) : digits;
+    onChange(code.slice(0, CODE_LENGTH));
+  }
+
   return (
     <View>
       <View aria-hidden style={styles.boxes}>
@@ -29,7 +37,7 @@ export default function CodeInput({ value, isInvalid, onChange }) {
       <TextInput
         aria-label={t('auth.code.label')}
         value={value}
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={handleChangeText}
         keyboardType="number-pad"
         autoComplete="one-time-code"
         textContentType="oneTimeCode"

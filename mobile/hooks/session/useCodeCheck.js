@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useSendCodeMutation, useVerifyCodeMutation } from '../../services/api/auth';
-import { isRetryableError } from '../../services/api/errors';
 import { startSession } from '../../store/sessionThunks';
 import { useResendCountdown } from './useResendCountdown';
 
@@ -23,9 +22,6 @@ export function useCodeCheck(email) {
     setErrorMessage(error?.message);
     if (data) {
       await dispatch(startSession(data.token));
-    } else if (!isRetryableError(error)) {
-      // A full field would ignore the next code that is typed, pasted or autofilled.
-      setCode('');
     }
   }
 
