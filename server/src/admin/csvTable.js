@@ -72,8 +72,10 @@ function parseRecords(text, delimiter) {
   }
 }
 
-function describeExtraCells(cells, header) {
-  return cells.slice(header.cells.length).some(Boolean)
+/** An empty extra cell is a trailing delimiter only if every row has it. Otherwise values may have shifted. */
+function describeExtraCells(cells, header, minCellCount) {
+  const isLongerThanOthers = cells.length > Math.max(header.cells.length, minCellCount);
+  return isLongerThanOthers || cells.slice(header.cells.length).some(Boolean)
     ? `Has ${cells.length} cells, but the header has ${header.cells.length}. ` +
         `Put double quotes around a value that contains ${JSON.stringify(header.delimiter)}.`
     : undefined;
@@ -88,14 +90,16 @@ export function parseCsvTable(text, columns) {
   const indexes = findColumnIndexes(header.cells, columns);
   assertColumnsAreUnique(header, indexes);
 
-  return parseRecords(text, header.delimiter)
+  const records = parseRecords(text, header.delimiter)
     .map((cells, rowIndex) => ({ rowIndex, cells: cells.map((cell) => cell.trim()) }))
-    .filter(({ rowIndex, cells }) => rowIndex > header.rowIndex && cells.some(Boolean))
-    .map(({ rowIndex, cells }) => ({
-      label: `Row ${rowIndex + 1}`,
-      values: Object.fromEntries(
-        columns.map(({ name }, index) => [name, cells[indexes[index]] ?? '']),
-      ),
-      error: describeExtraCells(cells, header),
-    }));
+    .filter(({ rowIndex, cells }) => rowIndex > header.rowIndex && cells.some(Boolean));
+  const minCellCount = records.reduce((min, { cells }) => Math.min(min, cells.length), Infinity);
+
+  return records.map(({ rowIndex, cells }) => ({
+    label: `Row ${rowIndex + 1}`,
+    values: Object.fromEntries(
+      columns.map(({ name }, index) => [name, cells[indexes[index]] ?? '']),
+    ),
+    error: describeExtraCells(cells, header, minCellCount),
+  }));
 }

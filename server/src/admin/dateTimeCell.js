@@ -31,7 +31,10 @@ const CELL_PARTS = new RegExp(
 );
 
 // Outside the ISO form, 10:00-12:00 is more likely a range than a time with an offset.
-const TIME_RANGE = /(?:^|\s)\d{1,2}(?:[:h.]\d\d)?\s?(?:[ap]\.?\s?m\.?\s?)?-\d\d(?::\d\d)?$/i;
+const TIME_RANGE =
+  /(?:^|\s)(?:\d{1,2}(?:[:h.]\d\d)?|\d:\d\d:\d\d)\s?(?:[ap]\.?\s?m\.?\s?)?-\d\d(?::\d\d)?$/i;
+
+const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 
 const UNREADABLE = { error: 'Must be a date with its year and a time, such as 2027-03-14 18:30.' };
 
@@ -48,7 +51,7 @@ function normalizeCell(cell) {
 
 function normalizeDate(dateText) {
   return dateText
-    .replace(/^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/, '')
+    .replace(WEEKDAY, '')
     .replace(/(?<=\d)(?:st|nd|rd|th)\b|\b(?:at|of|de|a las?)\b/g, '')
     .replace(/\bsept\b/, 'sep')
     .replace(/[\s,./@–-]+/g, ' ')
@@ -87,6 +90,15 @@ function readOffset(offsetText = '') {
     .replace(/^([+-]\d\d):?(\d\d)?$/, (match, hours, minutes = '00') => `${hours}:${minutes}`);
 }
 
+/** Returns an error message if `dateText` starts with a weekday on which `date` does not fall. */
+function describeWrongWeekday(dateText, date) {
+  const writtenWeekday = dateText.match(WEEKDAY)?.[1] ?? '';
+  const actualWeekday = format(parse(date, 'yyyy-MM-dd', REFERENCE_DATE), 'EEEE');
+  return actualWeekday.toLowerCase().startsWith(writtenWeekday)
+    ? undefined
+    : `The weekday does not match the date: ${date} is a ${actualWeekday}.`;
+}
+
 function readSerialNumber(cell) {
   const minuteCount = Math.round((Number(cell.replace(',', '.')) * DAY_MS) / MINUTE_MS);
   return addToWallClock(SPREADSHEET_EPOCH, minuteCount * MINUTE_MS);
@@ -118,7 +130,9 @@ export function parseDateTimeCell(cell, { dateOrder, defaultDate } = {}) {
     };
   }
   const time = readTime(timeText);
-  return dates[0] && time
-    ? { isoText: `${dates[0]}T${time}${readOffset(offsetText)}` }
-    : UNREADABLE;
+  if (!dates[0] || !time) {
+    return UNREADABLE;
+  }
+  const error = describeWrongWeekday(dateText, dates[0]);
+  return error ? { error } : { isoText: `${dates[0]}T${time}${readOffset(offsetText)}` };
 }

@@ -50,9 +50,14 @@ describe('parseDateTimeCell', () => {
     '2027-03-14 10am-12',
     '2027-03-14 9:30 a.m.-11:00',
     '2027-03-14 9h30-11',
+    '2027-03-14 9:30:00-11:00',
     '1927-03-14 10:00',
   ])('refuses %j', (cell) => {
     expect(parseDateTimeCell(cell).error).toMatch(/^Must be a date/);
+  });
+
+  it('refuses a weekday that does not match the date', () => {
+    expect(parseDateTimeCell('Sat, March 14, 2027 10am').error).toContain('2027-03-14 is a Sunday');
   });
 
   it('names both readings of an ambiguous date', () => {

@@ -52,6 +52,12 @@ describe('a CSV file of places', () => {
     );
   });
 
+  it('refuses a shifted row whose extra cell is empty', () => {
+    const text = `${HEADER}\nElm,shelf,41.87,-87.61,\nOak,shelf,41,88,-87.62,`;
+
+    expect(() => parsePlaceFile(text)).toThrow('Row 3: Has 6 cells');
+  });
+
   it('refuses the coordinates 0, 0', () => {
     expect(() => parsePlaceFile(`${HEADER}\nOak,shelf,0,0,`)).toThrow('Row 2, column lat');
   });
