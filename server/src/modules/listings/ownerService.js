@@ -5,7 +5,7 @@ import { ApiError } from '../../errors.js';
 import { parseInput } from '../../http/validation.js';
 import { enqueueListingMatching } from '../matches/enqueueMatching.js';
 import { assertOwnUploads } from '../media/service.js';
-import { assertOrgMember } from '../organizations/access.js';
+import { assertOrgMember, lockMembership } from '../organizations/access.js';
 import * as queries from './ownerQueries.js';
 import { getListing } from './service.js';
 
@@ -48,6 +48,9 @@ async function assertEditAllowed(transaction, viewer, listing, editedListing) {
 
 export function updateListing(context, viewer, listingId, changes) {
   return runInTransaction(context, async (transaction) => {
+    if (changes.orgId) {
+      await lockMembership(transaction, viewer.id, changes.orgId);
+    }
     const listing = await lockOwnListing(transaction, viewer, listingId);
     const editedListing = parseInput(createListingSchema, { ...listing, ...changes });
     await assertEditAllowed(transaction, viewer, listing, editedListing);

@@ -6,7 +6,7 @@ import { requireFound } from '../../errors.js';
 import { runIdempotentCreate } from '../../idempotentCreate.js';
 import { enqueueListingMatching } from '../matches/enqueueMatching.js';
 import { assertOwnUploads } from '../media/service.js';
-import { assertOrgMember } from '../organizations/access.js';
+import { assertOrgMember, lockMembership } from '../organizations/access.js';
 import { assertHasHome, getBrowseArea } from '../profiles/browseArea.js';
 import * as queries from './queries.js';
 
@@ -22,6 +22,7 @@ async function storeListing(transaction, viewer, listing) {
   const { db, clock } = transaction;
   assertHasHome(viewer);
   if (listing.orgId) {
+    await lockMembership(transaction, viewer.id, listing.orgId);
     await assertOrgMember(transaction, viewer, listing.orgId);
   }
   const insertedCount = await queries.insertListing(db, listing, clock.now());

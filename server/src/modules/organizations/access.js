@@ -1,4 +1,5 @@
 import { ApiError } from '../../errors.js';
+import { lockProfilesShared } from '../profiles/locks.js';
 import { selectMembership } from './memberQueries.js';
 import { lockOrganization } from './queries.js';
 
@@ -9,6 +10,12 @@ export async function assertOrgMember({ db }, viewer, orgId) {
     throw new ApiError(403, 'not_org_member');
   }
   return membership;
+}
+
+/** Makes the member's removal wait for this transaction. Call it before locking a listing. */
+export async function lockMembership(transaction, profileId, orgId) {
+  await lockProfilesShared(transaction, [profileId]);
+  await lockOrganization(transaction.db, orgId);
 }
 
 export function assertSteward(isSteward) {

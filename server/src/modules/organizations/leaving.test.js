@@ -171,4 +171,15 @@ describe("a former member's listing", () => {
 
     expect((await owner.api.get(`/listings/${listing.id}`)).body.orgName).toBe(expectedOrgName);
   });
+
+  it("is not on the organization's page if it was posted during the removal", async () => {
+    const organization = await createOrganization(server);
+    const owner = await createOrgMember(server, organization);
+    const fields = { kind: 'give', category: 'good', title: 'Oak chair', orgId: organization.id };
+
+    await Promise.all([owner.api.post('/listings', fields), removeMember(organization, owner)]);
+
+    const page = await organization.steward.api.get(`/organizations/${organization.id}/listings`);
+    expect(page.body.items).toEqual([]);
+  });
 });
