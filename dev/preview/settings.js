@@ -2,7 +2,8 @@ const STORAGE_KEY = 'previewSettings';
 
 /**
  * The preview's query parameters, kept for the life of the browser tab:
- * `api` (server URL), `fontScale`, `map=off`, and `denied` (a list of camera, location, notifications).
+ * `api` (server URL), `fontScale`, `map=off`, and `denied` (a list of camera, location,
+ * preciseLocation and notifications).
  */
 export const settings = {
   api: process.env.EXPO_PUBLIC_API_URL,

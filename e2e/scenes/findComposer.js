@@ -10,6 +10,7 @@ async function openComposerWithPhoto({ openApp, seed, choosePhoto, typeText }, s
 export const SCENES = {
   filled: openComposerWithPhoto,
   'location-denied': (tools) => openComposerWithPhoto(tools, { denied: 'location' }),
+  'location-approximate': (tools) => openComposerWithPhoto(tools, { denied: 'preciseLocation' }),
   'without-map': (tools) => openComposerWithPhoto(tools, { map: 'off' }),
 
   async 'camera-denied'({ openApp, seed, press }) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../context/DeviceServicesContext';
 import { useCornerPicker } from '../../hooks/map/useCornerPicker';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../hooks/useStyles';
 import { Button, Card, Column, FieldError, FieldLabel, IconButton, Notice, Row, Text } from '../ui';
 import CornerLabelInput from './CornerLabelInput';
@@ -23,6 +24,7 @@ export default function CornerPicker({
 }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { isMapAvailable, system } = useDeviceServices();
   const { gpsStatus, locateCorner, moveCorner, changeLabel } = useCornerPicker({
     value,
@@ -30,6 +32,14 @@ export default function CornerPicker({
     shouldLocate,
   });
   const isLocating = gpsStatus === 'locating';
+  const showsName = hasName && Boolean(value);
+  const isGpsButtonInline = showsName && !isLargeText;
+  const gpsButtonProps = {
+    icon: 'crosshairs-gps',
+    variant: 'secondary',
+    label: t('map.useMyLocation'),
+    onPress: locateCorner,
+  };
   const mapInstruction = value ? t('map.corner.moveHint') : t('map.corner.chooseHint');
   const caption = [isMapAvailable && mapInstruction, hint].filter(Boolean).join(' ');
 
@@ -54,27 +64,13 @@ export default function CornerPicker({
       <Card isFlush>
         {isMapAvailable && <CornerMap corner={value} pinIcon={pinIcon} onMove={moveCorner} />}
         <Column gap="sm" style={styles.details}>
-          {value && hasName ? (
-            <Row stacksOnLargeText>
+          {showsName && (
+            <Row>
               <CornerLabelInput value={value.label} onChangeText={changeLabel} />
-              <IconButton
-                icon="crosshairs-gps"
-                variant="secondary"
-                label={t('map.useMyLocation')}
-                isDisabled={isLocating}
-                onPress={locateCorner}
-              />
+              {isGpsButtonInline && <IconButton isDisabled={isLocating} {...gpsButtonProps} />}
             </Row>
-          ) : (
-            <Button
-              icon="crosshairs-gps"
-              variant="secondary"
-              isCompact
-              label={t('map.useMyLocation')}
-              isLoading={isLocating}
-              onPress={locateCorner}
-            />
           )}
+          {!isGpsButtonInline && <Button isCompact isLoading={isLocating} {...gpsButtonProps} />}
           {caption ? (
             <Text variant="caption" color="textMuted">
               {caption}

@@ -37,7 +37,7 @@ export default function FloatingTabBar({ state, descriptors, navigation, insets 
     >
       <LinearGradient
         colors={[colors.backgroundTransparent, colors.background]}
-        locations={[0.2, 0.8]}
+        locations={[0, 0.35]}
         style={styles.fade}
       />
       <View style={styles.bar}>
