@@ -24,7 +24,7 @@ const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// o
 
 const databaseVariablesSchema = z.object({
   DATABASE_URL: z.string('must be a postgres:// URL').regex(/^postgres(ql)?:\/\//),
-  DATABASE_POOL_SIZE: z.coerce.number('must be an integer of 2 or more').int().min(2).default(16),
+  DATABASE_POOL_SIZE: z.coerce.number('must be an integer of 2 or more').int().min(2).default(8),
 });
 
 const serverVariablesSchema = databaseVariablesSchema.extend({

@@ -72,13 +72,16 @@ const QUERY_BY_SECTION_NAME = {
 
 export const EXPORT_SECTION_NAMES = Object.keys(QUERY_BY_SECTION_NAME);
 
-/** Resolves to an object with the rows of each section. One statement reads them from one snapshot. */
-export function selectExportSections(db, profileId) {
+/** Resolves to `{ json }`, the text of the export. One statement reads every section from one snapshot. */
+export function selectExportJson(db, profileId, { profileJson, now }) {
   const columns = EXPORT_SECTION_NAMES.map(
     (sectionName) => sql`(
       SELECT coalesce(json_agg(section), '[]')
       FROM (${QUERY_BY_SECTION_NAME[sectionName](profileId)} ORDER BY "createdAt") section
     ) AS "${raw(sectionName)}"`,
   );
-  return db.queryRow(sql`SELECT ${join(columns)}`);
+  return db.queryRow(sql`
+    SELECT row_to_json(account)::text AS json FROM (
+      SELECT to_iso_string(${now}) AS "exportedAt", ${profileJson}::json AS profile, ${join(columns)}
+    ) account`);
 }

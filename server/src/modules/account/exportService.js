@@ -1,8 +1,15 @@
+import { compileSerializer } from '../../http/serialization.js';
+import { ownProfileSchema } from '../profiles/schemas.js';
 import { getOwnProfile } from '../profiles/service.js';
-import { selectExportSections } from './exportQueries.js';
+import { selectExportJson } from './exportQueries.js';
 
+const serializeProfile = compileSerializer({ schema: ownProfileSchema });
+
+/** Resolves to JSON text. An export has no size limit, so the server never parses it into objects. */
 export async function exportAccount(context, viewer) {
-  const profile = await getOwnProfile(context, viewer);
-  const sections = await selectExportSections(context.db, viewer.id);
-  return { exportedAt: context.clock.now(), profile, ...sections };
+  const { json } = await selectExportJson(context.db, viewer.id, {
+    profileJson: serializeProfile(await getOwnProfile(context, viewer)),
+    now: context.clock.now(),
+  });
+  return json;
 }

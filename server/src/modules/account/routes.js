@@ -17,7 +17,9 @@ export function registerAccountRoutes(app, context) {
   app.get('/me/export', {
     config: { access: 'suspended' },
     schema: { summary: 'Export your data', response: { 200: accountExportSchema } },
-    handler: ({ viewer }) => exportAccount(context, viewer),
+    async handler({ viewer }, reply) {
+      return reply.type('application/json').send(await exportAccount(context, viewer));
+    },
   });
 
   app.register(registerDeletionPageRoutes, { context });

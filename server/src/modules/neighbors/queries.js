@@ -23,8 +23,8 @@ function isRankedAfterCursor(cursor) {
 // Reads only profiles_discoverable_index. OFFSET 0 keeps the caller's conditions out of this
 // subquery, so distances are computed only for as many of the best matches as a page needs.
 function selectCandidatesBySharedCount(viewer, area) {
-  const sharedCount = sql`
-    bit_count(interest_mask & (SELECT get_interest_mask(${viewer.interests})))::integer`;
+  const viewerMask = sql`(SELECT interest_mask FROM profiles WHERE id = ${viewer.id})`;
+  const sharedCount = sql`bit_count(profile.interest_mask & ${viewerMask})::integer`;
   return sql`
     SELECT id, public_lat, public_lng, ${sharedCount} AS shared_count
     FROM profiles profile

@@ -18,7 +18,8 @@ export function formatNotification({ type, actor, params, messageBody, messageCo
     title: params.title ?? '',
     query: params.query ?? '',
     text,
-    count: messageCount ?? 1,
+    // Without a count, i18next skips its lookup of plural keys.
+    count: messageCount ?? undefined,
     // Selects the key `body_withText`, for a type that has one.
     context: text ? 'withText' : undefined,
   };

@@ -25,7 +25,9 @@ export async function createNotifications(transaction, notification) {
 
 export async function listNotifications({ db }, viewer, query) {
   const rows = await queries.selectNotifications(db, viewer.id, query);
-  const notifications = rows.map((row) => ({ ...row, ...formatNotification(row, viewer.locale) }));
+  const notifications = rows.map((row) =>
+    Object.assign(row, formatNotification(row, viewer.locale)),
+  );
   return createPage(notifications, query.limit, ({ createdAt, id }) => [createdAt, id]);
 }
 

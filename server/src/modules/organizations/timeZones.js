@@ -1,14 +1,23 @@
 import { tzOffset } from '@date-fns/tz';
 import { addDuration, DAY_MS, MINUTE_MS } from '@stoopside/domain/durations';
 import { formatWallClock, parseWallClock } from '@stoopside/domain/wallClock';
+import { LRUCache } from 'lru-cache';
 
 const TIME_WITH_OFFSET = /T.*[Z+-]/;
 
 const getOffsetMs = (timeZone, instant) => tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
 
+// Intl is slow, and every member of a neighborhood reads the times of the same events.
+const wallClockCache = new LRUCache({
+  max: 10_000,
+  memoMethod: (key, staleValue, { context: { instant, timeZone } }) =>
+    formatWallClock(addDuration(instant, getOffsetMs(timeZone, instant))),
+});
+
 /** Returns what a clock in `timeZone` shows at `instant`, as 'YYYY-MM-DDTHH:mm'. */
 export function convertToWallClock(instant, timeZone) {
-  return formatWallClock(addDuration(instant, getOffsetMs(timeZone, instant)));
+  const key = `${timeZone} ${new Date(instant).getTime()}`;
+  return wallClockCache.memo(key, { context: { instant, timeZone } });
 }
 
 /**
