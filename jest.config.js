@@ -72,7 +72,7 @@ export default {
     createProject('android', androidPreset, ANDROID_TESTS),
   ],
   maxWorkers: TEST_WORKER_COUNT,
-  // A worker grows with each file, and replacing it costs about as much as three files.
+  // A worker grows with each file, and its replacement has to load Babel and the server again.
   workerIdleMemoryLimit: '1500MB',
   // Freeing that heap takes longer than the default 500 ms.
   workerGracefulExitTimeout: 10_000,

@@ -2,6 +2,7 @@ import { defineConfig } from 'vitest/config';
 import { TEST_WORKER_COUNT } from './dev/testing/workerCount.js';
 
 const S3_TESTS = 'server/src/adapters/s3MediaStore.test.js';
+const PRODUCTION_MODULE_PATTERN = /\/(server|domain)\/src\/.*(?<!\.test)\.js$/;
 
 export default defineConfig({
   test: {
@@ -19,6 +20,8 @@ export default defineConfig({
           exclude: ['**/node_modules/**', S3_TESTS],
           // Loading the server's modules takes longer than most test files do.
           isolate: false,
+          // Node imports these itself, as in production, and Vite does not transform them.
+          server: { deps: { external: [PRODUCTION_MODULE_PATTERN] } },
           globalSetup: 'dev/testing/vitestGlobalSetup.js',
         },
       },

@@ -98,7 +98,10 @@ function getSize(element, axis) {
     : getIntrinsicSize(element, axis);
 }
 
-/** Returns the `{ width, height }` of a host element, in points. */
+/** Returns the `{ width, height }` of a host element, in whole points. */
 export function estimateSize(element) {
-  return { width: getSize(element, WIDTH), height: getSize(element, HEIGHT) };
+  return {
+    width: Math.round(getSize(element, WIDTH)),
+    height: Math.round(getSize(element, HEIGHT)),
+  };
 }
