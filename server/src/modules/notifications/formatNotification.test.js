@@ -4,14 +4,14 @@ import { describe, expect, it } from 'vitest';
 import { formatNotification } from './formatNotification.js';
 
 const formatMessage = (messageBody) =>
-  formatNotification({ type: 'message', params: {}, messageBody }, 'en');
+  formatNotification({ type: 'message', params: {}, messageBody, messageCount: 1 }, 'en');
 
 describe('formatNotification', () => {
   it.each(LOCALES)('resolves every placeholder of every type in %s', (locale) => {
     const params = { title: 'Oak chair', query: 'chair', text: 'Thanks' };
 
     const texts = Object.keys(NOTIFICATION_CATEGORY_BY_TYPE).flatMap((type) =>
-      Object.values(formatNotification({ type, params }, locale)),
+      Object.values(formatNotification({ type, params, messageCount: 1 }, locale)),
     );
 
     expect(texts.filter((text) => text === '' || text.includes('{{'))).toEqual([]);
