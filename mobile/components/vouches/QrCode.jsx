@@ -1,36 +1,16 @@
 import { create } from 'qrcode';
-import { View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
 
-/** Lists each horizontal run of dark modules as `{ row, column, length }`, counted in modules. */
-function listDarkRuns({ data, size }) {
-  const rows = Array.from({ length: size }, (_, row) =>
-    data.slice(row * size, (row + 1) * size).join(''),
-  );
-  return rows.flatMap((bits, row) =>
-    Array.from(bits.matchAll(/1+/g), (run) => ({ row, column: run.index, length: run[0].length })),
-  );
-}
-
-// Drawn with views, since nothing else in the app needs an SVG library.
+// react-native-qrcode-svg draws the same, but adds a CSS parser of about 0.5 MB to the bundle.
 export default function QrCode({ value, size, color }) {
-  const { modules } = create(value);
-  const moduleSize = size / modules.size;
+  const { data: modules, size: columnCount } = create(value).modules;
+  const squares = Array.from(modules, (isDark, index) =>
+    isDark ? `M${index % columnCount} ${Math.floor(index / columnCount)}h1v1h-1z` : '',
+  );
 
   return (
-    <View style={{ width: size, height: size }}>
-      {listDarkRuns(modules).map(({ row, column, length }) => (
-        <View
-          key={`${row}:${column}`}
-          style={{
-            position: 'absolute',
-            top: row * moduleSize,
-            left: column * moduleSize,
-            width: length * moduleSize,
-            height: moduleSize,
-            backgroundColor: color,
-          }}
-        />
-      ))}
-    </View>
+    <Svg width={size} height={size} viewBox={`0 0 ${columnCount} ${columnCount}`}>
+      <Path d={squares.join('')} fill={color} />
+    </Svg>
   );
 }
