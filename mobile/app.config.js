@@ -30,7 +30,7 @@ const config = {
   name: 'Stoopside',
   slug: 'stoopside',
   scheme: 'stoopside',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -74,4 +74,11 @@ describe('the app source', () => {
       listUnknownNames(/(allowFontScaling|maxFontSizeMultiplier|adjustsFontSizeToFit)/g, []),
     ).toEqual([expect.stringContaining('Avatar.jsx')]);
   });
+
+  // Reanimated follows the system setting by default. React Native's own animations never do.
+  it('has no animation that ignores Reduce Motion', () => {
+    const pattern = /(ReduceMotion\.Never|LayoutAnimation|Animated\.(?:timing|spring|decay))/g;
+
+    expect(listUnknownNames(pattern, [])).toEqual([]);
+  });
 });
