@@ -14,6 +14,9 @@ const TINTS = {
   yellow: '#FFF0B3',
 };
 
+// Concurrent seeds share one load, so that none reads a file that another is still writing.
+const pendingPhotosByName = new Map();
+
 async function renderSamplePhoto(emojiName, tintName) {
   // Imported on a cache miss only, because the file is about 100 MB.
   const { default: emojiSet } = await import('@iconify-json/fluent-emoji/icons.json', {
@@ -32,12 +35,20 @@ async function renderSamplePhoto(emojiName, tintName) {
   return sharp(Buffer.from(svg)).jpeg({ quality: 92 }).toBuffer();
 }
 
-/** Uploads a Fluent Emoji on a tint as `owner`, and resolves to the photo's URL. */
-export async function uploadSamplePhoto(owner, emojiName, tintName) {
+async function loadSamplePhoto(emojiName, tintName) {
   const cacheFile = new URL(`${emojiName}-${tintName}.jpg`, CACHE_DIRECTORY);
   if (!existsSync(cacheFile)) {
     await mkdir(CACHE_DIRECTORY, { recursive: true });
     await writeFile(cacheFile, await renderSamplePhoto(emojiName, tintName));
   }
-  return createUpload(owner, await readFile(cacheFile));
+  return readFile(cacheFile);
+}
+
+/** Uploads a Fluent Emoji on a tint as `owner`, and resolves to the photo's URL. */
+export async function uploadSamplePhoto(owner, emojiName, tintName) {
+  const name = `${emojiName}-${tintName}`;
+  if (!pendingPhotosByName.has(name)) {
+    pendingPhotosByName.set(name, loadSamplePhoto(emojiName, tintName));
+  }
+  return createUpload(owner, await pendingPhotosByName.get(name));
 }
