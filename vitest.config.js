@@ -8,7 +8,7 @@ export default defineConfig({
   test: {
     maxWorkers: TEST_WORKER_COUNT,
     restoreMocks: true,
-    // Lint and the bundle export share the cores, and a timeout only has to catch a hang.
+    // The workers share the cores, and a timeout only has to catch a hang.
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [
@@ -25,14 +25,8 @@ export default defineConfig({
           globalSetup: 'dev/testing/vitestGlobalSetup.js',
         },
       },
-      {
-        extends: true,
-        test: {
-          name: 'release',
-          include: ['e2e/release/*.test.js'],
-          fileParallelism: false,
-        },
-      },
+      { extends: true, test: { name: 'release', include: ['e2e/release/appConfig.test.js'] } },
+      { extends: true, test: { name: 'bundles', include: ['e2e/release/bundles.test.js'] } },
       { extends: true, test: { name: 's3', include: [S3_TESTS] } },
     ],
   },

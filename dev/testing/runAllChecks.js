@@ -1,4 +1,4 @@
-// `npm test`. Lint and the bundle export each use one core, so they run beside the other stages.
+// `npm test`. Lint and the release checks each use one core, so they run beside the other stages.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
