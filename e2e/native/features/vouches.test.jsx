@@ -5,7 +5,7 @@ import {
 import { createVouch, exhaustVouchQuota } from '@stoopside/dev/testing/factories/vouches';
 import { screen } from '@testing-library/react-native';
 import { press, signInWithCode, typeText } from '../support/actions';
-import { waitForServerSocket } from '../support/serverState';
+import { blockSocketHandshakes, waitForServerSocket } from '../support/serverState';
 import { setUpTestApp } from '../support/testApp';
 
 const { server, phone } = setUpTestApp();
@@ -29,6 +29,20 @@ describe('waiting for a vouch', () => {
     await createVouch(server, { newMember });
 
     await phone.returnFromBackground();
+
+    expect(await screen.findByText("You're in!")).toBeOnTheScreen();
+  });
+
+  it('celebrates a vouch that arrived before the socket first connected', async () => {
+    const newMember = await createPendingProfile(server);
+    const releaseSockets = blockSocketHandshakes(server);
+    await phone.launchApp({ member: newMember });
+    await screen.findByText('No more cards nearby — post a Give or Ask.');
+    await createVouch(server, { newMember });
+    // The vouch's socket event passes through PostgreSQL after the response.
+    await server.waitUntilIdle();
+
+    releaseSockets();
 
     expect(await screen.findByText("You're in!")).toBeOnTheScreen();
   });

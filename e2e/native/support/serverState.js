@@ -29,3 +29,13 @@ export function waitForServerSocket(server) {
     return [...sockets.values()][0];
   });
 }
+
+/** Delays every socket connection until the returned function is called. */
+export function blockSocketHandshakes(server) {
+  let releaseSockets;
+  const release = new Promise((resolve) => {
+    releaseSockets = resolve;
+  });
+  server.context.io.use((socket, next) => release.then(next));
+  return () => releaseSockets();
+}

@@ -23,7 +23,7 @@ export default function OfflineBanner({ style }) {
         <Notice
           icon="cloud-off-outline"
           title={t('offline.title')}
-          message={count > 0 ? t('offline.willSend', { count }) : t('offline.showingSaved')}
+          message={count > 0 ? t('offline.willSend', { count }) : t('offline.willUpdate')}
           onPress={count > 0 ? openOutbox : undefined}
         />
       )}

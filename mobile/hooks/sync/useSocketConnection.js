@@ -42,10 +42,9 @@ export function useSocketConnection() {
   });
 
   useSocketEvent('connect', () => {
-    // Events emitted while the socket was down are lost. The first attempt coincides with the first fetch.
-    if (hasAttemptedBefore.current) {
-      dispatch(api.util.invalidateTags(ALL_TAGS));
-    }
+    // Events emitted while the socket was down are lost. The first attempt coincides with the first
+    // fetch, so it refetches only the profile, which no screen reloads after a missed vouch.
+    dispatch(api.util.invalidateTags(hasAttemptedBefore.current ? ALL_TAGS : ['Me']));
     hasAttemptedBefore.current = true;
   });
 
