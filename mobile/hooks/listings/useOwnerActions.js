@@ -10,8 +10,6 @@ import { useConfirmedMutation } from '../useConfirmedMutation';
 import { useFormatters } from '../useFormatters';
 import { useMutationRunner } from '../useMutationRunner';
 
-const NEXT_BUMP_FORMAT = { weekday: 'long', hour: 'numeric', minute: '2-digit' };
-
 /** The owner's actions on a listing. `bumpListing` and `closeListing` resolve to whether they succeeded. */
 export function useOwnerActions(listingId) {
   const { t } = useTranslation();
@@ -29,8 +27,10 @@ export function useOwnerActions(listingId) {
     if (!error) {
       showToast(t('listings.bump.done'));
     } else if (error.code === 'bump_too_soon') {
-      const time = formatDate(error.details.nextAllowedAt, NEXT_BUMP_FORMAT);
-      showToast(t('listings.bump.tooSoon', { time }), 'info');
+      const { nextAllowedAt } = error.details;
+      const weekday = formatDate(nextAllowedAt, { weekday: 'long' });
+      const time = formatDate(nextAllowedAt, { hour: 'numeric', minute: '2-digit' });
+      showToast(t('listings.bump.tooSoon', { weekday, time }), 'info');
     } else {
       showToast(error.message, 'error');
     }
