@@ -10,8 +10,17 @@ function sleepSync(durationMs) {
   Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, durationMs);
 }
 
-/** A recursive `mkdirSync` returns a path only if it created the directory. */
-const tryAcquireLock = (lockPath) => Boolean(mkdirSync(lockPath, { recursive: true }));
+function tryAcquireLock(lockPath) {
+  try {
+    writeFileSync(lockPath, '', { flag: 'wx' });
+    return true;
+  } catch (error) {
+    if (error.code === 'EEXIST') {
+      return false;
+    }
+    throw error;
+  }
+}
 
 function waitForEntryOrLock(entryPath, lockPath) {
   const deadlineMs = Date.now() + LOCK_TIMEOUT_MS;
@@ -31,13 +40,14 @@ export function getOrComputeEntry(cacheDirectory, key, computeValue) {
   const entryPath = join(cacheDirectory, `${key}.json`);
   const lockPath = join(cacheDirectory, `${key}.lock`);
 
+  mkdirSync(cacheDirectory, { recursive: true });
   waitForEntryOrLock(entryPath, lockPath);
   try {
     if (!existsSync(entryPath)) {
       writeFileAtomically(entryPath, JSON.stringify(computeValue()));
     }
   } finally {
-    rmSync(lockPath, { recursive: true, force: true });
+    rmSync(lockPath, { force: true });
   }
   return JSON.parse(readFileSync(entryPath, 'utf8'));
 }
