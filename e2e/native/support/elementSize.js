@@ -98,10 +98,7 @@ function getSize(element, axis) {
     : getIntrinsicSize(element, axis);
 }
 
-/** Returns the `{ width, height }` of a host element, in whole points. */
+/** Returns the `{ width, height }` of a host element, in points. */
 export function estimateSize(element) {
-  return {
-    width: Math.round(getSize(element, WIDTH)),
-    height: Math.round(getSize(element, HEIGHT)),
-  };
+  return { width: getSize(element, WIDTH), height: getSize(element, HEIGHT) };
 }
