@@ -1,4 +1,5 @@
 import { parseWallClock } from '@stoopside/domain/wallClock';
+import { TIME_FORMAT } from '../utils/dateFormats';
 import { useFormatters } from './useFormatters';
 import { useNow } from './useNow';
 
@@ -25,7 +26,7 @@ export function useWallClockFormatters() {
 
   function formatTime(wallClock) {
     // A no-break space keeps AM or PM on the line of its digits.
-    return formatFields(wallClock, { hour: 'numeric', minute: '2-digit' }).replace(/ /g, '\u00a0');
+    return formatFields(wallClock, TIME_FORMAT).replace(/ /g, '\u00a0');
   }
 
   return { formatFields, formatDay, formatTime };

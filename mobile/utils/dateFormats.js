@@ -13,3 +13,6 @@ export const WEEKDAY_DATE_TIME_FORMAT = { weekday: 'short', ...DATE_TIME_FORMAT 
 
 /** "Jan 2027" */
 export const MONTH_FORMAT = { month: 'short', year: 'numeric' };
+
+/** "5:30 PM" */
+export const TIME_FORMAT = { hour: 'numeric', minute: '2-digit' };

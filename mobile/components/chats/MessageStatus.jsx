@@ -4,6 +4,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useStyles } from '../../hooks/useStyles';
 import { sendResourceItems } from '../../store/offlineQueueThunks';
 import { MIN_TARGET_SIZE } from '../../styles/theme';
+import { TIME_FORMAT } from '../../utils/dateFormats';
 import { Icon, Text, Touchable } from '../ui';
 
 export default function MessageStatus({ message: { queueItem, createdAt }, isSeen }) {
@@ -27,7 +28,7 @@ export default function MessageStatus({ message: { queueItem, createdAt }, isSee
     );
   }
 
-  const time = formatDate(createdAt, { hour: 'numeric', minute: '2-digit' });
+  const time = formatDate(createdAt, TIME_FORMAT);
   const storedLabel = isSeen ? t('chats.message.seen', { time }) : time;
   return (
     <Text variant="caption" color="textMuted" style={styles.label}>

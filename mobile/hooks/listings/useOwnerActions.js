@@ -6,6 +6,7 @@ import {
   useCloseListingMutation,
   useRelistListingMutation,
 } from '../../services/api/listings';
+import { TIME_FORMAT } from '../../utils/dateFormats';
 import { useConfirmedMutation } from '../useConfirmedMutation';
 import { useFormatters } from '../useFormatters';
 import { useMutationRunner } from '../useMutationRunner';
@@ -29,7 +30,7 @@ export function useOwnerActions(listingId) {
     } else if (error.code === 'bump_too_soon') {
       const { nextAllowedAt } = error.details;
       const weekday = formatDate(nextAllowedAt, { weekday: 'long' });
-      const time = formatDate(nextAllowedAt, { hour: 'numeric', minute: '2-digit' });
+      const time = formatDate(nextAllowedAt, TIME_FORMAT);
       showToast(t('listings.bump.tooSoon', { weekday, time }), 'info');
     } else {
       showToast(error.message, 'error');
